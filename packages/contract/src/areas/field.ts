@@ -1,0 +1,5 @@
+import { defineCollections, defineEndpoints } from '../endpoint';
+
+export const endpoints = defineEndpoints({});
+
+export const collections = defineCollections({});

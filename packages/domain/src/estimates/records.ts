@@ -1,0 +1,132 @@
+// An estimate as the API takes and returns it.
+import * as z from 'zod';
+import * as f from '../fields';
+import { estimateContent } from './content';
+import type { EstimateContent, Option } from './content';
+
+export const estimateStatuses = [
+  'draft',
+  'sent',
+  'viewed',
+  'signed',
+  'declined',
+  'expired',
+  'withdrawn',
+] as const;
+export type EstimateStatus = (typeof estimateStatuses)[number];
+
+/** The client can still sign an estimate in one of these. */
+export const openStatuses = ['sent', 'viewed'] as const satisfies readonly EstimateStatus[];
+export const isOpen = (status: EstimateStatus): boolean => openStatuses.some((open) => open === status);
+
+export const estimateInput = estimateContent.partial().extend({
+  leadId: f.id.nullish(),
+  clientId: f.id.nullish(),
+  baseVersion: z.int().min(0).nullish(),
+});
+export type EstimateInput = z.infer<typeof estimateInput>;
+
+export const totals = z.object({
+  subtotal: f.out.text,
+  discount: f.out.text,
+  tax: f.out.text,
+  total: f.out.text,
+});
+export type Totals = z.infer<typeof totals>;
+
+export const estimateEventKinds = [
+  'sent',
+  'resent',
+  'viewed',
+  'signed',
+  'declined',
+  'extended',
+  'withdrawn',
+  'expired',
+] as const;
+
+export const estimateEvent = z.object({
+  kind: z.enum(estimateEventKinds),
+  at: f.out.text,
+  revision: z.int(),
+  detail: f.out.maybeText,
+});
+export type EstimateEvent = z.infer<typeof estimateEvent>;
+
+export const signingMethods = ['portal', 'in_person', 'paper', 'phone'] as const;
+
+/** A list row: everything but the content. */
+export const estimateSummary = z.object({
+  ...f.recordFields,
+  /** Null on a device until the server has numbered the draft. */
+  number: z.int().nullable(),
+  /** Rises with each saved edit; sending, viewing and signing leave it alone. */
+  version: z.int(),
+  status: z.enum(estimateStatuses),
+  title: f.out.text,
+  leadId: f.out.maybeText,
+  clientId: f.out.maybeText,
+  authorId: f.out.text,
+  expiresAt: f.out.maybeText,
+  /** The signed total, else the recommended option's, else the lowest. */
+  total: f.out.text,
+  /** The last revision sent, or 0. */
+  revision: z.int(),
+  hasUnsentChanges: z.boolean(),
+  sentAt: f.out.maybeText,
+  viewedAt: f.out.maybeText,
+  signedAt: f.out.maybeText,
+  jobId: f.out.maybeText,
+});
+export type EstimateSummary = z.infer<typeof estimateSummary>;
+
+// Content was checked on its way in and every field of it is for staff, so it is not parsed again.
+const stored = <Value>() => z.custom<Value>();
+
+export const estimate = estimateSummary.extend({
+  terms: f.out.maybeText,
+  taxes: stored<EstimateContent['taxes']>(),
+  /** `totals` is without add-ons, and is absent from edits that a device has not sent yet. */
+  options: stored<(Option & { totals?: Totals })[]>(),
+  recommendedOptionId: f.out.maybeText,
+  paymentSchedule: stored<EstimateContent['paymentSchedule']>(),
+  priceDisplay: estimateContent.shape.priceDisplay,
+  measures: stored<EstimateContent['measures']>(),
+  photoKeys: stored<string[]>(),
+  photoNotes: stored<EstimateContent['photoNotes']>(),
+  portalUrl: f.out.maybeText,
+  chosenOptionId: f.out.maybeText,
+  chosenAddOnIds: z.array(f.out.text),
+  signature: z.object({ name: f.out.text, method: z.enum(signingMethods) }).nullable(),
+  timeline: z.array(estimateEvent),
+});
+export type Estimate = z.infer<typeof estimate>;
+
+export const templateInput = z.object({
+  name: f.requiredText('Name the template').optional(),
+  content: estimateContent.optional(),
+});
+
+export const template = z.object({ ...f.recordFields, name: f.out.text, content: stored<EstimateContent>() });
+export type Template = z.infer<typeof template>;
+
+export const channels = ['email', 'sms'] as const;
+export type Channel = (typeof channels)[number];
+
+export const sendInput = z.object({
+  channels: z.array(z.enum(channels)).max(channels.length),
+  message: f.longText.nullish(),
+  /** When given, the send is refused if the estimate has been edited since this version. */
+  baseVersion: z.int().min(0).nullish(),
+});
+
+/** A drawn signature: strokes of [x, y] points in a box of the given size. */
+export const drawing = z.object({
+  width: z.number().min(1).max(10_000),
+  height: z.number().min(1).max(10_000),
+  strokes: z.array(z.array(z.tuple([z.number(), z.number()])).max(5000)).max(200),
+});
+export type Drawing = z.infer<typeof drawing>;
+
+export const CONSENT_WORDING =
+  'I accept this estimate and its terms, and agree that my electronic signature has the same effect as one written by hand.';
