@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+/** The choice belongs to the device, so it outlives signing out. */
+export const useAppearance = create<{ appearance: Appearance }>()(
+  persist((): { appearance: Appearance } => ({ appearance: 'system' }), {
+    name: 'appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const setAppearance = (appearance: Appearance) => useAppearance.setState({ appearance });
