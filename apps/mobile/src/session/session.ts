@@ -1,0 +1,171 @@
+// Who is signed in on this device, and every way that changes.
+import type { Identity, Session } from '@crm/contract/areas/accounts';
+import { ApiError, createClient } from '@crm/contract/client';
+import type { CallInput } from '@crm/contract/client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { serverAddress } from '@/api/address';
+import { api, setCredentials } from '@/api/client';
+import { setOnline } from '@/api/connection';
+import { errorMessage, isUnreachable } from '@/api/errors';
+import { watchNetwork } from '@/api/network';
+import { queryClient } from '@/api/query-client';
+import { getServerAddress, restoreServerAddress, saveServerAddress } from '@/api/server';
+import { createTransport } from '@/api/transport';
+import type { Credentials } from '@/api/transport';
+import { restorePreferences } from '@/offline/preferences';
+import { syncNow } from '@/offline/sync';
+import { leaveWorkspace, openWorkspace, useWorkspace } from '@/offline/workspace';
+import { createCredentials, SESSION_ENDED } from './credentials';
+import { cookieOnly, readRefreshToken, writeRefreshToken } from './refresh-token';
+
+export { canChooseServer, useServerAddress } from '@/api/server';
+
+export const CONNECT_TO_SIGN_IN = 'Connect to sign in';
+
+const IDENTITY_KEY = 'identity';
+
+export interface SessionState {
+  status: 'loading' | 'signedOut' | 'needsCompany' | 'signedIn';
+  identity: Identity | null;
+  /** Why the user is back at sign-in, when they did not sign out themselves. */
+  notice: string | null;
+}
+
+const loading: SessionState = { status: 'loading', identity: null, notice: null };
+export const useSession = create<SessionState>(() => loading);
+
+let active: Credentials | null = null;
+let leaving: Promise<void> = Promise.resolve();
+
+function activate(credentials: Credentials | null): void {
+  active = credentials;
+  setCredentials(credentials);
+}
+
+async function remember(identity: Identity): Promise<void> {
+  useSession.setState({ status: identity.member ? 'signedIn' : 'needsCompany', identity, notice: null });
+  // On a full disk the session still lasts until the app closes.
+  await AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity)).catch(() => undefined);
+}
+
+async function enter(identity: Identity): Promise<void> {
+  if (identity.member) {
+    await openWorkspace(`${getServerAddress()}/${identity.member.id}`, (member) => {
+      if (member.role !== useSession.getState().identity?.member?.role)
+        void remember({ ...identity, member });
+    });
+    void syncNow();
+  }
+  await remember(identity);
+}
+
+async function begin(identity: Identity, token?: string): Promise<void> {
+  const credentials: Credentials = createCredentials({
+    userId: identity.userId,
+    token,
+    async refresh() {
+      const session = await api.refresh({ body: { refreshToken: await readRefreshToken() } });
+      if (active === credentials && session.refreshToken) await writeRefreshToken(session.refreshToken);
+      return session;
+    },
+    onEnded: () => active === credentials && void leave(SESSION_ENDED),
+  });
+  activate(credentials);
+  await enter(identity);
+}
+
+function leave(notice: string | null): Promise<void> {
+  activate(null);
+  useSession.setState({ status: 'signedOut', identity: null, notice });
+  queryClient.clear();
+  leaving = Promise.allSettled([
+    leaveWorkspace(),
+    writeRefreshToken(undefined),
+    AsyncStorage.setItem(IDENTITY_KEY, 'null'),
+  ]).then(() => undefined);
+  return leaving;
+}
+
+async function open(request: Promise<Session>): Promise<void> {
+  const session = await request.catch((error: unknown) => {
+    const isOffline = isUnreachable(error) && error instanceof ApiError && error.code !== 'timeout';
+    throw isOffline ? new ApiError(0, { code: 'unreachable', message: CONNECT_TO_SIGN_IN }) : error;
+  });
+  await (active ? leave(null) : leaving);
+  await writeRefreshToken(session.refreshToken);
+  await begin(session.identity, session.token);
+}
+
+type Form<Name extends 'signIn' | 'signUp' | 'acceptInvite'> = Omit<CallInput<Name>['body'], 'cookieOnly'>;
+
+export const signIn = (form: Form<'signIn'>) => open(api.signIn({ body: { ...form, cookieOnly } }));
+export const signUp = (form: Form<'signUp'>) => open(api.signUp({ body: { ...form, cookieOnly } }));
+export const acceptInvite = (form: Form<'acceptInvite'>) =>
+  open(api.acceptInvite({ body: { ...form, cookieOnly } }));
+
+export async function createCompany(body: CallInput<'createCompany'>['body']): Promise<void> {
+  // An earlier try may have worked although its reply was lost.
+  if (!(await api.getIdentity()).member) await api.createCompany({ body });
+  await enter(await api.getIdentity());
+}
+
+/** Unsent work stays on the device for this member. `confirmSignOut` asks first when there is any. */
+export async function signOut(): Promise<void> {
+  const refreshToken = await readRefreshToken();
+  // Without a connection the server cannot be told, and the device forgets the session all the same.
+  const told = api.signOut({ body: { refreshToken } }).catch(() => undefined);
+  await Promise.all([leave(null), told]);
+}
+
+/** Checks that a server answers at the typed address, and keeps it. Rejects with a message for the field. */
+export async function chooseServer(typed: string): Promise<void> {
+  const parsed = serverAddress.safeParse(typed);
+  if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
+  const address = parsed.data;
+  if (active && address !== getServerAddress()) throw new Error('Sign out before changing the server.');
+  const candidate = createTransport({
+    address: () => address,
+    credentials: () => null,
+    onContact: () => undefined,
+  });
+  await createClient(candidate)
+    .health()
+    .catch(() => Promise.reject(new Error(`No Contractor CRM server answers at ${address}`)));
+  await saveServerAddress(address);
+  setOnline(true);
+  void queryClient.resetQueries();
+}
+
+async function restore(): Promise<void> {
+  const saved = await AsyncStorage.getItem(IDENTITY_KEY);
+  const identity = saved ? (JSON.parse(saved) as Identity | null) : null;
+  if (identity) return begin(identity);
+  // A browser can lose its storage and keep its cookie.
+  const session = cookieOnly && !saved ? await api.refresh({ body: {} }).catch(() => null) : null;
+  if (session) return begin(session.identity, session.token);
+  useSession.setState({ status: 'signedOut' });
+}
+
+/** Restores the last session from the device, without waiting for the server. Returns how to stop. */
+export function startSession(): () => void {
+  let stopWatching: (() => void) | undefined;
+  let isStopped = false;
+  Promise.all([restoreServerAddress(), restorePreferences()])
+    .then(() => {
+      if (isStopped) return undefined;
+      stopWatching = watchNetwork();
+      return restore();
+    })
+    .catch((error: unknown) => {
+      activate(null);
+      useSession.setState({ status: 'signedOut', notice: errorMessage(error) });
+    });
+  return () => {
+    isStopped = true;
+    stopWatching?.();
+    useWorkspace.getState().workspace?.close();
+    activate(null);
+    useSession.setState(loading);
+  };
+}
