@@ -1,11 +1,22 @@
 import * as f from '@crm/domain/fields';
-import { bundle, bundleInput, item, itemInput } from '@crm/domain/pricebook/records';
+import {
+  bulkEdit,
+  bundle,
+  bundleInput,
+  categoryRename,
+  item,
+  itemInput,
+  priceChanges,
+} from '@crm/domain/pricebook/records';
+import * as z from 'zod';
 import { defineCollections, defineEndpoints, pageOf, pageQuery } from '../endpoint';
 
 export const collections = defineCollections({
   items: { permission: 'pricebook.read', record: item },
   bundles: { permission: 'pricebook.read', record: bundle },
 });
+
+const changeCount = z.object({ changed: z.int() });
 
 export const endpoints = defineEndpoints({
   listItems: {
@@ -40,5 +51,32 @@ export const endpoints = defineEndpoints({
     write: 'queued',
     body: bundleInput,
     output: bundle,
+  },
+  changePrices: {
+    method: 'POST',
+    path: '/pricebook/prices',
+    summary: 'Change many prices, or undo such a change',
+    access: 'pricebook.edit',
+    write: 'queued',
+    body: priceChanges,
+    output: changeCount,
+  },
+  editInBulk: {
+    method: 'POST',
+    path: '/pricebook/bulk',
+    summary: 'Move, star, archive or confirm the prices of many items, level sets and kits',
+    access: 'pricebook.edit',
+    write: 'queued',
+    body: bulkEdit,
+    output: changeCount,
+  },
+  renameCategory: {
+    method: 'POST',
+    path: '/pricebook/rename-category',
+    summary: 'Rename a category, or merge it into another',
+    access: 'pricebook.edit',
+    write: 'queued',
+    body: categoryRename,
+    output: changeCount,
   },
 });

@@ -86,3 +86,39 @@ export type BundleInput = z.infer<typeof bundleInput>;
 
 export const bundle = z.object({ ...sharedOutput, kind: z.enum(bundleKinds), parts: z.array(bundlePart) });
 export type Bundle = z.infer<typeof bundle>;
+
+const manyOf = <Row extends z.ZodType>(row: Row) =>
+  z
+    .array(row)
+    .max(limits.importRows, `Change at most ${limits.importRows.toLocaleString('en-US')} items at once`);
+
+/** It applies only while the price is still `from`, so neither it nor its undo overwrites a later edit. */
+export const priceChange = z.object({
+  id: f.id,
+  from: f.unitPrice,
+  to: f.unitPrice,
+  samplePrice: z.boolean().optional(),
+});
+export type PriceChange = z.infer<typeof priceChange>;
+
+export const priceChanges = z.object({ changes: manyOf(priceChange) });
+
+/** One change to many items, level sets and kits. */
+export const bulkEdit = z.object({
+  ids: manyOf(f.id),
+  set: z
+    .object({
+      category: sharedInput.category,
+      favourite: z.boolean(),
+      archived: z.boolean(),
+      /** Confirms sample prices as the company's own. */
+      samplePrice: z.literal(false),
+    })
+    .partial(),
+});
+export type BulkEdit = z.infer<typeof bulkEdit>;
+
+export const categoryRename = z.object({
+  from: f.requiredText('Name the category to rename'),
+  to: f.requiredText('Enter a name'),
+});
