@@ -88,7 +88,7 @@ export function createSearch<Thing>(
     if (forgiving && term.length >= SHORTEST_TYPO && /^[a-z]{1,24}$/.test(term)) {
       for (const index of speller.filter(spellable, term) ?? []) {
         const word = spellable[index] ?? '';
-        const isWholeWord = word[0] === term[0] && Math.abs(word.length - term.length) <= 1;
+        const isWholeWord = word.length <= term.length + 1 && speller.filter([term], word)?.length === 1;
         credit(word, isWholeWord ? FIT.misspelt : FIT.inside);
       }
     }
