@@ -42,8 +42,20 @@ export const line = z.object({
   pricebookItemId: f.id.nullish(),
   /** The glyph on the line's tile when it has no photo. */
   icon: f.shortText.nullish(),
+  /** The pricebook's price when the line took it, which tells a price set by hand from a stale one. */
+  bookPrice: f.unitPrice.nullish(),
   /** Set on a line that came from a level set. `index` counts from 0. */
-  level: z.object({ setId: f.id, index: z.int().min(0).max(2), count: z.int().min(2).max(3) }).nullish(),
+  level: z
+    .object({
+      setId: f.id,
+      index: z.int().min(0).max(2),
+      count: z.int().min(2).max(3),
+      /** Ties together the levels that one tap added, when a set is used more than once. */
+      groupId: f.id.nullish(),
+    })
+    .nullish(),
+  /** Set while `qty` follows a kit: it is `qtyPerKit` × `count`. */
+  kit: z.object({ id: f.id, qtyPerKit: f.quantity, count: f.quantity }).nullish(),
   /** Set when `qty` follows a measure. */
   measured: z
     .object({
