@@ -7,7 +7,8 @@ import { limits } from '../limits';
 import { readTypedDecimal, toQuantity } from '../money';
 import type { Decimal } from '../money';
 
-export type QuantityReading = { value: Decimal; problem?: undefined } | { value?: undefined; problem: string };
+export type QuantityReading =
+  { value: Decimal; problem?: undefined } | { value?: undefined; problem: string };
 
 const UNREADABLE = 'Enter a number or a sum, like 2.5, 1 1/2 or 12′ 6″ × 8';
 
@@ -64,7 +65,8 @@ function combine(operator: string, [a, b]: Fraction, [c, d]: Fraction): Fraction
 
 function workOut(expression: jsep.Expression): Fraction {
   const node = expression as jsep.CoreExpression;
-  if (node.type === 'BinaryExpression') return combine(node.operator, workOut(node.left), workOut(node.right));
+  if (node.type === 'BinaryExpression')
+    return combine(node.operator, workOut(node.left), workOut(node.right));
   if (node.type === 'UnaryExpression' && (node.operator === '-' || node.operator === '+')) {
     return combine(node.operator, [new Big(0), new Big(1)], workOut(node.argument));
   }

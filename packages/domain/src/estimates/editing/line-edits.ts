@@ -1,7 +1,7 @@
 // Changing one line, and which options hold it.
 import type { EstimateContent, Line } from '../content';
 import { findLine, holds, mapLines, mapLists, mapOptions, patched, slotOf, withList } from './lines';
-import type { LineList, NewId } from './lines';
+import type { LineList } from './lines';
 import { measuredQuantity } from './measures';
 import type { Measured } from './measures';
 import { grouped, placedLike, setSection } from './sections';
@@ -40,6 +40,10 @@ export function addLine(content: EstimateContent, line: Line, to: Destination): 
   );
 }
 
+/** An untitled estimate takes the name of the first thing added to it. */
+export const suggestTitle = (content: EstimateContent, title: string, to: Destination): EstimateContent =>
+  content.title === '' && to.list === 'lines' ? patched(content, { title }) : content;
+
 export function updateLine(content: EstimateContent, lineId: string, patch: LinePatch): EstimateContent {
   return mapLines(content, (line) => {
     if (line.id !== lineId) return line;
@@ -54,11 +58,14 @@ function sameSlotAs(content: EstimateContent, lineId: string): (line: Line) => b
   return (line) => found !== null && slotOf(line) === slotOf(found.line);
 }
 
-/** A quantity set by hand stops following its measure or kit. */
+/** A quantity set by hand stops following its measure or kit. A level whose quantity differed keeps it. */
 export function setQuantity(content: EstimateContent, lineId: string, qty: Line['qty']): EstimateContent {
   const applies = sameSlotAs(content, lineId);
+  const before = findLine(content, lineId)?.line.qty;
   return mapLines(content, (line) =>
-    applies(line) && line.qty !== qty ? { ...line, qty, measured: null, kit: null } : line,
+    applies(line) && line.qty === before && before !== qty
+      ? { ...line, qty, measured: null, kit: null }
+      : line,
   );
 }
 
@@ -123,9 +130,8 @@ export function splitOff(
   content: EstimateContent,
   lineId: string,
   optionId: string,
-  newId: NewId,
+  id: string,
 ): EstimateContent {
-  const id = newId();
   const own = (line: Line): Line =>
     line.id === lineId ? { ...line, id, level: line.level && { ...line.level, groupId: id } } : line;
   return mapOptions(content, (option) =>

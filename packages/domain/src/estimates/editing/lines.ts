@@ -56,7 +56,9 @@ export function mapLists(content: EstimateContent, change: (lines: Line[]) => Li
 export const mapLines = (content: EstimateContent, change: (line: Line) => Line): EstimateContent =>
   mapLists(content, (lines) => lines.map(change));
 
-export function patched<Target extends object>(target: Target, patch: Partial<Target>): Target {
+export function patched<Target extends object>(target: Target, patch: NoInfer<Partial<Target>>): Target {
   const keys = Object.keys(patch) as (keyof Target)[];
-  return keys.every((key) => (target[key] ?? null) === (patch[key] ?? null)) ? target : { ...target, ...patch };
+  return keys.every((key) => (target[key] ?? null) === (patch[key] ?? null))
+    ? target
+    : { ...target, ...patch };
 }

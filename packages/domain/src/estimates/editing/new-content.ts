@@ -59,7 +59,8 @@ export function contentFromTemplate(
     ...template,
     terms: template.terms ?? defaults.terms,
     taxes: template.taxes.length > 0 ? template.taxes : (defaults.taxes ?? []),
-    paymentSchedule: template.paymentSchedule.length > 0 ? template.paymentSchedule : defaults.paymentSchedule,
+    paymentSchedule:
+      template.paymentSchedule.length > 0 ? template.paymentSchedule : defaults.paymentSchedule,
   };
   return duplicateContent(filled, newId);
 }

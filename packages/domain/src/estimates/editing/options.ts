@@ -34,7 +34,11 @@ export function growTo(content: EstimateContent, count: number, newId: NewId): E
   return middle ? { ...grown, recommendedOptionId: grown.recommendedOptionId ?? middle.id } : grown;
 }
 
-export function updateOption(content: EstimateContent, optionId: string, patch: OptionPatch): EstimateContent {
+export function updateOption(
+  content: EstimateContent,
+  optionId: string,
+  patch: OptionPatch,
+): EstimateContent {
   return mapOptions(content, (option) => (option.id === optionId ? patched(option, patch) : option));
 }
 

@@ -20,7 +20,11 @@ export function priceChanges(content: EstimateContent, items: ReadonlyMap<string
     const item = items.get(line.pricebookItemId ?? '');
     if (!item) return [];
     // A blank cost in the book is unknown, and never erases one that the line knows.
-    const now = { price: item.price, cost: item.cost ?? line.unitCost ?? null, samplePrice: item.samplePrice };
+    const now = {
+      price: item.price,
+      cost: item.cost ?? line.unitCost ?? null,
+      samplePrice: item.samplePrice,
+    };
     if (!differ(line.unitPrice, now.price) && !differ(line.unitCost, now.cost)) return [];
     return [{ line, now, setByHand: differ(line.unitPrice, line.bookPrice ?? line.unitPrice) }];
   });

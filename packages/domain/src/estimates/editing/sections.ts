@@ -24,7 +24,8 @@ export function sectionsOf(lines: readonly Line[]): Section[] {
 
 export const sectionSubtotal = (section: Section): Decimal => sum(section.lines.map(lineAmount));
 
-export const grouped = (lines: readonly Line[]): Line[] => sectionsOf(lines).flatMap((section) => section.lines);
+export const grouped = (lines: readonly Line[]): Line[] =>
+  sectionsOf(lines).flatMap((section) => section.lines);
 
 export function sectionNames(content: EstimateContent): string[] {
   return sectionsOf(distinctLines(content)).flatMap(({ name }) => name ?? []);
