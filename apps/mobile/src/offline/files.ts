@@ -1,11 +1,12 @@
 // Files on the device: those waiting to upload, and thumbnails kept for use without a connection.
 import { Directory, File, Paths } from 'expo-file-system';
+import { fileForm } from '@/api/file-form';
 
 export type Shelf = 'queued' | 'cached';
 
 export interface FileStore {
   /** Copies a picked file, or downloads an address. */
-  put: (shelf: Shelf, key: string, uri: string) => Promise<void>;
+  put: (shelf: Shelf, key: string, source: { uri: string; blob?: Blob }) => Promise<void>;
   /** An address that an image can show, if the file is here. */
   uriOf: (shelf: Shelf, key: string) => Promise<string | undefined>;
   keys: (shelf: Shelf) => Promise<string[]>;
@@ -26,7 +27,7 @@ export function openFileStore(scope: string): FileStore {
 
   return {
     uriOf,
-    async put(shelf, key, uri) {
+    async put(shelf, key, { uri }) {
       folder(shelf).create({ intermediates: true, idempotent: true });
       const target = fileAt(shelf, key);
       if (!/^https?:/.test(uri)) return new File(uri).copy(target);
@@ -44,11 +45,7 @@ export function openFileStore(scope: string): FileStore {
     },
     async formOf({ key, name, mime }) {
       const uri = await uriOf('queued', key);
-      if (!uri) return undefined;
-      const form = new FormData();
-      // React Native reads a part like this one from disk.
-      form.append('file', { uri, name, type: mime } as unknown as Blob);
-      return form;
+      return uri ? fileForm({ uri, name, mime }) : undefined;
     },
   };
 }

@@ -1,5 +1,13 @@
+import { fileForm } from '@/api/file-form';
+import { TIMEOUT_MS } from '@/api/transport';
 import { database } from './database.web';
 import type { FileStore, Shelf } from './files';
+
+async function download(uri: string): Promise<Blob> {
+  const response = await fetch(uri, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+  if (!response.ok) throw new Error(`The file could not be fetched (${response.status}).`);
+  return response.blob();
+}
 
 export function openFileStore(scope: string): FileStore {
   const objectUrls = new Map<string, string>();
@@ -11,10 +19,9 @@ export function openFileStore(scope: string): FileStore {
   }
 
   return {
-    async put(shelf, key, uri) {
-      const response = await fetch(uri);
-      if (!response.ok) throw new Error(`The file could not be read (${response.status}).`);
-      const file = { bytes: await response.arrayBuffer(), type: response.headers.get('content-type') ?? '' };
+    async put(shelf, key, { uri, blob }) {
+      const source = blob ?? (await download(uri));
+      const file = { bytes: await source.arrayBuffer(), type: source.type };
       await (await database()).put('files', file, [scope, shelf, key]);
     },
     async uriOf(shelf, key) {
@@ -33,12 +40,9 @@ export function openFileStore(scope: string): FileStore {
       await (await database()).delete('files', [scope, shelf, key]);
       if (url) URL.revokeObjectURL(url);
     },
-    async formOf({ key, name }) {
+    async formOf({ key, name, mime }) {
       const blob = await blobOf('queued', key);
-      if (!blob) return undefined;
-      const form = new FormData();
-      form.append('file', blob, name);
-      return form;
+      return blob && fileForm({ blob, name, mime });
     },
   };
 }

@@ -94,3 +94,5 @@ export function unsentCount(): number {
   const { waiting, attention } = countsOf(useWorkspace.getState().snapshot?.outbox);
   return waiting + attention;
 }
+
+export const countChanges = (count: number): string => `${count} ${count === 1 ? 'change' : 'changes'}`;

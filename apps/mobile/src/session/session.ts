@@ -13,6 +13,7 @@ import { queryClient } from '@/api/query-client';
 import { getServerAddress, restoreServerAddress, saveServerAddress } from '@/api/server';
 import { createTransport } from '@/api/transport';
 import type { Credentials } from '@/api/transport';
+import { keepThumbnails } from '@/media/thumbnails';
 import { restorePreferences } from '@/offline/preferences';
 import { syncNow } from '@/offline/sync';
 import { leaveWorkspace, openWorkspace, useWorkspace } from '@/offline/workspace';
@@ -151,6 +152,7 @@ async function restore(): Promise<void> {
 export function startSession(): () => void {
   let stopWatching: (() => void) | undefined;
   let isStopped = false;
+  const stopKeeping = keepThumbnails();
   Promise.all([restoreServerAddress(), restorePreferences()])
     .then(() => {
       if (isStopped) return undefined;
@@ -164,6 +166,7 @@ export function startSession(): () => void {
   return () => {
     isStopped = true;
     stopWatching?.();
+    stopKeeping();
     useWorkspace.getState().workspace?.close();
     activate(null);
     useSession.setState(loading);
