@@ -1,0 +1,24 @@
+import { blankItem, itemChanges } from '@crm/domain/pricebook/edits';
+import { itemInput, type Item, type ItemInput } from '@crm/domain/pricebook/records';
+import { enqueue } from '@/offline/outbox';
+import { getRecord } from '@/offline/records';
+
+async function saveItem(id: string, input: ItemInput): Promise<Item> {
+  const body = itemInput.parse(input);
+  const before = getRecord('items', id);
+  const now = new Date().toISOString();
+  const patch = itemChanges(id, before ?? blankItem, body);
+  const item = { ...(before ?? { ...blankItem, id, createdAt: now, updatedAt: now }), ...patch };
+  await enqueue(
+    'putItem',
+    { params: { id }, body },
+    {
+      label: `Save ${item.name}`,
+      effects: [{ collection: 'items', id, ...(before ? { patch } : { create: item }) }],
+    },
+  );
+  return item;
+}
+
+/** Creates an item, or changes the given fields of one. Resolves once that is stored on the device. */
+export const useSaveItem = () => saveItem;
