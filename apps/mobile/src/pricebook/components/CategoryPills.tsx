@@ -23,10 +23,20 @@ export function CategoryPills({ value, onChange, withArchive }: CategoryPillsPro
 
   const options: Choice[] = [
     { value: ALL, label: 'All' },
-    ...shelf(tiles.some(({ favourite }) => favourite), { value: shelves.favourites, label: 'Favourites', icon: 'star' }),
-    ...shelf(tiles.some(({ useCount }) => useCount > 0), { value: shelves.mostUsed, label: 'Most used' }),
+    ...shelf(
+      tiles.some(({ favourite }) => favourite),
+      { value: shelves.favourites, label: 'Favourites', icon: 'star' },
+    ),
+    ...shelf(
+      tiles.some(({ useCount }) => useCount > 0),
+      { value: shelves.mostUsed, label: 'Most used' },
+    ),
     ...categories.map(({ path, name }) => ({ value: path, label: name })),
-    ...shelf(Boolean(withArchive) && archived.length > 0, { value: shelves.archived, label: 'Archived', icon: 'archive-outline' }),
+    ...shelf(Boolean(withArchive) && archived.length > 0, {
+      value: shelves.archived,
+      label: 'Archived',
+      icon: 'archive-outline',
+    }),
   ];
   if (options.length === 1) return null;
 

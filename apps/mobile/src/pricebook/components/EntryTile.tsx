@@ -27,7 +27,15 @@ interface EntryTileProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' 
   footer?: ReactNode;
 }
 
-export function EntryTile({ entry, selected, checkable, count, caption, footer, ...control }: EntryTileProps) {
+export function EntryTile({
+  entry,
+  selected,
+  checkable,
+  count,
+  caption,
+  footer,
+  ...control
+}: EntryTileProps) {
   const styles = useStyles();
   const [costsHidden] = useCostsHidden();
   const tag = tagOf(entry);

@@ -7,7 +7,10 @@ async function saveBundle(id: string, body: BundleInput & Pick<Bundle, 'kind'>):
   const before = getRecord('bundles', id);
   const now = new Date().toISOString();
   const patch = bundleChanges(body);
-  const bundle = { ...(before ?? { ...blankBundle, id, kind: body.kind, createdAt: now, updatedAt: now }), ...patch };
+  const bundle = {
+    ...(before ?? { ...blankBundle, id, kind: body.kind, createdAt: now, updatedAt: now }),
+    ...patch,
+  };
   await enqueue(
     'putBundle',
     { params: { id }, body },

@@ -9,7 +9,8 @@ export const counted = (count: number, noun: string): string =>
 
 export const kindNames = { item: 'item', levels: 'level set', kit: 'kit' } as const;
 
-export const unitPriceLabel = ({ price, unit }: Item): string => formatMoney(price) + (unit ? ` / ${unit}` : '');
+export const unitPriceLabel = ({ price, unit }: Item): string =>
+  formatMoney(price) + (unit ? ` / ${unit}` : '');
 
 export function tagOf(entry: Entry): string | null {
   if (entry.kind === 'item') return null;
@@ -25,7 +26,10 @@ function costLine(item: Item): string | null {
 /** The line under a tile's price. With costs hidden it says only what a client may read. */
 export function captionOf(entry: Entry, costsHidden: boolean): string {
   if (entry.kind === 'item') return (costsHidden ? null : costLine(entry.item)) ?? entry.description ?? '';
-  if (entry.kind === 'levels') return levelNames(entry.levels.length).slice(0, entry.levels.length).join(' · ');
+  if (entry.kind === 'levels')
+    return levelNames(entry.levels.length).slice(0, entry.levels.length).join(' · ');
   const margin = costsHidden ? null : kitMargin(entry);
-  return counted(entry.parts.length, 'item') + (margin === null ? '' : ` · ${formatPercent(margin, 0)} margin`);
+  return (
+    counted(entry.parts.length, 'item') + (margin === null ? '' : ` · ${formatPercent(margin, 0)} margin`)
+  );
 }
