@@ -1,12 +1,13 @@
-import { useIsFocused, type Href } from 'expo-router';
-import { use, useEffect, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { Href } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme/makeStyles';
 import { ChromeContext } from './chrome';
 import { goBack } from './go-back';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { usePageTitle } from './usePageTitle';
 
 export interface HeaderProps {
   title: string;
@@ -23,11 +24,7 @@ export function Header({ title, subtitle, backTo, onBack = () => goBack(backTo),
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { leading, trailing } = use(ChromeContext);
-  const focused = useIsFocused();
-
-  useEffect(() => {
-    if (focused && Platform.OS === 'web') document.title = `${title} · Contractor CRM`;
-  }, [focused, title]);
+  usePageTitle(title);
 
   return (
     <View style={[styles.bar, { paddingTop: top }]}>

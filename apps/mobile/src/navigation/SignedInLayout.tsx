@@ -1,0 +1,42 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { ChromeContext } from '@/components/chrome';
+import { Loading } from '@/components/Loading';
+import { OfflineStrip } from '@/offline/OfflineStrip';
+import { useMirrorReady } from '@/offline/records';
+import { useSession } from '@/session/session';
+import { useIsWide } from '@/theme/useIsWide';
+import { FirstSync } from './FirstSync';
+import { setReturnPath } from './return-path';
+import { guardByRole } from './RoleGuard';
+import { SideRail } from './SideRail';
+
+const chrome = { strip: <OfflineStrip />, clearance: 0 };
+
+export function SignedInLayout() {
+  const status = useSession((session) => session.status);
+  const ready = useMirrorReady();
+  const wide = useIsWide();
+  const [arrivedAt] = useState(useUnstableGlobalHref());
+
+  useEffect(() => setReturnPath(arrivedAt), [arrivedAt]);
+  useEffect(() => {
+    if (status === 'signedIn') setReturnPath('/');
+  }, [status]);
+
+  if (status === 'loading') return <Loading />;
+  if (status !== 'signedIn') return <Redirect href={status === 'signedOut' ? '/sign-in' : '/create-company'} />;
+  if (!ready) return <FirstSync />;
+
+  return (
+    <ChromeContext value={chrome}>
+      <View style={{ flex: 1, flexDirection: 'row' }}>
+        {wide && <SideRail />}
+        <View style={{ flex: 1 }}>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guardByRole} />
+        </View>
+      </View>
+    </ChromeContext>
+  );
+}
