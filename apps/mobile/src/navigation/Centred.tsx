@@ -11,7 +11,9 @@ export function Centred({ children }: { children: ReactNode }) {
   return (
     <KeyboardRoom>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}>{children}</View>
+        <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          {children}
+        </View>
       </ScrollView>
     </KeyboardRoom>
   );

@@ -37,7 +37,12 @@ export function MenuSheet({ onClose }: { onClose: () => void }) {
       {query.trim() === '' ? (
         <View style={styles.grid}>
           {beyondTabs.map((place) => (
-            <Touchable key={place.path} aria-label={place.label} style={styles.cell} onPress={() => open(place)}>
+            <Touchable
+              key={place.path}
+              aria-label={place.label}
+              style={styles.cell}
+              onPress={() => open(place)}
+            >
               <View style={[styles.circle, { backgroundColor: tones[place.tone].fill }]}>
                 <Icon name={place.icon} size={26} tint={tones[place.tone].text} />
               </View>
@@ -70,5 +75,11 @@ export function MenuSheet({ onClose }: { onClose: () => void }) {
 const useStyles = makeStyles(({ radius, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '33.33%', alignItems: 'center', gap: 6, paddingVertical: space.sm },
-  circle: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  circle: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 }));

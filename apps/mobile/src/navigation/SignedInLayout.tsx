@@ -26,7 +26,8 @@ export function SignedInLayout() {
   }, [status]);
 
   if (status === 'loading') return <Loading />;
-  if (status !== 'signedIn') return <Redirect href={status === 'signedOut' ? '/sign-in' : '/create-company'} />;
+  if (status !== 'signedIn')
+    return <Redirect href={status === 'signedOut' ? '/sign-in' : '/create-company'} />;
   if (!ready) return <FirstSync />;
 
   return (

@@ -64,7 +64,14 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
     boxShadow: shadow.floating,
   },
   // Longer labels get more room, so that five fit on the narrowest phone.
-  tab: { flexGrow: 1, minWidth: size.touch, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 6 },
+  tab: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingTop: 6,
+  },
   dash: { width: 14, height: 4, borderRadius: radius.pill },
   shown: { backgroundColor: colors.accent },
 }));

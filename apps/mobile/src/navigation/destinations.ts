@@ -64,7 +64,8 @@ const tabPaths: Record<Role, Destination['path'][]> = {
   field: ['/today', '/jobs', '/timesheet'],
 };
 
-export const tabsFor = (role: Role): Destination[] => places.filter(({ path }) => tabPaths[role].includes(path));
+export const tabsFor = (role: Role): Destination[] =>
+  places.filter(({ path }) => tabPaths[role].includes(path));
 
 /** Whether the tabs layout holds this screen, with or without a tab for it. */
 export const isTabScreen = (path: Destination['path']): boolean =>

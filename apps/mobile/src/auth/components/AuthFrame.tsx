@@ -44,7 +44,12 @@ export function AuthFrame({ title, subtitle, below, children }: AuthFrameProps) 
 
 const useStyles = makeStyles(({ colors, radius, shadow, space, tones }) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-  bubble: { position: 'absolute', borderRadius: radius.pill, backgroundColor: tones.success.fill, opacity: 0.45 },
+  bubble: {
+    position: 'absolute',
+    borderRadius: radius.pill,
+    backgroundColor: tones.success.fill,
+    opacity: 0.45,
+  },
   upper: { width: 380, height: 380, top: -170, right: -140 },
   lower: { width: 300, height: 300, bottom: -150, left: -130 },
   card: { padding: 20, gap: space.lg, borderRadius: radius.dialog, boxShadow: shadow.card },

@@ -7,6 +7,16 @@ interface NewPasswordFieldProps<Values extends FieldValues, Output> {
   onSubmitEditing: () => void;
 }
 
-export function NewPasswordField<Values extends FieldValues, Output>(props: NewPasswordFieldProps<Values, Output>) {
-  return <FormField label="Password" kind="password" autoComplete="new-password" hint="At least 8 characters." {...props} />;
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: NewPasswordFieldProps<Values, Output>,
+) {
+  return (
+    <FormField
+      label="Password"
+      kind="password"
+      autoComplete="new-password"
+      hint="At least 8 characters."
+      {...props}
+    />
+  );
 }

@@ -10,7 +10,11 @@ export function ServerSheet({ onClose }: { onClose: () => void }) {
   const { submit, saving, problem } = useSubmit(form, ({ address }) => chooseServer(address).then(onClose));
 
   return (
-    <Sheet title="Your company’s server" footer={<Button label="Connect" loading={saving} onPress={submit} />} onClose={onClose}>
+    <Sheet
+      title="Your company’s server"
+      footer={<Button label="Connect" loading={saving} onPress={submit} />}
+      onClose={onClose}
+    >
       <FormField
         control={form.control}
         name="address"

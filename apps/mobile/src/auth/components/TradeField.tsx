@@ -35,7 +35,16 @@ export function TradeField({ value, onChange, error }: TradeFieldProps) {
   return (
     <FieldFrame label="Trade" error={error}>
       <Pills label="Trade" wrap options={options} value={typing ? OTHER : value} onChange={pick} />
-      {typing && <Field label="Your trade" hideLabel placeholder="Such as fencing" autoFocus value={value} onChangeText={onChange} />}
+      {typing && (
+        <Field
+          label="Your trade"
+          hideLabel
+          placeholder="Such as fencing"
+          autoFocus
+          value={value}
+          onChangeText={onChange}
+        />
+      )}
     </FieldFrame>
   );
 }

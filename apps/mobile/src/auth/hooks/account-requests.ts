@@ -11,4 +11,6 @@ export const useRequestPasswordReset = () =>
   useMutation({ mutationFn: (body: { email: string }) => api.requestPasswordReset({ body }) });
 
 export const useResetPassword = () =>
-  useMutation({ mutationFn: (body: { resetToken: string; password: string }) => api.resetPassword({ body }) });
+  useMutation({
+    mutationFn: (body: { resetToken: string; password: string }) => api.resetPassword({ body }),
+  });

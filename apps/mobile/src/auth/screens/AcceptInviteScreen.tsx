@@ -47,8 +47,13 @@ function Invitation({ token }: { token: string }) {
   }
 
   return (
-    <AuthFrame title={`Join ${invitation.companyName}`} subtitle={`${invitation.email} · ${roleLabels[invitation.role]}`}>
-      {signedInAs && !saving && <Banner tone="warning" message={`Joining signs ${signedInAs} out of this device.`} />}
+    <AuthFrame
+      title={`Join ${invitation.companyName}`}
+      subtitle={`${invitation.email} · ${roleLabels[invitation.role]}`}
+    >
+      {signedInAs && !saving && (
+        <Banner tone="warning" message={`Joining signs ${signedInAs} out of this device.`} />
+      )}
       <FormField
         control={form.control}
         name="name"

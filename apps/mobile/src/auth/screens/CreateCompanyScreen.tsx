@@ -36,7 +36,13 @@ export function CreateCompanyScreen() {
       subtitle="You’ll be its owner, and can invite your team afterwards."
       below={<Button label="Sign out" variant="ghost" onPress={signOut} />}
     >
-      <FormField control={form.control} name="name" label="Company name" kind="name" autoComplete="organization" />
+      <FormField
+        control={form.control}
+        name="name"
+        label="Company name"
+        kind="name"
+        autoComplete="organization"
+      />
       <Controller
         control={form.control}
         name="trade"
@@ -49,7 +55,12 @@ export function CreateCompanyScreen() {
         name="currency"
         render={({ field }) => (
           <FieldFrame label="Currency" hint="It locks when you issue your first invoice.">
-            <Segmented label="Currency" options={currencyOptions} value={field.value} onChange={field.onChange} />
+            <Segmented
+              label="Currency"
+              options={currencyOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </FieldFrame>
         )}
       />
@@ -57,7 +68,13 @@ export function CreateCompanyScreen() {
         control={form.control}
         name="timezone"
         render={({ field, fieldState }) => (
-          <Select label="Time zone" options={zoneOptions} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <Select
+            label="Time zone"
+            options={zoneOptions}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       {problem && <Banner tone="danger" message={problem} />}

@@ -17,11 +17,27 @@ export function ForgotPasswordScreen() {
   const { submit, saving, problem } = useSubmit(form, mutateAsync);
 
   return (
-    <AuthFrame title="Reset your password" subtitle="We’ll email you a link to set a new one." below={<BackToSignIn />}>
-      <FormField control={form.control} name="email" label="Email" kind="email" autoComplete="email" onSubmitEditing={submit} />
-      {result?.canEmail && <Banner tone="success" message="If that address has an account, the link is on its way." />}
+    <AuthFrame
+      title="Reset your password"
+      subtitle="We’ll email you a link to set a new one."
+      below={<BackToSignIn />}
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        label="Email"
+        kind="email"
+        autoComplete="email"
+        onSubmitEditing={submit}
+      />
+      {result?.canEmail && (
+        <Banner tone="success" message="If that address has an account, the link is on its way." />
+      )}
       {result?.canEmail === false && (
-        <Banner tone="warning" message="This server can’t send email. Ask whoever runs it to reset your password there." />
+        <Banner
+          tone="warning"
+          message="This server can’t send email. Ask whoever runs it to reset your password there."
+        />
       )}
       {problem && <Banner tone="danger" message={problem} />}
       <Button label="Send reset link" loading={saving} onPress={submit} />

@@ -24,11 +24,20 @@ export function ResetPasswordScreen() {
   });
 
   return (
-    <AuthFrame title="Choose a new password" subtitle="This signs you out of all your devices." below={<BackToSignIn />}>
+    <AuthFrame
+      title="Choose a new password"
+      subtitle="This signs you out of all your devices."
+      below={<BackToSignIn />}
+    >
       <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
       {problem && (
         <Banner tone="danger" message={problem}>
-          <Button label="Get a new link" variant="secondary" size="small" onPress={() => router.replace('/forgot-password')} />
+          <Button
+            label="Get a new link"
+            variant="secondary"
+            size="small"
+            onPress={() => router.replace('/forgot-password')}
+          />
         </Banner>
       )}
       <Button label="Change password" loading={saving} onPress={submit} />

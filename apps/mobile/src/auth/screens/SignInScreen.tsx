@@ -38,7 +38,9 @@ export function SignInScreen() {
       subtitle="Estimates, jobs and payments for the trades."
       below={
         <>
-          {policy.data?.open && <Button label="Create an account" variant="secondary" onPress={() => router.push('/sign-up')} />}
+          {policy.data?.open && (
+            <Button label="Create an account" variant="secondary" onPress={() => router.push('/sign-up')} />
+          )}
           {policy.data?.open === false && (
             <Text color="muted" align="center">
               New here? Ask your company’s owner for an invitation.
@@ -50,7 +52,11 @@ export function SignInScreen() {
     >
       {notice && <Banner message={notice} />}
       {policy.data?.hasCompany === false && (
-        <Banner tone="success" icon="hand-wave-outline" message="This server is new. Create an account to set up your company." />
+        <Banner
+          tone="success"
+          icon="hand-wave-outline"
+          message="This server is new. Create an account to set up your company."
+        />
       )}
       <FormField
         control={form.control}
@@ -69,14 +75,30 @@ export function SignInScreen() {
         onSubmitEditing={submit}
       />
       {!online && (
-        <Banner tone="warning" icon="cloud-off-outline" title={CONNECT_TO_SIGN_IN} message="The server isn’t answering.">
-          <Button label="Try again" variant="secondary" size="small" loading={policy.isFetching} onPress={policy.refetch} />
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          title={CONNECT_TO_SIGN_IN}
+          message="The server isn’t answering."
+        >
+          <Button
+            label="Try again"
+            variant="secondary"
+            size="small"
+            loading={policy.isFetching}
+            onPress={policy.refetch}
+          />
         </Banner>
       )}
       {online && problem && problem !== CONNECT_TO_SIGN_IN && <Banner tone="danger" message={problem} />}
       <Stack gap="xs">
         <Button label="Sign in" loading={saving} disabled={!online} onPress={submit} />
-        <Button label="Forgot password?" variant="ghost" size="small" onPress={() => router.push('/forgot-password')} />
+        <Button
+          label="Forgot password?"
+          variant="ghost"
+          size="small"
+          onPress={() => router.push('/forgot-password')}
+        />
       </Stack>
     </AuthFrame>
   );

@@ -29,7 +29,11 @@ export function SignUpScreen() {
   }
 
   return (
-    <AuthFrame title="Create your account" subtitle="Next, you’ll set up your company." below={<BackToSignIn />}>
+    <AuthFrame
+      title="Create your account"
+      subtitle="Next, you’ll set up your company."
+      below={<BackToSignIn />}
+    >
       <FormField
         control={form.control}
         name="name"
