@@ -24,11 +24,11 @@ const photosOf = ({ photoKeys, options }: EstimateContent) => [
 
 function wantedKeys(): Set<string> {
   const estimates = getRecords('estimates').filter(({ status }) => status === 'draft' || isOpen(status));
-  const entries = [...getRecords('items'), ...getRecords('bundles')].filter(({ archived }) => !archived);
+  const items = getRecords('items').filter(({ archived }) => !archived);
   return new Set([
     ...getRecords('company').flatMap(({ logoKey }) => logoKey ?? []),
     ...estimates.flatMap(photosOf),
-    ...entries.flatMap(({ photoKeys }) => photoKeys),
+    ...items.flatMap(({ photoKeys }) => photoKeys),
     ...getRecords('templates').flatMap(({ content }) => photosOf(content)),
   ]);
 }

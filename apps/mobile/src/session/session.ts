@@ -14,6 +14,7 @@ import { getServerAddress, restoreServerAddress, saveServerAddress } from '@/api
 import { createTransport } from '@/api/transport';
 import type { Credentials } from '@/api/transport';
 import { keepThumbnails } from '@/media/thumbnails';
+import { prepareOfflineStart } from '@/offline/offline-start';
 import { restorePreferences } from '@/offline/preferences';
 import { syncNow } from '@/offline/sync';
 import { leaveWorkspace, openWorkspace, useWorkspace } from '@/offline/workspace';
@@ -57,6 +58,7 @@ async function enter(identity: Identity): Promise<void> {
         void remember({ ...identity, member });
     });
     void syncNow();
+    prepareOfflineStart();
   }
   await remember(identity);
 }

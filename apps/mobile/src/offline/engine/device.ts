@@ -7,9 +7,9 @@ import { limits } from '@crm/domain/limits';
 import type { DeviceStore } from './ledger';
 import { emptyMirror, rowOf } from './mirror';
 import type { Mirror } from './mirror';
-import { withDependants } from './operations';
+import { draftOf, latestDraft } from './operations';
 import type { Effect, Outbox } from './operations';
-import { draftOf, reduce } from './reducer';
+import { reduce } from './reducer';
 import type { Action, Queued } from './reducer';
 import { Replica } from './replica';
 import { View } from './view';
@@ -146,8 +146,7 @@ export class Device {
 
   /** Settles a refused save of an estimate. With 'both', resolves to the id of the new draft that holds mine. */
   async resolve(operationId: string, choice: Resolution): Promise<string | undefined> {
-    const drafts = withDependants(this.snapshot.outbox, operationId).map(draftOf);
-    const mine = drafts.findLast((draft) => draft !== undefined);
+    const mine = latestDraft(this.snapshot.outbox, operationId);
     if (!mine) return undefined;
     const discard: Action = { type: 'discarded', id: operationId };
 

@@ -1,6 +1,7 @@
 // What the outbox holds, and the questions asked of it.
 import type { AnyInput } from '@crm/contract/client';
 import type { CollectionName, QueuedName, RecordOf } from '@crm/contract/table';
+import type { Estimate } from '@crm/domain/estimates/records';
 
 /** How an operation shows on this device until the server's own record arrives. */
 export type Effect = {
@@ -123,3 +124,16 @@ export function requestOf({ input, lineage }: Operation): AnyInput {
   if (!lineage) return input;
   return { ...input, body: { ...(input.body as object), baseVersion: lineage.base ?? undefined } };
 }
+
+/** The whole draft as a save left it. */
+export function draftOf({ name, effects: [effect] }: Operation): Estimate | undefined {
+  return name === 'putEstimate' && effect?.collection === 'estimates' && 'create' in effect
+    ? effect.create
+    : undefined;
+}
+
+/** The draft after this save and all that were made on top of it. */
+export const latestDraft = (outbox: Outbox, saveId: string): Estimate | undefined =>
+  withDependants(outbox, saveId)
+    .map(draftOf)
+    .findLast((draft) => draft !== undefined);

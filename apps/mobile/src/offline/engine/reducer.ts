@@ -2,7 +2,7 @@
 import { contentOf } from '@crm/domain/estimates/content';
 import type { Estimate } from '@crm/domain/estimates/records';
 import { endpoints } from '@crm/contract/table';
-import { isUnsent, touches, waitsFor, withDependants } from './operations';
+import { draftOf, isUnsent, touches, waitsFor, withDependants } from './operations';
 import type { Effect, Lineage, Operation, Outbox, Problem, Upload } from './operations';
 
 export interface Queued {
@@ -79,13 +79,6 @@ function without(outbox: Outbox, ids: readonly string[]): Outbox {
 }
 
 const estimateIdOf = (operation: Pick<Operation, 'input'>) => operation.input.params?.id ?? '';
-
-/** The whole draft as a save left it. */
-export function draftOf({ name, effects: [effect] }: Operation): Estimate | undefined {
-  return name === 'putEstimate' && effect?.collection === 'estimates' && 'create' in effect
-    ? effect.create
-    : undefined;
-}
 
 /** A save builds only on saves that its content includes. Anything else is for the server to call a conflict. */
 function lineageOf(outbox: Outbox, estimateId: string, readAt: NonNullable<Queued['readAt']>): Lineage {
