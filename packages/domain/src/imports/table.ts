@@ -1,0 +1,41 @@
+import type { Decimal } from '../money';
+
+/** A number comes from a workbook's numeric cell, whose decimal mark is never in doubt. */
+export type Cell = string | number;
+
+/** Text is written so that no spreadsheet runs it as a formula; a decimal is written as a number. */
+export type OutputCell = string | { decimal: Decimal } | null;
+
+export interface TableRow {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: Cell[];
+}
+
+/** One sheet, from its header down and without blank rows. */
+export interface Table {
+  /** Null for a CSV file. */
+  sheet: string | null;
+  /** A CSV file's separator; null for a workbook. */
+  separator: string | null;
+  /** Blank for a column that has none. */
+  headings: string[];
+  rows: TableRow[];
+}
+
+export const textOf = (cell: Cell | undefined): string => String(cell ?? '').trim();
+export const isBlank = (cell: Cell | undefined): boolean => textOf(cell) === '';
+
+/** A, B, … Z, AA. */
+export function columnLetter(index: number): string {
+  const letter = String.fromCharCode(65 + (index % 26));
+  return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
+}
+
+const SHOWN_LENGTH = 40;
+
+/** A cell's text, in quotes and short enough for a message. */
+export function quoted(cell: Cell | undefined): string {
+  const text = textOf(cell).replace(/\s+/g, ' ');
+  return `“${text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text}”`;
+}
