@@ -6,7 +6,7 @@ import { isNegative, isPositive, toCents, toQuantity, toUnitPrice } from './mone
 export const id = z.guid('Must be a UUID').toLowerCase();
 
 /** A key from `POST /media`. The server finds keys in a body by this schema, to check each one. */
-export const mediaKey = z.guid('Must be the key of an uploaded file').toLowerCase().meta({ media: true });
+export const mediaKey = z.guid('Must be the key of an uploaded file').toLowerCase();
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /\0|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?:^|[^\uD800-\uDBFF])[\uDC00-\uDFFF]/;

@@ -1,0 +1,30 @@
+import { audienceOf } from '@crm/domain/permissions';
+import { and, sql } from 'drizzle-orm';
+import type { StaffContext } from '../context';
+import { Refusal } from '../http/refusal';
+import { visibleRows } from '../sync/source';
+import { loadMedia } from './links';
+import type { MediaRow } from './links';
+
+/** The office sees every file. Others see what they uploaded, and what a record of theirs shows. */
+export async function visibleMedia(ctx: StaffContext, keys: readonly string[]): Promise<MediaRow[]> {
+  const rows = [...(await loadMedia(ctx, keys)).values()];
+  if (audienceOf(ctx.member.role) === 'office') return rows;
+
+  const unproven = new Set(rows.filter(({ uploadedBy }) => uploadedBy !== ctx.member.id).map(({ id }) => id));
+  for (const source of ctx.services.areas.flatMap((area) => area.sources ?? [])) {
+    if (!source.mediaKeys || unproven.size === 0) continue;
+    const shown = await ctx.tx
+      .selectDistinct({ key: sql<string>`unnest(${source.mediaKeys})` })
+      .from(source.table)
+      .where(and(visibleRows(ctx, source), sql`${source.mediaKeys} && ${sql.param([...unproven])}::text[]`));
+    for (const { key } of shown) unproven.delete(key);
+  }
+  return rows.filter(({ id }) => !unproven.has(id));
+}
+
+export async function assertMediaVisible(ctx: StaffContext, keys: readonly string[]): Promise<void> {
+  if ((await visibleMedia(ctx, keys)).length < new Set(keys).size) {
+    throw new Refusal(400, 'unknown_media', 'A photo or file has not been uploaded');
+  }
+}

@@ -1,0 +1,14 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** A failed query's message holds its parameters, so only its statement and error code are told. */
+function describe(error: unknown): string {
+  if (error instanceof DrizzleQueryError) {
+    const { code, constraint } = (error.cause ?? {}) as { code?: string; constraint?: string };
+    return `query failed (SQLSTATE ${code ?? 'unknown'} ${constraint ?? ''}): ${error.query.slice(0, 500)}`;
+  }
+  return error instanceof Error ? (error.stack ?? error.message) : String(error);
+}
+
+export function logFault(during: string, error: unknown): void {
+  console.error(`${new Date().toISOString()} ${during}: ${describe(error)}`);
+}

@@ -1,0 +1,16 @@
+import type { CollectionName } from '@crm/contract/table';
+import { json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { companyColumns, companyKey, syncedColumns, syncedKeys } from '../db/columns';
+
+export const tombstones = pgTable(
+  'tombstones',
+  { ...syncedColumns(), collection: text().$type<CollectionName>().notNull(), recordId: uuid().notNull() },
+  syncedKeys,
+);
+
+/** The answer given to a write with an idempotency key, which is the row's id. */
+export const receipts = pgTable(
+  'receipts',
+  { ...companyColumns(), memberId: uuid().notNull(), call: text().notNull(), response: json().notNull() },
+  (table) => [companyKey(table)],
+);

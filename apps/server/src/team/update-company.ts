@@ -1,0 +1,38 @@
+import { billingSettings } from '@crm/domain/company/records';
+import type { Company, CompanyInput, CompanySettings } from '@crm/domain/company/records';
+import { scheduleShapeProblem } from '@crm/domain/estimates/blockers';
+import { sql } from 'drizzle-orm';
+import { companyOf, demand } from '../context';
+import type { CompanyContext, StaffContext } from '../context';
+import { onlyRow } from '../db/database';
+import { invalid } from '../http/refusal';
+import { companies } from './tables';
+
+type Columns = Pick<CompanyInput, 'name' | 'trade' | 'currency' | 'timezone'>;
+
+export async function saveSettings(
+  ctx: CompanyContext,
+  settings: Partial<CompanySettings>,
+  columns: Columns = {},
+) {
+  const merged = sql`${companies.settings} || ${JSON.stringify(settings)}::text::jsonb`;
+  return companyOf(
+    onlyRow(
+      await ctx.tx
+        .update(companies)
+        .set({ ...columns, settings: merged })
+        .returning(),
+    ),
+  );
+}
+
+export async function updateCompany(ctx: StaffContext, input: CompanyInput): Promise<Company> {
+  const { name, trade, currency, timezone, ...settings } = input;
+  const ownersAlone = [...billingSettings.keyof().options, 'currency'] as const;
+  if (ownersAlone.some((key) => input[key] !== undefined && input[key] !== ctx.company[key]))
+    demand(ctx, 'billing');
+
+  const problem = settings.paymentSchedule && scheduleShapeProblem(settings.paymentSchedule);
+  if (problem) throw invalid(problem.message, 'paymentSchedule');
+  return saveSettings(ctx, settings, { name, trade, currency, timezone });
+}

@@ -1,0 +1,35 @@
+import type { memberInput } from '@crm/domain/people/members';
+import { eq } from 'drizzle-orm';
+import type * as z from 'zod';
+import { sessions } from '../accounts/tables';
+import { demand } from '../context';
+import type { StaffContext } from '../context';
+import { onlyRow } from '../db/database';
+import { conflict } from '../http/refusal';
+import { getRow } from '../sync/source';
+import { accessChanged, ownerIds } from './members';
+import { memberSource } from './sources';
+import { members } from './tables';
+
+export async function updateMember(ctx: StaffContext, id: string, input: z.output<typeof memberInput>) {
+  const before = await getRow(ctx, memberSource, id);
+  const { role = before.role, active = before.active } = input;
+  const changesAccess = role !== before.role || active !== before.active;
+  if (changesAccess) demand(ctx, 'team.manage');
+
+  const member = onlyRow(
+    await ctx.tx
+      .update(members)
+      .set({ ...input, role })
+      .where(eq(members.id, id))
+      .returning(),
+  );
+  if (changesAccess) {
+    if ((await ownerIds(ctx)).length === 0) {
+      throw conflict('last_owner', 'A company needs an owner. Make someone else an owner first.');
+    }
+    await accessChanged(ctx, [id]);
+    if (!active) await ctx.tx.delete(sessions).where(eq(sessions.userId, member.userId));
+  }
+  return member;
+}
