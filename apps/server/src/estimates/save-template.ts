@@ -1,0 +1,27 @@
+import { blankContent } from '@crm/domain/estimates/content';
+import type { EstimateContent } from '@crm/domain/estimates/content';
+import type { Template } from '@crm/domain/estimates/records';
+import { eq } from 'drizzle-orm';
+import type { CompanyContext } from '../context';
+import { onlyRow } from '../db/database';
+import { invalid } from '../http/refusal';
+import { mediaKeysOf } from './media-keys';
+import { templates } from './tables';
+
+export async function saveTemplate(
+  ctx: CompanyContext,
+  id: string,
+  input: { name?: string; content?: EstimateContent },
+): Promise<Template> {
+  const [before] = await ctx.tx.select().from(templates).where(eq(templates.id, id));
+  const name = input.name ?? before?.name;
+  if (name === undefined) throw invalid('Name the template', 'name');
+  const content = input.content ?? before?.content ?? blankContent;
+  const values = { name, content, mediaKeys: mediaKeysOf(content) };
+  const saved = await ctx.tx
+    .insert(templates)
+    .values({ ...values, id })
+    .onConflictDoUpdate({ target: [templates.companyId, templates.id], set: values })
+    .returning();
+  return onlyRow(saved);
+}
