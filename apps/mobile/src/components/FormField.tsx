@@ -9,16 +9,18 @@ interface FormFieldProps<Values extends FieldValues, Output>
     Pick<DecimalFieldProps, 'schema' | 'signed'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** A field whose error typing here can mend. */
+  alsoChecks?: FieldPath<Values>;
   kind?: FieldProps['kind'] | 'money' | 'decimal';
 }
 
 /** A field of a react-hook-form form. A blank is ''; a wrong number reaches the form's schema as typed. */
 export function FormField<Values extends FieldValues, Output>(props: FormFieldProps<Values, Output>) {
-  const { control, name, kind, schema, signed, ...rest } = props;
+  const { control, name, alsoChecks, kind, schema, signed, ...rest } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: alsoChecks } });
   const shared = { ref, onBlur, value: String(value ?? ''), error: fieldState.error?.message, ...rest };
 
   if (kind !== 'money' && kind !== 'decimal')

@@ -3,7 +3,7 @@ import { useOnline } from '@/api/connection';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
-import { syncNow } from '@/offline/sync';
+import { syncNow, useSyncError } from '@/offline/sync';
 import { signOut } from '@/session/session';
 import { Centred } from './Centred';
 
@@ -12,6 +12,7 @@ const PATIENCE_MS = 15_000;
 /** Stands in for the app until this device holds its first copy of the company. */
 export function FirstSync() {
   const online = useOnline();
+  const failure = useSyncError();
   const [slow, setSlow] = useState(false);
 
   useEffect(() => {
@@ -20,7 +21,7 @@ export function FirstSync() {
     return () => clearTimeout(timer);
   }, [slow]);
 
-  if (online && !slow) return <Loading label="Loading your company…" />;
+  if (online && !slow && !failure) return <Loading label="Loading your company…" />;
 
   function retry() {
     setSlow(false);
@@ -32,7 +33,7 @@ export function FirstSync() {
       <EmptyState
         icon="cloud-off-outline"
         tone="warning"
-        title={online ? 'This is taking a while' : 'Can’t reach the server'}
+        title={online ? (failure ?? 'This is taking a while') : 'Can’t reach the server'}
         message="This device needs a connection once, to copy your company’s records."
         action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
       >

@@ -4,18 +4,20 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { queryClient } from '@/api/query-client';
 import { Overlays } from '@/components/Overlays';
+import { forgetLastKnown } from '@/offline/last-known';
 import { startSession, useSession } from '@/session/session';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
-  const restoring = useSession(({ status }) => status === 'loading');
+  const status = useSession((session) => session.status);
 
   useEffect(() => startSession(), []);
   useEffect(() => {
-    if (!restoring) SplashScreen.hide();
-  }, [restoring]);
+    if (status !== 'loading') SplashScreen.hide();
+    if (status === 'signedOut') void forgetLastKnown();
+  }, [status]);
 
   return (
     <ThemeProvider>

@@ -23,7 +23,7 @@ export function CreateCompanyScreen() {
   const status = useSession((session) => session.status);
   const form = useForm({
     resolver: zodResolver(newCompany),
-    defaultValues: { name: '', trade: '', currency: 'USD', timezone: deviceTimeZone() },
+    defaultValues: { name: '', trade: '', currency: 'USD' as const, timezone: deviceTimeZone() },
   });
   const { submit, saving, problem } = useSubmit(form, createCompany);
 

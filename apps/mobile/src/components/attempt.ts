@@ -1,0 +1,14 @@
+import { errorMessage } from '@/api/errors';
+import { toast } from './toast';
+
+/** Runs a one-tap action and reports how it went in a toast. Resolves to whether it worked. */
+export async function attempt(action: () => Promise<unknown>, done?: string): Promise<boolean> {
+  try {
+    await action();
+    if (done) toast.success(done);
+    return true;
+  } catch (error) {
+    toast.error(errorMessage(error));
+    return false;
+  }
+}

@@ -1,0 +1,3 @@
+/** "1 job", "3 jobs". */
+export const countOf = (count: number, noun: string): string =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
