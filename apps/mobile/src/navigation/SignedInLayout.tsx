@@ -1,5 +1,5 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChromeContext } from '@/components/chrome';
 import { Loading } from '@/components/Loading';
@@ -14,7 +14,8 @@ import { SideRail } from './SideRail';
 
 const chrome = { strip: <OfflineStrip />, clearance: 0 };
 
-export function SignedInLayout() {
+/** Its children mount once the mirror and the navigator are ready. */
+export function SignedInLayout({ children }: { children: ReactNode }) {
   const status = useSession((session) => session.status);
   const ready = useMirrorReady();
   const wide = useIsWide();
@@ -36,6 +37,7 @@ export function SignedInLayout() {
         {wide && <SideRail />}
         <View style={{ flex: 1 }}>
           <Stack screenOptions={{ headerShown: false }} screenLayout={guardByRole} />
+          {children}
         </View>
       </View>
     </ChromeContext>

@@ -78,6 +78,7 @@ const guarded: { path: string; permission: Permission }[] = [
   ...places,
   { path: '/change-orders', permission: 'changeOrders.read' },
   { path: '/pricebook/new', permission: 'pricebook.edit' },
+  { path: '/pricebook/categories', permission: 'pricebook.edit' },
 ];
 
 /** A screen needs the permission of every place that it lies within. */

@@ -1,1 +1,15 @@
-export { SignedInLayout as default } from '@/navigation/SignedInLayout';
+import { useReopenDraft } from '@/estimates/editor/hooks/useReopenDraft';
+import { SignedInLayout } from '@/navigation/SignedInLayout';
+
+function DraftReopener() {
+  useReopenDraft();
+  return null;
+}
+
+export default function Layout() {
+  return (
+    <SignedInLayout>
+      <DraftReopener />
+    </SignedInLayout>
+  );
+}
