@@ -4,12 +4,13 @@ import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'no
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { browserBuild } from '@crm/server/runtime/browser-script';
+import { writeServiceWorker } from '../apps/mobile/service-worker/write.mjs';
 import manifest from '../package.json';
 import { expoEnv, run } from './shell';
 
 const NOT_SOURCE =
   /^(node_modules|dist|ios|android|testing|expo-env\.d\.ts|\..*)$|\.test\.tsx?$|\.tsbuildinfo$/;
-const SHARED_SOURCES = ['packages/domain', 'packages/contract', 'scripts'];
+const SHARED_SOURCES = ['packages/domain', 'packages/contract'];
 
 function filesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -21,7 +22,11 @@ function filesUnder(folder: string): string[] {
 
 async function whenStale(app: string, build: (dist: string) => Promise<void> | void): Promise<void> {
   const hash = createHash('sha256');
-  for (const file of ['package-lock.json', ...[app, ...SHARED_SOURCES].flatMap(filesUnder)]) {
+  for (const file of [
+    'package-lock.json',
+    'scripts/build.ts',
+    ...[app, ...SHARED_SOURCES].flatMap(filesUnder),
+  ]) {
     hash.update(file).update(readFileSync(file));
   }
   const digest = hash.digest('hex');
@@ -57,6 +62,7 @@ async function buildServer(outdir: string): Promise<void> {
 
 function buildWebApp(dist: string): void {
   run('npx expo export --platform web', expoEnv, 'apps/mobile');
+  writeServiceWorker(dist);
   for (const name of readdirSync(dist, { recursive: true, encoding: 'utf8' })) {
     if (!/\.(js|css|ttf)$/.test(name)) continue;
     const file = path.join(dist, name);

@@ -2,18 +2,30 @@
 import { buildAll } from './build';
 import { run } from './shell';
 
-export const commands: Record<string, (args: string[]) => Promise<string[] | undefined>> = {
-  async build() {
-    await buildAll();
-    return undefined;
+async function installChromium(): Promise<void> {
+  (await import('./chromium')).installChromiumIfMissing();
+}
+
+const commands: Record<string, (args: string[]) => Promise<string[] | undefined>> = {
+  build: async () => undefined,
+  start: async (args) => (args.length > 0 ? args : ['start']),
+  async phone() {
+    (await import('./phone')).serveToPhones();
+    return ['start'];
   },
-  async start(args) {
-    await buildAll();
-    return args.length > 0 ? args : ['start'];
+  async test() {
+    await installChromium();
+    run('npx vitest run');
+    run('npx jest', {}, 'apps/mobile');
+    run('npx playwright test');
   },
   async bench(args) {
-    await buildAll();
+    await installChromium();
     run(`npx tsx bench/run.ts ${args.join(' ')}`);
-    return undefined;
   },
 };
+
+export async function runCommand([name = '', ...args]: string[]): Promise<string[] | undefined> {
+  await buildAll();
+  return commands[name]?.(args);
+}

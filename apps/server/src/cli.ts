@@ -1,20 +1,34 @@
-import { signUpPolicy } from './accounts/sign-up';
+#!/usr/bin/env node
 import { readConfig, SetupError } from './config';
-import { openDatabase } from './db/open';
-import { startServer } from './server';
+import type { Config } from './config';
+import { backup, resetPassword, restore, start } from './operations/commands';
+
+const USAGE = `Usage:
+  contractor-crm start                  Serve the API, the portal and the web app
+  contractor-crm backup FILE            Save all rows and media, also while the server runs
+  contractor-crm restore FILE           Load a backup into an empty database
+  contractor-crm reset-password EMAIL   Print a link that sets a new password`;
+
+const commands: Record<string, (config: Config, argument: string) => Promise<void>> = {
+  start,
+  backup,
+  restore,
+  'reset-password': resetPassword,
+};
+
+const [name = '', ...args] = process.argv.slice(2);
+const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+
+if (!command || args.length !== command.length - 1) {
+  console.log(USAGE);
+  process.exit(['help', '--help', '-h'].includes(name) ? 0 : 2);
+}
 
 try {
-  const config = readConfig(process.env);
-  const database = await openDatabase(config);
-  const server = await startServer({ config, database });
-  console.log(`Contractor CRM is running at ${server.services.publicUrl()}`);
-  if ((await signUpPolicy(server.services)).needsSetupCode)
-    console.log(`Set-up code: ${server.services.setupCode}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close().then(() => database.close()));
-  }
+  await command(readConfig(process.env), args[0] ?? '');
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error;
+  // A folder or file that cannot be used is the operator's to mend too, and the system's line says why.
+  if (!(error instanceof SetupError || (error instanceof Error && 'syscall' in error))) throw error;
   console.error(error.message);
   process.exit(1);
 }

@@ -43,6 +43,8 @@ export function readConfig(env: Record<string, string | undefined>) {
     port: data.PORT,
     host: data.HOST,
     dataDir: path.resolve(data.DATA_DIR),
+    mediaDir: path.resolve(data.DATA_DIR, 'media'),
+    databaseDir: path.resolve(data.DATA_DIR, 'database'),
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,

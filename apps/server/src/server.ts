@@ -1,6 +1,5 @@
 // Puts the server together.
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import { loadSecrets } from './accounts/secrets';
 import { areas } from './areas';
 import { SetupError } from './config';
@@ -47,7 +46,7 @@ function localUrl({ address, port }: AddressInfo): string {
 
 export async function startServer({ config, database, clock }: ServerOptions): Promise<RunningServer> {
   const now = clock ?? (() => new Date());
-  const { signingKey, setupCode } = await loadSecrets(database);
+  const { signingKey, setupCode, historyId } = await loadSecrets(database);
   const every = (
     intervalMs: number,
     name: string,
@@ -66,9 +65,10 @@ export async function startServer({ config, database, clock }: ServerOptions): P
     now,
     areas,
     setupCode,
+    historyId,
     publicUrl: () => config.publicUrl ?? url,
     sealer: createSealer(signingKey, now),
-    mediaStore: diskMediaStore(path.join(config.dataDir, 'media')),
+    mediaStore: diskMediaStore(config.mediaDir),
     messenger: await createMessenger(config),
     courier: every(MINUTE / 2, 'delivering messages', deliverDue),
     scheduler: every(5 * MINUTE, 'scheduler', runTasks),

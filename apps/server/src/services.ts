@@ -15,6 +15,7 @@ export interface Services {
   publicUrl(): string;
   sealer: Sealer;
   setupCode: string;
+  historyId: string;
   mediaStore: MediaStore;
   messenger: Messenger;
   areas: readonly Area[];

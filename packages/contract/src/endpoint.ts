@@ -56,6 +56,9 @@ export type ParamNames<Path extends string> = Path extends `${string}:${infer Na
     ? Name
     : never;
 
+export const paramNamesOf = ({ path }: Endpoint): string[] =>
+  [...path.matchAll(/:(\w+)/g)].map(([, name = '']) => name);
+
 export const done = z.object({ ok: z.literal(true) });
 export const link = z.object({ url: f.out.text });
 

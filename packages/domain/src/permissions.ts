@@ -39,6 +39,7 @@ const table = {
   'team.manage': row('all', 'none', 'none', 'none'),
   billing: row('all', 'none', 'none', 'none'),
   refunds: row('all', 'none', 'none', 'none'),
+  export: row('all', 'none', 'none', 'none'),
 } satisfies Record<string, Record<Role, Reach>>;
 
 export type Permission = keyof typeof table;

@@ -11,7 +11,10 @@ import { findUser } from './sign-in';
 import { sessions, users } from './tables';
 
 /** A link that sets a new password, once, within the hour. Null when no account has the address. */
-export async function passwordResetUrl(services: Services, email: string): Promise<string | null> {
+export async function passwordResetUrl(
+  services: Pick<Services, 'database' | 'now' | 'publicUrl'>,
+  email: string,
+): Promise<string | null> {
   const user = await findUser(services, email);
   if (!user) return null;
   const token = randomToken();

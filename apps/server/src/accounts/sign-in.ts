@@ -4,7 +4,7 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { users } from './tables';
 
-export async function findUser({ database }: Services, email: string) {
+export async function findUser({ database }: Pick<Services, 'database'>, email: string) {
   const [user] = await database.unsafe.select().from(users).where(eq(users.email, email));
   return user;
 }

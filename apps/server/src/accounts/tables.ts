@@ -32,4 +32,6 @@ export const serverSecrets = pgTable('server_secrets', {
   id: boolean().primaryKey().default(true),
   signingKey: text().notNull(),
   setupCode: text().notNull(),
+  /** A restore replaces it, so that devices which are ahead of the backup copy everything afresh. */
+  historyId: uuid().notNull().defaultRandom(),
 });

@@ -21,7 +21,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export const migrationsFolder = serverPath('migrations');
+export const allMigrations = serverPath('migrations');
 export const drizzleOptions = { casing: 'snake_case' } as const;
 
 /** The row of a statement that always returns one. */

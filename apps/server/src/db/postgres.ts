@@ -3,13 +3,16 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupError } from '../config';
 import { logFault } from '../runtime/log';
-import { drizzleOptions, migrationsFolder } from './database';
+import { allMigrations, drizzleOptions } from './database';
 import type { Database, Db } from './database';
 import { scopingScript } from './scoping';
 
 const MIGRATION_LOCK = 7_265_771;
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+export async function openPostgres(
+  connectionString: string,
+  migrationsFolder = allMigrations,
+): Promise<Database> {
   const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 15_000 });
   // Without listeners, a connection that drops would end the process.
   pool.on('connect', (client) => client.on('error', (error) => logFault('database connection', error)));

@@ -1,6 +1,6 @@
 // The path of every API request: authenticate, parse, open the transaction, check the permission and the
 // idempotency key, run the use case, and shape its output for the caller.
-import { shapeFor } from '@crm/contract/endpoint';
+import { paramNamesOf, shapeFor } from '@crm/contract/endpoint';
 import type { Endpoint } from '@crm/contract/endpoint';
 import * as f from '@crm/domain/fields';
 import { audienceOf } from '@crm/domain/permissions';
@@ -30,8 +30,8 @@ interface Answer {
 
 type Dispatch = (request: FastifyRequest, reply: FastifyReply) => Promise<Answer>;
 
-export function paramsSchema({ path }: Endpoint) {
-  const names = [...path.matchAll(/:(\w+)/g)].map(([, name = '']) => name);
+function paramsSchema(endpoint: Endpoint) {
+  const names = paramNamesOf(endpoint);
   return z.object(Object.fromEntries(names.map((name) => [name, name === 'token' ? f.out.text : f.id])));
 }
 

@@ -28,7 +28,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
 
   app.setNotFoundHandler((request, reply) => {
     const isAppRoute =
-      /^(GET|HEAD)$/.test(request.method) && !/^\/(api|p|files|_expo|assets)\//.test(request.url);
+      /^(GET|HEAD)$/.test(request.method) && !/^\/(api|p|files|exports|_expo|assets)\//.test(request.url);
     if (isBuilt && isAppRoute) return reply.sendFile('index.html');
     throw new Refusal(404, 'not_found', 'There is nothing at this address');
   });

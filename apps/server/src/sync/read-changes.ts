@@ -95,10 +95,10 @@ async function readRemovals(ctx: StaffContext, since: number, through: number): 
 }
 
 export async function readChanges(ctx: StaffContext, token: string | undefined): Promise<SyncPage> {
-  const { sealer } = ctx.services;
+  const { sealer, historyId } = ctx.services;
   const { id, role, epoch } = ctx.member;
-  // A cursor from before a change of access, or from a release with other collections, no longer opens.
-  const purpose = `sync ${id} ${epoch} ${Object.keys(collections).join()}`;
+  // A cursor from before a change of access or a restore, or from a release with other collections, no longer opens.
+  const purpose = `sync ${historyId} ${id} ${epoch} ${Object.keys(collections).join()}`;
   const cursor = token ? sealer.open<Cursor>(purpose, token) : null;
   const { since, round }: Cursor = cursor ?? { since: 0 };
 
