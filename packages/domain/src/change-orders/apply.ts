@@ -1,0 +1,62 @@
+// Where the money of an approved change order goes.
+import { stretchOf } from '../invoices/amounts';
+import type { BillLine } from '../invoices/amounts';
+import type { Invoice } from '../invoices/records';
+import { amountsOf, isUnbilled } from '../jobs/milestones';
+import type { JobMilestone } from '../jobs/milestones';
+import { greater, isNegative, isPositive, isZero, negate, subtract, ZERO } from '../money';
+import type { Decimal } from '../money';
+
+export type ChangeLine = BillLine & { changeOrderId: string };
+
+export interface AppliedChange {
+  /** A change order that gets an invoice of its own is added here as a milestone, with its own id. */
+  milestones: JobMilestone[];
+  credits: { invoiceId: string; credit: BillLine }[];
+  /** What nothing unpaid was left to absorb. Its amounts are negative. */
+  surplus: BillLine | null;
+}
+
+const withLine = (milestone: JobMilestone, line: BillLine): JobMilestone => ({
+  ...milestone,
+  lines: [...milestone.lines, line],
+});
+
+function addCharge(change: ChangeLine, milestones: readonly JobMilestone[]): JobMilestone[] {
+  const final = milestones.filter(({ trigger }) => trigger !== 'change_order').at(-1);
+  if (final && isUnbilled(final)) {
+    return milestones.map((milestone) => (milestone === final ? withLine(final, change) : milestone));
+  }
+  const { changeOrderId: id, name } = change;
+  return [...milestones, { id, name, trigger: 'change_order', lines: [change], state: 'unbilled' }];
+}
+
+/** `invoices` are the job's, oldest first. */
+export function applyChange(
+  change: ChangeLine,
+  milestones: readonly JobMilestone[],
+  invoices: readonly Pick<Invoice, 'id' | 'balance'>[],
+): AppliedChange {
+  if (isZero(change.total) && isZero(change.subtotal)) {
+    return { milestones: [...milestones], credits: [], surplus: null };
+  }
+  if (!isNegative(change.total)) return { milestones: addCharge(change, milestones), credits: [], surplus: null };
+
+  let taken = ZERO;
+  function takeUpTo(room: Decimal): BillLine | null {
+    if (!isPositive(room) || taken === change.total) return null;
+    const from = taken;
+    taken = greater(change.total, subtract(taken, room));
+    return { ...change, ...stretchOf(change, from, taken) };
+  }
+
+  const reduced = [...milestones].reverse().map((milestone) => {
+    const line = isUnbilled(milestone) && takeUpTo(amountsOf(milestone).total);
+    return line ? withLine(milestone, line) : milestone;
+  });
+  const credits = [...invoices].reverse().flatMap(({ id, balance }) => {
+    const credit = takeUpTo(balance);
+    return credit ? [{ invoiceId: id, credit }] : [];
+  });
+  return { milestones: reduced.reverse(), credits, surplus: takeUpTo(negate(change.total)) };
+}

@@ -1,0 +1,47 @@
+// What a job bills: the schedule frozen at signing, with the change orders that have joined it since.
+import { addDays } from '../calendar';
+import type { Day } from '../calendar';
+import type { Milestone } from '../estimates/content';
+import type { MilestoneBill } from '../estimates/schedule';
+import { addUp } from '../invoices/amounts';
+import type { Amounts, BillLine } from '../invoices/amounts';
+import type { Invoice, VoidOutcome } from '../invoices/records';
+
+export interface JobMilestone {
+  id: string;
+  name: string;
+  /** "change_order" is an approved change order that came too late to join the final milestone. */
+  trigger: Milestone['trigger'] | 'change_order';
+  lines: BillLine[];
+  /** A milestone of 0.00 becomes "billed" without an invoice. */
+  state: 'unbilled' | 'billed' | 'written_off';
+}
+
+export const isUnbilled = ({ state }: JobMilestone): boolean => state === 'unbilled';
+
+export const amountsOf = ({ lines }: JobMilestone): Amounts => addUp(lines);
+
+export function freezeMilestones(bills: readonly MilestoneBill[]): JobMilestone[] {
+  return bills.map(({ milestoneId, name: typedName, trigger, ...amounts }, index) => {
+    const name = typedName || `Payment ${index + 1}`;
+    return { id: milestoneId, name, trigger, lines: [{ name, changeOrderId: null, ...amounts }], state: 'unbilled' };
+  });
+}
+
+/** A deposit is due at once, and everything else after the company's terms. */
+export const dueDateOf = ({ trigger }: JobMilestone, today: Day, termsDays: number): Day =>
+  trigger === 'on_sign' ? today : addDays(today, termsDays);
+
+/** The invoice's credits move onto its milestone, so that they are neither billed again nor written off. */
+export function afterVoiding(
+  milestones: readonly JobMilestone[],
+  invoice: Pick<Invoice, 'milestoneId' | 'credits'>,
+  outcome: VoidOutcome,
+): JobMilestone[] {
+  const state = outcome === 'bill_again' ? 'unbilled' : 'written_off';
+  return milestones.map((milestone) =>
+    milestone.id === invoice.milestoneId
+      ? { ...milestone, state, lines: [...milestone.lines, ...invoice.credits] }
+      : milestone,
+  );
+}
