@@ -1,5 +1,48 @@
-import { defineCollections, defineEndpoints } from '../endpoint';
+import * as f from '@crm/domain/fields';
+import { job, jobForField, jobForSales, jobInput, jobStatuses } from '@crm/domain/jobs/records';
+import * as z from 'zod';
+import { defineCollections, defineEndpoints, pageQuery, pagesOf } from '../endpoint';
 
-export const endpoints = defineEndpoints({});
+const jobShapes = { office: job, sales: jobForSales, field: jobForField };
 
-export const collections = defineCollections({});
+export const collections = defineCollections({ jobs: { permission: 'jobs.read', record: jobShapes } });
+
+export const endpoints = defineEndpoints({
+  listJobs: {
+    method: 'GET',
+    path: '/jobs',
+    summary: 'List jobs, newest first',
+    access: 'jobs.read',
+    query: pageQuery.extend({
+      status: z.enum([...jobStatuses, 'active']).optional(),
+      clientId: f.id.optional(),
+    }),
+    output: pagesOf(jobShapes),
+  },
+  getJob: { method: 'GET', path: '/jobs/:id', summary: 'Read a job', access: 'jobs.read', output: jobShapes },
+  updateJob: {
+    method: 'PATCH',
+    path: '/jobs/:id',
+    summary: 'Change a job; completing it bills all that is left',
+    access: 'jobs.manage',
+    write: 'queued',
+    body: jobInput,
+    output: job,
+  },
+  billMilestone: {
+    method: 'POST',
+    path: '/jobs/:id/milestones/:milestoneId/bill',
+    summary: 'Make and send a milestone’s invoice',
+    access: 'invoices',
+    write: 'online',
+    output: job,
+  },
+  revokePortalLink: {
+    method: 'POST',
+    path: '/jobs/:id/revoke-link',
+    summary: 'Replace the portal link with a new one',
+    access: 'jobs.portalLink',
+    write: 'online',
+    output: jobShapes,
+  },
+});

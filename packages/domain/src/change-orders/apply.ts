@@ -40,7 +40,8 @@ export function applyChange(
   if (isZero(change.total) && isZero(change.subtotal)) {
     return { milestones: [...milestones], credits: [], surplus: null };
   }
-  if (!isNegative(change.total)) return { milestones: addCharge(change, milestones), credits: [], surplus: null };
+  if (!isNegative(change.total))
+    return { milestones: addCharge(change, milestones), credits: [], surplus: null };
 
   let taken = ZERO;
   function takeUpTo(room: Decimal): BillLine | null {

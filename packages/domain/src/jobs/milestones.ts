@@ -24,7 +24,13 @@ export const amountsOf = ({ lines }: JobMilestone): Amounts => addUp(lines);
 export function freezeMilestones(bills: readonly MilestoneBill[]): JobMilestone[] {
   return bills.map(({ milestoneId, name: typedName, trigger, ...amounts }, index) => {
     const name = typedName || `Payment ${index + 1}`;
-    return { id: milestoneId, name, trigger, lines: [{ name, changeOrderId: null, ...amounts }], state: 'unbilled' };
+    return {
+      id: milestoneId,
+      name,
+      trigger,
+      lines: [{ name, changeOrderId: null, ...amounts }],
+      state: 'unbilled',
+    };
   });
 }
 

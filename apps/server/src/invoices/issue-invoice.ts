@@ -1,0 +1,32 @@
+import { amountsOf, dueDateOf } from '@crm/domain/jobs/milestones';
+import type { JobMilestone } from '@crm/domain/jobs/milestones';
+import { isPositive } from '@crm/domain/money';
+import type { CompanyContext } from '../context';
+import { onlyRow } from '../db/database';
+import type { JobRow } from '../jobs/tables';
+import { nextNumber } from '../team/numbers';
+import { sendInvoice } from './messages';
+import { invoices } from './tables';
+
+/** Makes a milestone's invoice and sends it. One of 0.00 bills nothing. */
+export async function issueInvoice(ctx: CompanyContext, job: JobRow, milestone: JobMilestone): Promise<void> {
+  const amounts = amountsOf(milestone);
+  if (!isPositive(amounts.total)) return;
+  const issued = await ctx.tx
+    .insert(invoices)
+    .values({
+      ...amounts,
+      jobId: job.id,
+      clientId: job.clientId,
+      milestoneId: milestone.id,
+      number: await nextNumber(ctx, 'lastInvoiceNumber'),
+      title: milestone.name,
+      lines: milestone.lines,
+      balance: amounts.total,
+      currency: ctx.company.currency,
+      issueDate: ctx.today,
+      dueDate: dueDateOf(milestone, ctx.today, ctx.company.invoiceTermsDays),
+    })
+    .returning();
+  await sendInvoice(ctx, onlyRow(issued));
+}

@@ -1,0 +1,49 @@
+// Finders for a caller that has already been let in. They do not filter by member.
+import { eq } from 'drizzle-orm';
+import type { CompanyContext, PortalContext } from '../context';
+import { onlyRow } from '../db/database';
+import { notFound } from '../http/refusal';
+import { clients } from '../people/tables';
+import { portalLinks } from '../portal/tables';
+import { jobs } from './tables';
+import type { JobRow } from './tables';
+
+export const jobById = async (ctx: CompanyContext, id: string): Promise<JobRow> =>
+  onlyRow(await ctx.tx.select().from(jobs).where(eq(jobs.id, id)));
+
+export async function findJobOfEstimate(
+  ctx: CompanyContext,
+  estimateId: string,
+): Promise<JobRow | undefined> {
+  const [job] = await ctx.tx.select().from(jobs).where(eq(jobs.estimateId, estimateId));
+  return job;
+}
+
+export async function jobOfLink(ctx: PortalContext): Promise<JobRow> {
+  const job = await findJobOfEstimate(ctx, ctx.link.estimateId);
+  if (!job) throw notFound('job');
+  return job;
+}
+
+export const saveJob = async (ctx: CompanyContext, id: string, changes: Partial<JobRow>): Promise<JobRow> =>
+  onlyRow(await ctx.tx.update(jobs).set(changes).where(eq(jobs.id, id)).returning());
+
+export const portalUrlOf = (ctx: CompanyContext, token: string): string =>
+  `${ctx.services.publicUrl()}/p/${token}`;
+
+/** A job with whom to write to about it, and where to send them. */
+export async function jobContact(ctx: CompanyContext, jobId: string) {
+  const { job, client, token } = onlyRow(
+    await ctx.tx
+      .select({ job: jobs, client: clients, token: portalLinks.token })
+      .from(jobs)
+      .innerJoin(clients, eq(clients.id, jobs.clientId))
+      .leftJoin(portalLinks, eq(portalLinks.estimateId, jobs.estimateId))
+      .where(eq(jobs.id, jobId)),
+  );
+  const action = (label: string, tab: 'invoices' | 'changes' | 'progress') =>
+    token === null ? undefined : { label, url: `${portalUrlOf(ctx, token)}?tab=${tab}` };
+  return { job, client, action };
+}
+
+export type JobContact = Awaited<ReturnType<typeof jobContact>>;

@@ -1,0 +1,64 @@
+import { activeStatuses } from '@crm/domain/jobs/records';
+import { unpaidStatuses } from '@crm/domain/invoices/records';
+import { gt, inArray, or } from 'drizzle-orm';
+import type { CompanyContext } from '../context';
+import { invoices } from '../invoices/tables';
+import { portalLinks } from '../portal/tables';
+import { ratings } from '../ratings/tables';
+import { DAY, later } from '../runtime/durations';
+import { defineSource, within } from '../sync/source';
+import { theirJobs } from './access';
+import { portalUrlOf } from './rows';
+import { jobs } from './tables';
+
+/** Devices start with the jobs and invoices that are open, or that changed within this many days. */
+const MIRRORED_DAYS = 400;
+
+export const mirroredSince = (ctx: CompanyContext): string =>
+  later(ctx.now, -MIRRORED_DAYS * DAY).toISOString();
+
+/** On the jobs table: those in a device's first copy. */
+export const workingJobs = (ctx: CompanyContext) =>
+  or(
+    inArray(jobs.status, activeStatuses),
+    gt(jobs.updatedAt, mirroredSince(ctx)),
+    inArray(
+      jobs.id,
+      ctx.tx.select({ id: invoices.jobId }).from(invoices).where(inArray(invoices.status, unpaidStatuses)),
+    ),
+  );
+
+export const jobSource = defineSource('jobs', {
+  noun: 'job',
+  table: jobs,
+  visible: (ctx) => within(ctx, 'jobs.read', theirJobs(ctx)),
+  workingSet: workingJobs,
+  async present(ctx, rows) {
+    if (rows.length === 0) return [];
+    const links = await ctx.tx
+      .select()
+      .from(portalLinks)
+      .where(
+        inArray(
+          portalLinks.estimateId,
+          rows.map(({ estimateId }) => estimateId),
+        ),
+      );
+    const given = await ctx.tx
+      .select()
+      .from(ratings)
+      .where(
+        inArray(
+          ratings.jobId,
+          rows.map(({ id }) => id),
+        ),
+      );
+    const urls = new Map(links.map(({ estimateId, token }) => [estimateId, portalUrlOf(ctx, token)]));
+    const ratingsByJob = new Map(given.map((rating) => [rating.jobId, rating]));
+    return rows.map((row) => ({
+      ...row,
+      portalUrl: urls.get(row.estimateId) ?? null,
+      rating: ratingsByJob.get(row.id) ?? null,
+    }));
+  },
+});
