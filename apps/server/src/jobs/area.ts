@@ -2,10 +2,10 @@ import { endpoints } from '@crm/contract/areas/jobs';
 import { activeStatuses } from '@crm/domain/jobs/records';
 import { and, eq, inArray } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { replacePortalLink } from '../portal/links';
 import { listPage } from '../sync/list-page';
-import { getRecord, getRow, presentRow } from '../sync/source';
+import { getRecord, getRow, presentRow, touchRows } from '../sync/source';
 import { billMilestone } from './bill-milestones';
-import { revokePortalLink } from './revoke-link';
 import { jobSource } from './source';
 import { jobs } from './tables';
 import { updateJob } from './update-job';
@@ -31,7 +31,9 @@ export const area = defineArea(endpoints, {
       return presentRow(ctx, jobSource, await billMilestone(ctx, job, params.milestoneId));
     },
     async revokePortalLink(ctx, { params }) {
-      await revokePortalLink(ctx, await getRow(ctx, jobSource, params.id));
+      const job = await getRow(ctx, jobSource, params.id);
+      await replacePortalLink(ctx, job.estimateId);
+      await touchRows(ctx, jobs, eq(jobs.id, job.id));
       return getRecord(ctx, jobSource, params.id);
     },
   },

@@ -17,7 +17,7 @@ interface SignedContract {
   paymentSchedule: readonly Milestone[];
 }
 
-/** Makes the job and bills what is due on signing. The estimate's portal link must exist by now. */
+/** Makes the job and bills what is due on signing. */
 export async function openJob(
   ctx: CompanyContext,
   { pricing, paymentSchedule, ...contract }: SignedContract,

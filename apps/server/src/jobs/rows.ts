@@ -4,7 +4,7 @@ import type { CompanyContext, PortalContext } from '../context';
 import { onlyRow } from '../db/database';
 import { notFound } from '../http/refusal';
 import { clients } from '../people/tables';
-import { portalLinks } from '../portal/tables';
+import { portalUrlOf } from '../portal/links';
 import { jobs } from './tables';
 import type { JobRow } from './tables';
 
@@ -28,21 +28,20 @@ export async function jobOfLink(ctx: PortalContext): Promise<JobRow> {
 export const saveJob = async (ctx: CompanyContext, id: string, changes: Partial<JobRow>): Promise<JobRow> =>
   onlyRow(await ctx.tx.update(jobs).set(changes).where(eq(jobs.id, id)).returning());
 
-export const portalUrlOf = (ctx: CompanyContext, token: string): string =>
-  `${ctx.services.publicUrl()}/p/${token}`;
-
 /** A job with whom to write to about it, and where to send them. */
 export async function jobContact(ctx: CompanyContext, jobId: string) {
-  const { job, client, token } = onlyRow(
+  const { job, client } = onlyRow(
     await ctx.tx
-      .select({ job: jobs, client: clients, token: portalLinks.token })
+      .select({ job: jobs, client: clients })
       .from(jobs)
       .innerJoin(clients, eq(clients.id, jobs.clientId))
-      .leftJoin(portalLinks, eq(portalLinks.estimateId, jobs.estimateId))
       .where(eq(jobs.id, jobId)),
   );
-  const action = (label: string, tab: 'invoices' | 'changes' | 'progress') =>
-    token === null ? undefined : { label, url: `${portalUrlOf(ctx, token)}?tab=${tab}` };
+  const url = await portalUrlOf(ctx, job.estimateId);
+  const action = (label: string, tab: 'invoices' | 'changes' | 'progress') => ({
+    label,
+    url: `${url}?tab=${tab}`,
+  });
   return { job, client, action };
 }
 

@@ -3,12 +3,11 @@ import { unpaidStatuses } from '@crm/domain/invoices/records';
 import { gt, inArray, or } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { invoices } from '../invoices/tables';
-import { portalLinks } from '../portal/tables';
+import { portalUrls } from '../portal/links';
 import { ratings } from '../ratings/tables';
 import { DAY, later } from '../runtime/durations';
 import { defineSource, within } from '../sync/source';
 import { theirJobs } from './access';
-import { portalUrlOf } from './rows';
 import { jobs } from './tables';
 
 /** Devices start with the jobs and invoices that are open, or that changed within this many days. */
@@ -35,15 +34,10 @@ export const jobSource = defineSource('jobs', {
   workingSet: workingJobs,
   async present(ctx, rows) {
     if (rows.length === 0) return [];
-    const links = await ctx.tx
-      .select()
-      .from(portalLinks)
-      .where(
-        inArray(
-          portalLinks.estimateId,
-          rows.map(({ estimateId }) => estimateId),
-        ),
-      );
+    const urls = await portalUrls(
+      ctx,
+      rows.map(({ estimateId }) => estimateId),
+    );
     const given = await ctx.tx
       .select()
       .from(ratings)
@@ -53,7 +47,6 @@ export const jobSource = defineSource('jobs', {
           rows.map(({ id }) => id),
         ),
       );
-    const urls = new Map(links.map(({ estimateId, token }) => [estimateId, portalUrlOf(ctx, token)]));
     const ratingsByJob = new Map(given.map((rating) => [rating.jobId, rating]));
     return rows.map((row) => ({
       ...row,

@@ -5,6 +5,7 @@ import type { JobStatus, StatusChange } from '@crm/domain/jobs/records';
 import { ZERO } from '@crm/domain/money';
 import { index, integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, syncedColumns, syncedKeys } from '../db/columns';
+import { estimates } from '../estimates/tables';
 import { clients } from '../people/tables';
 import { members } from '../team/tables';
 
@@ -37,6 +38,7 @@ export const jobs = pgTable(
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.companyId, table.clientId),
     index().on(table.companyId, table.status),
+    belongsTo('jobs_estimate', table, table.estimateId, estimates),
     belongsTo('jobs_client', table, table.clientId, clients),
     belongsTo('jobs_author', table, table.authorId, members),
   ],
