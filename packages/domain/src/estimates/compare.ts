@@ -84,13 +84,3 @@ export function compareOptions<Line extends ComparableLine, AddOn extends Compar
     addOns: rowsOf(options.map(({ addOns }) => addOns)),
   };
 }
-
-/** The line that says most about each option: its first difference, else its first line. */
-export function headlines<Line extends ComparableLine>(
-  options: readonly { lines: readonly Line[]; addOns: readonly ComparableLine[] }[],
-): (Line | null)[] {
-  const { different } = compareOptions(options);
-  return options.map(
-    ({ lines }, column) => different.find(({ cells }) => cells[column])?.cells[column] ?? lines[0] ?? null,
-  );
-}
