@@ -32,7 +32,10 @@ function lineChanges(before: Line, after: Line): string[] {
     ...when(differs(before.description, after.description), `${name}: description changed`),
     ...when(differs(before.section, after.section), `${name}: section changed`),
     ...when(differs(before.photoKeys, after.photoKeys), `${name}: photos changed`),
-    ...when(before.taxable !== after.taxable || differs(before.taxNames, after.taxNames), `${name}: tax changed`),
+    ...when(
+      before.taxable !== after.taxable || differs(before.taxNames, after.taxNames),
+      `${name}: tax changed`,
+    ),
   ];
 }
 
@@ -48,7 +51,10 @@ function linesChanges(before: Option, after: Option): string[] {
     const old = linesOf(before).find(({ id }) => id === line.id) ?? takeNamesake(line);
     if (!old) return [`Added ${isAddOn ? 'the add-on ' : ''}${line.name}`];
     const moved = before.addOns.includes(old) !== isAddOn;
-    return [...when(moved, `${line.name} is now ${isAddOn ? 'an add-on' : 'included'}`), ...lineChanges(old, line)];
+    return [
+      ...when(moved, `${line.name} is now ${isAddOn ? 'an add-on' : 'included'}`),
+      ...lineChanges(old, line),
+    ];
   });
   return [...sentences, ...gone.map(({ name }) => `Removed ${name}`)];
 }
@@ -88,7 +94,9 @@ function optionsChanges(before: EstimateContent, after: EstimateContent): string
     ),
     ...onlyIn(news, olds).map(({ name }) => `Added the option ${name}`),
     ...onlyIn(olds, news).map(({ name }) => `Removed the option ${name}`),
-    ...kept.flatMap(({ old, now }) => when(isTiered && old.name !== now.name, `Renamed ${old.name} to ${now.name}`)),
+    ...kept.flatMap(({ old, now }) =>
+      when(isTiered && old.name !== now.name, `Renamed ${old.name} to ${now.name}`),
+    ),
     ...edits,
   ];
 }

@@ -74,11 +74,15 @@ function optionWarnings(content: EstimateContent, floor: Decimal | null): Warnin
       return found('empty_option', `${name} has no lines, and ${effect}`);
     }
     const twin = options.slice(0, index).find((earlier) => areAlike(earlier, option));
-    if (twin) return found('same_options', `${name} is the same as ${optionName(twin, options.indexOf(twin))}`);
+    if (twin)
+      return found('same_options', `${name} is the same as ${optionName(twin, options.indexOf(twin))}`);
     const { percent } = optionMargin(option);
     if (percent === null || floor === null || !isUnderFloor(percent, floor)) return [];
     const whose = options.length > 1 ? `The margin on ${name}` : 'The margin';
-    return found('low_margin', `${whose} is ${formatPercent(percent)}, under your ${formatPercent(floor)} floor`);
+    return found(
+      'low_margin',
+      `${whose} is ${formatPercent(percent)}, under your ${formatPercent(floor)} floor`,
+    );
   });
 }
 

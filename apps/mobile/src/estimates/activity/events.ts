@@ -28,6 +28,7 @@ const signedHow = {
 
 export function eventLook({ kind, revision }: EstimateEvent, { signature }: Estimate): EventLook {
   const look = looks[kind];
-  if (kind === 'signed' && signature) return { ...look, title: `${signedHow[signature.method]} by ${signature.name}` };
+  if (kind === 'signed' && signature)
+    return { ...look, title: `${signedHow[signature.method]} by ${signature.name}` };
   return kind === 'sent' && revision > 1 ? { ...look, title: `Revision ${revision} sent` } : look;
 }

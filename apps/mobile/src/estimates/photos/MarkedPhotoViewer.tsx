@@ -26,15 +26,33 @@ export function MarkedPhotoViewer({ photos, startAt, onClose }: MarkedPhotoViewe
       onClose={onClose}
       footer={
         <Row>
-          <IconButton icon="chevron-left" label="Previous photo" variant="secondary" disabled={index === 0} onPress={() => setIndex(index - 1)} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous photo"
+            variant="secondary"
+            disabled={index === 0}
+            onPress={() => setIndex(index - 1)}
+          />
           <Stack grow>
             <Text align="center">{photo.caption}</Text>
           </Stack>
-          <IconButton icon="chevron-right" label="Next photo" variant="secondary" disabled={index === photos.length - 1} onPress={() => setIndex(index + 1)} />
+          <IconButton
+            icon="chevron-right"
+            label="Next photo"
+            variant="secondary"
+            disabled={index === photos.length - 1}
+            onPress={() => setIndex(index + 1)}
+          />
         </Row>
       }
     >
-      <PhotoStage unmarked mediaKey={photo.key} label={photo.caption || title} marks={photo.marks ?? []} aspect={photo.aspect} />
+      <PhotoStage
+        unmarked
+        mediaKey={photo.key}
+        label={photo.caption || title}
+        marks={photo.marks ?? []}
+        aspect={photo.aspect}
+      />
     </Sheet>
   );
 }

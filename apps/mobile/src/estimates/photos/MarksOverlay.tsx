@@ -41,7 +41,13 @@ export function MarksOverlay({ marks, aspect, fit = 'cover' }: MarksOverlayProps
           <G key={index}>
             <Rect {...box} rx={radius} fill={markColours.ink} />
             {lines.map(({ text, x, y }) => (
-              <SvgText key={y} {...{ x, y, fontSize, fontFamily }} fontWeight="bold" textAnchor="middle" fill={markColours.edge}>
+              <SvgText
+                key={y}
+                {...{ x, y, fontSize, fontFamily }}
+                fontWeight="bold"
+                textAnchor="middle"
+                fill={markColours.edge}
+              >
                 {text}
               </SvgText>
             ))}

@@ -50,7 +50,8 @@ export function MarkupSheet({ note, index, count, onChange, onMove, onClose }: M
 
   function add(added: Mark[]) {
     if (added.length === 0) return;
-    if (marks.length >= limits.marksPerPhoto) return toast.error(`A photo holds ${limits.marksPerPhoto} marks at most.`);
+    if (marks.length >= limits.marksPerPhoto)
+      return toast.error(`A photo holds ${limits.marksPerPhoto} marks at most.`);
     onChange({ ...note, marks: [...marks, ...added], aspect });
   }
 
@@ -101,7 +102,15 @@ export function MarkupSheet({ note, index, count, onChange, onMove, onClose }: M
         <>
           {tool === 'text' && (
             <Row align="flex-end">
-              <Field grow autoFocus label="Words on the photo" maxLength={limits.nameLength} value={words} onChangeText={setWords} onSubmitEditing={keepWords} />
+              <Field
+                grow
+                autoFocus
+                label="Words on the photo"
+                maxLength={limits.nameLength}
+                value={words}
+                onChangeText={setWords}
+                onSubmitEditing={keepWords}
+              />
               <Button variant="soft" label="Add text" disabled={label.length === 0} onPress={keepWords} />
             </Row>
           )}
@@ -115,8 +124,22 @@ export function MarkupSheet({ note, index, count, onChange, onMove, onClose }: M
           <Row>
             {count > 1 && (
               <>
-                <Button variant="secondary" icon="arrow-left" label="Earlier" aria-label="Move earlier" disabled={index === 0} onPress={() => onMove(index - 1)} />
-                <Button variant="secondary" icon="arrow-right" label="Later" aria-label="Move later" disabled={index === count - 1} onPress={() => onMove(index + 1)} />
+                <Button
+                  variant="secondary"
+                  icon="arrow-left"
+                  label="Earlier"
+                  aria-label="Move earlier"
+                  disabled={index === 0}
+                  onPress={() => onMove(index - 1)}
+                />
+                <Button
+                  variant="secondary"
+                  icon="arrow-right"
+                  label="Later"
+                  aria-label="Move later"
+                  disabled={index === count - 1}
+                  onPress={() => onMove(index + 1)}
+                />
               </>
             )}
             <Button grow label="Done" onPress={close} />
@@ -131,7 +154,13 @@ export function MarkupSheet({ note, index, count, onChange, onMove, onClose }: M
         marks={[...marks, ...label, ...(sketch ? [sketch] : [])]}
         onAspect={setAspect}
         renderSurface={(frame) => (
-          <MarkupSurface frame={frame} tool={tool} onSketch={setSketch} onDraw={(mark) => add([mark])} onPlaceText={setWordsAt} />
+          <MarkupSurface
+            frame={frame}
+            tool={tool}
+            onSketch={setSketch}
+            onDraw={(mark) => add([mark])}
+            onPlaceText={setWordsAt}
+          />
         )}
       />
     </Sheet>

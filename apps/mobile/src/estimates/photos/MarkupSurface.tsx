@@ -16,7 +16,8 @@ interface MarkupSurfaceProps {
 }
 
 export function MarkupSurface({ frame, tool, onSketch, onDraw, onPlaceText }: MarkupSurfaceProps) {
-  const fraction = (value: number, whole: number) => Number(Math.min(1, Math.max(0, value / whole)).toFixed(4));
+  const fraction = (value: number, whole: number) =>
+    Number(Math.min(1, Math.max(0, value / whole)).toFixed(4));
   const onPhoto = ({ x, y }: DragPoint) => ({ x: fraction(x, frame.width), y: fraction(y, frame.height) });
 
   function markOf(points: DragPoint[]): Mark | null {

@@ -34,7 +34,11 @@ export function PhotoStage(props: PhotoStageProps) {
   const frame = { width, height: aspect ? width / aspect : room.height };
 
   return (
-    <View testID="photo-stage" style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View
+      testID="photo-stage"
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       <View style={[styles.frame, frame]}>
         <Photo
           {...{ mediaKey, label, unmarked }}

@@ -49,22 +49,52 @@ export function ActivitySheet({ estimate, onStep, onClose }: ActivitySheetProps)
       <Row wrap>
         {status !== 'signed' && (
           <>
-            <Button {...look} disabled={false} icon="send-outline" label="Send again" onPress={() => onStep('send')} />
-            <Button {...look} icon="draw-pen" label="Record acceptance" onPress={() => onStep('acceptance')} />
+            <Button
+              {...look}
+              disabled={false}
+              icon="send-outline"
+              label="Send again"
+              onPress={() => onStep('send')}
+            />
+            <Button
+              {...look}
+              icon="draw-pen"
+              label="Record acceptance"
+              onPress={() => onStep('acceptance')}
+            />
           </>
         )}
         <Button {...look} icon="eye-outline" label="See as client" onPress={openClientPage} />
         <Button {...look} icon="share-variant-outline" label="Share PDF" onPress={sharePdf} />
-        {canExtend(status) && <Button {...look} icon="calendar-arrow-right" label="Extend" onPress={() => onStep('extend')} />}
-        {canWithdraw(status) && <Button {...look} icon="cancel" label="Withdraw" loading={withdrawal.isPending} onPress={withdraw} />}
+        {canExtend(status) && (
+          <Button {...look} icon="calendar-arrow-right" label="Extend" onPress={() => onStep('extend')} />
+        )}
+        {canWithdraw(status) && (
+          <Button
+            {...look}
+            icon="cancel"
+            label="Withdraw"
+            loading={withdrawal.isPending}
+            onPress={withdraw}
+          />
+        )}
       </Row>
-      {!online && <Banner tone="neutral" icon="cloud-off-outline" title={NEEDS_CONNECTION} message="The dimmed actions, messages and revisions come back with it." />}
+      {!online && (
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          title={NEEDS_CONNECTION}
+          message="The dimmed actions, messages and revisions come back with it."
+        />
+      )}
       {portalUrl ? (
         <Section title="The client’s link">
           <PassLinkOn estimate={estimate} link={portalUrl} />
         </Section>
       ) : null}
-      {online && messages.error && <Banner tone="danger" title="Messages didn’t load" message={errorMessage(messages.error)} />}
+      {online && messages.error && (
+        <Banner tone="danger" title="Messages didn’t load" message={errorMessage(messages.error)} />
+      )}
       {messages.data && messages.data.length > 0 && (
         <Section title="Messages">
           <MessageResults messages={messages.data} />

@@ -40,12 +40,23 @@ export function EstimateActivity({ estimateId }: { estimateId: string }) {
   );
 }
 
-function Latest({ estimate, event, onPress }: { estimate: Estimate; event: EstimateEvent; onPress: () => void }) {
+function Latest({
+  estimate,
+  event,
+  onPress,
+}: {
+  estimate: Estimate;
+  event: EstimateEvent;
+  onPress: () => void;
+}) {
   const { timezone } = useCompany();
   const { space } = useTheme();
   const { status, expiresAt, hasUnsentChanges } = estimate;
   const { data: messages } = useEstimateMessages(estimate);
-  const undelivered = status === 'sent' && Boolean(messages?.length) && messages?.every((message) => message.status === 'failed');
+  const undelivered =
+    status === 'sent' &&
+    Boolean(messages?.length) &&
+    messages?.every((message) => message.status === 'failed');
   const look = eventLook(event, estimate);
   const validity = isOpen(status) && expiresAt ? ` · valid through ${formatDay(expiresAt, 'MMM D')}` : '';
 
@@ -55,12 +66,18 @@ function Latest({ estimate, event, onPress }: { estimate: Estimate; event: Estim
         {...look}
         aria-label={`Activity: ${look.title}`}
         subtitle={`${formatInstant(event.at, timezone)}${validity}`}
-        trailing={<Text variant="label" color="brandText">Activity</Text>}
+        trailing={
+          <Text variant="label" color="brandText">
+            Activity
+          </Text>
+        }
         onPress={onPress}
       />
       {(undelivered || hasUnsentChanges) && (
         <Row wrap style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-          {undelivered && <Chip tone="danger" icon="email-alert-outline" label="No message reached the client" />}
+          {undelivered && (
+            <Chip tone="danger" icon="email-alert-outline" label="No message reached the client" />
+          )}
           {hasUnsentChanges && <Chip tone="warning" icon="pencil-outline" label="Edits not sent yet" />}
         </Row>
       )}

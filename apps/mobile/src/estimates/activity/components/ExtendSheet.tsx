@@ -28,10 +28,25 @@ export function ExtendSheet({ estimate, onClose }: { estimate: Estimate; onClose
     <Sheet
       title="Extend the estimate"
       onClose={onClose}
-      footer={<Button label="Extend estimate" loading={isPending} onPress={() => mutate(day, { onSuccess })} />}
+      footer={
+        <Button label="Extend estimate" loading={isPending} onPress={() => mutate(day, { onSuccess })} />
+      }
     >
-      <Pills wrap label="Extend by" options={OFFERED_DAYS.map((days) => ({ value: addDays(from, days), label: `${days} more days` }))} value={day} onChange={setDay} />
-      <DateField label="Valid through" hint="The client’s link stays the same." min={today} value={day} error={error ? errorMessage(error) : undefined} onChange={setDay} />
+      <Pills
+        wrap
+        label="Extend by"
+        options={OFFERED_DAYS.map((days) => ({ value: addDays(from, days), label: `${days} more days` }))}
+        value={day}
+        onChange={setDay}
+      />
+      <DateField
+        label="Valid through"
+        hint="The client’s link stays the same."
+        min={today}
+        value={day}
+        error={error ? errorMessage(error) : undefined}
+        onChange={setDay}
+      />
     </Sheet>
   );
 }

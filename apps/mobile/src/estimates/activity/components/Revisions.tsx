@@ -23,7 +23,14 @@ export function Revisions({ estimate }: { estimate: Estimate }) {
   const cards = revisions.map(({ revision, sentAt, content: sent }, index) => {
     const before = revisions[index - 1];
     const changes = before ? changesBetween(before.content, sent) : ['The first version'];
-    return <Changes key={revision} title={`Revision ${revision}`} when={formatInstant(sentAt, timezone)} changes={changes} />;
+    return (
+      <Changes
+        key={revision}
+        title={`Revision ${revision}`}
+        when={formatInstant(sentAt, timezone)}
+        changes={changes}
+      />
+    );
   });
 
   return (
@@ -32,7 +39,10 @@ export function Revisions({ estimate }: { estimate: Estimate }) {
         <Changes
           title="Not sent yet"
           when={`The client still sees revision ${last.revision}`}
-          changes={changesBetween(last.content, { ...content, expiresAt: content.expiresAt ?? last.content.expiresAt })}
+          changes={changesBetween(last.content, {
+            ...content,
+            expiresAt: content.expiresAt ?? last.content.expiresAt,
+          })}
         />
       )}
       {cards.reverse()}

@@ -11,7 +11,12 @@ export function EstimateActions({ estimateId }: { estimateId: string }) {
   if (!estimate) return null;
   return (
     <Row>
-      <Button variant="secondary" label={estimate.status === 'signed' ? 'PDF' : 'Preview'} disabled={busy} onPress={openPdf} />
+      <Button
+        variant="secondary"
+        label={estimate.status === 'signed' ? 'PDF' : 'Preview'}
+        disabled={busy}
+        onPress={openPdf}
+      />
       <SendButton estimate={estimate} />
     </Row>
   );

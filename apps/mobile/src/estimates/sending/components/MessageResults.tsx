@@ -30,7 +30,12 @@ export function MessageResults({ messages }: { messages: readonly Notification[]
           trailing={<Chip {...results[status]} />}
           action={
             status === 'failed' && (
-              <IconButton icon="refresh" label={`Try ${to} again`} disabled={retry.isPending} onPress={() => retry.mutate(id)} />
+              <IconButton
+                icon="refresh"
+                label={`Try ${to} again`}
+                disabled={retry.isPending}
+                onPress={() => retry.mutate(id)}
+              />
             )
           }
         />

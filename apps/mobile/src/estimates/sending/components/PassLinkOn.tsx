@@ -19,8 +19,20 @@ export function PassLinkOn({ estimate, link }: { estimate: Estimate; link: strin
   return (
     <Stack gap="sm">
       <Row wrap>
-        <Button {...look} icon="message-text-outline" label="Text" aria-label="Text the link" onPress={() => composeText(phone, letter)} />
-        <Button {...look} icon="email-outline" label="Email" aria-label="Email the link" onPress={() => composeMail(email, letter)} />
+        <Button
+          {...look}
+          icon="message-text-outline"
+          label="Text"
+          aria-label="Text the link"
+          onPress={() => composeText(phone, letter)}
+        />
+        <Button
+          {...look}
+          icon="email-outline"
+          label="Email"
+          aria-label="Email the link"
+          onPress={() => composeMail(email, letter)}
+        />
         <Button {...look} icon="link-variant" label="Copy link" onPress={() => copyLink(link)} />
       </Row>
       <Text selectable variant="caption" color="muted" testID="portal-link">

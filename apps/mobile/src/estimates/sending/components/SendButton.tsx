@@ -17,11 +17,21 @@ export function SendButton({ estimate, grow }: { estimate: Estimate; grow?: bool
   return (
     <>
       {jobId ? (
-        <Button grow={grow} label="Open job" onPress={() => router.push({ pathname: '/jobs/[id]', params: { id: jobId } })} />
+        <Button
+          grow={grow}
+          label="Open job"
+          onPress={() => router.push({ pathname: '/jobs/[id]', params: { id: jobId } })}
+        />
       ) : (
-        <Button grow={grow} label={revision > 0 && !hasUnsentChanges ? 'Resend' : 'Send'} onPress={() => setSheet('send')} />
+        <Button
+          grow={grow}
+          label={revision > 0 && !hasUnsentChanges ? 'Resend' : 'Send'}
+          onPress={() => setSheet('send')}
+        />
       )}
-      {sheet === 'send' && <SendSheet estimate={estimate} onRecordAcceptance={() => setSheet('acceptance')} onClose={close} />}
+      {sheet === 'send' && (
+        <SendSheet estimate={estimate} onRecordAcceptance={() => setSheet('acceptance')} onClose={close} />
+      )}
       {sheet === 'acceptance' && <RecordAcceptanceSheet estimate={estimate} onClose={close} />}
     </>
   );

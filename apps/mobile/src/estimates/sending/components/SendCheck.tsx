@@ -69,10 +69,20 @@ export function SendCheck({ estimateId, blockers, warnings, onLeave }: SendCheck
   return (
     <Stack gap="sm" role={blockers.length > 0 ? 'alert' : undefined}>
       {blockers.map(({ message, place, optionId, lineId }) => (
-        <Finding key={`${message} ${optionId}`} tone="danger" message={message} fix={at({ place, optionId, lineId })} />
+        <Finding
+          key={`${message} ${optionId}`}
+          tone="danger"
+          message={message}
+          fix={at({ place, optionId, lineId })}
+        />
       ))}
       {warnings.map((warning) => (
-        <Finding key={`${warning.code} ${warning.optionId}`} tone="warning" message={warning.message} fix={fixFor(warning)} />
+        <Finding
+          key={`${warning.code} ${warning.optionId}`}
+          tone="warning"
+          message={warning.message}
+          fix={fixFor(warning)}
+        />
       ))}
     </Stack>
   );
@@ -82,7 +92,11 @@ function Finding({ tone, message, fix }: { tone: 'danger' | 'warning'; message: 
   const styles = useStyles();
   const { text, fill } = useTheme().tones[tone];
   return (
-    <Touchable aria-label={`${fix.label}: ${message}`} style={[styles.row, { backgroundColor: fill }]} onPress={fix.onPress}>
+    <Touchable
+      aria-label={`${fix.label}: ${message}`}
+      style={[styles.row, { backgroundColor: fill }]}
+      onPress={fix.onPress}
+    >
       <Icon name={tone === 'danger' ? 'alert-circle-outline' : 'alert-outline'} tint={text} />
       <Text style={[styles.message, { color: text }]}>{message}</Text>
       <Text variant="strong" style={[styles.fix, { color: text }]}>

@@ -47,13 +47,27 @@ export function SendForm({ estimateId, check: { blockers, warnings }, form, onLe
         <>
           <Stack gap="xs">
             {form.choices.map(({ channel, available, chosen, detail }) => (
-              <Checkbox key={channel} label={channelLabels[channel]} hint={detail} value={chosen} disabled={!available} onChange={(on) => form.choose(channel, on)} />
+              <Checkbox
+                key={channel}
+                label={channelLabels[channel]}
+                hint={detail}
+                value={chosen}
+                disabled={!available}
+                onChange={(on) => form.choose(channel, on)}
+              />
             ))}
           </Stack>
           {!form.hasChannel && (
             <Banner message="The server will send no message. You’ll get the link, to text or email from this device." />
           )}
-          <Field multiline label="Message" hint="The link to the estimate follows it." maxLength={limits.textLength} value={form.message} onChangeText={form.setMessage} />
+          <Field
+            multiline
+            label="Message"
+            hint="The link to the estimate follows it."
+            maxLength={limits.textLength}
+            value={form.message}
+            onChangeText={form.setMessage}
+          />
         </>
       )}
     </>

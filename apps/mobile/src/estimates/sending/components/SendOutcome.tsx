@@ -14,7 +14,9 @@ export function SendOutcome({ estimate }: { estimate: Estimate }) {
   const [reply] = useState(() => lastReply('sendEstimate', estimate.id));
   const { name } = useRecipient(estimate);
   const { data: latest } = useEstimateMessages(estimate);
-  const messages = (reply?.notifications ?? []).map((sent) => latest?.find(({ id }) => id === sent.id) ?? sent);
+  const messages = (reply?.notifications ?? []).map(
+    (sent) => latest?.find(({ id }) => id === sent.id) ?? sent,
+  );
   const link = reply?.portalUrl ?? estimate.portalUrl;
   const isOnItsWay = messages.some(({ status }) => status === 'sent' || status === 'queued');
 

@@ -36,7 +36,11 @@ export function SendSheet({ estimate, onRecordAcceptance, onClose }: SendSheetPr
   if (submitted) {
     const outcome = form.hasChannel ? 'Estimate sent' : 'Your link is ready';
     return (
-      <Sheet title={queued ? queuedTitle(queued, online) : outcome} footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
+      <Sheet
+        title={queued ? queuedTitle(queued, online) : outcome}
+        footer={<Button label="Done" onPress={onClose} />}
+        onClose={onClose}
+      >
         {queued ? (
           <QueuedSendBanner untitled estimateId={id} queued={queued} onLeave={onClose} />
         ) : (
@@ -53,16 +57,39 @@ export function SendSheet({ estimate, onRecordAcceptance, onClose }: SendSheetPr
       footer={
         <>
           {form.problem && <Banner tone="danger" message={form.problem} />}
-          {!online && !blocked && <Banner icon="cloud-off-outline" message="You’re offline. It will wait here and go by itself." />}
-          <Button icon="send" label="Send estimate" disabled={blocked} loading={form.sending} onPress={form.send} />
+          {!online && !blocked && (
+            <Banner icon="cloud-off-outline" message="You’re offline. It will wait here and go by itself." />
+          )}
+          <Button
+            icon="send"
+            label="Send estimate"
+            disabled={blocked}
+            loading={form.sending}
+            onPress={form.send}
+          />
         </>
       }
     >
       <SendForm estimateId={id} check={check} form={form} onLeave={onClose} />
       {!blocked && online && (
         <Row wrap>
-          <Button grow size="small" variant="secondary" icon="share-variant-outline" label="Share PDF" loading={pdf.busy} onPress={pdf.sharePdf} />
-          <Button grow size="small" variant="secondary" icon="draw-pen" label="Record acceptance" onPress={onRecordAcceptance} />
+          <Button
+            grow
+            size="small"
+            variant="secondary"
+            icon="share-variant-outline"
+            label="Share PDF"
+            loading={pdf.busy}
+            onPress={pdf.sharePdf}
+          />
+          <Button
+            grow
+            size="small"
+            variant="secondary"
+            icon="draw-pen"
+            label="Record acceptance"
+            onPress={onRecordAcceptance}
+          />
         </Row>
       )}
     </Sheet>

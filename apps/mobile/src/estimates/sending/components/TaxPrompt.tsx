@@ -35,8 +35,13 @@ export function TaxPrompt({ content, dispatch, onNoTax }: Editing & { onNoTax: (
       <Text variant="strong" color={hasRate ? 'text' : 'warningText'}>
         {hasRate ? 'Tax on this estimate' : 'No tax rate has been set'}
       </Text>
-      <TaxesEditor value={content.taxes} onChange={(taxes, typingIn) => dispatch({ type: 'setTaxes', taxes }, typingIn)} />
-      {maySetDefault && hasRate && <Checkbox label="Keep as the default for new estimates" value={keep} onChange={setKeep} />}
+      <TaxesEditor
+        value={content.taxes}
+        onChange={(taxes, typingIn) => dispatch({ type: 'setTaxes', taxes }, typingIn)}
+      />
+      {maySetDefault && hasRate && (
+        <Checkbox label="Keep as the default for new estimates" value={keep} onChange={setKeep} />
+      )}
       {maySetDefault && content.taxes.length === 0 && (
         <Button size="small" variant="ghost" label="We don’t charge tax" onPress={chargeNone} />
       )}

@@ -34,7 +34,10 @@ export function RecordAcceptanceSheet({ estimate, onClose }: { estimate: Estimat
   const choice = useChoice(view, estimate);
   const { accept, obstacle } = useAcceptance(estimate.id, content);
   const { name } = useRecipient(estimate);
-  const form = useForm({ resolver: zodResolver(evidence), defaultValues: { method: 'paper', name, note: '' } });
+  const form = useForm({
+    resolver: zodResolver(evidence),
+    defaultValues: { method: 'paper', name, note: '' },
+  });
   const { submit, saving, unsaved, problem } = useSubmit(form, async (values) => {
     if (!choice) return;
     await accept(choice, { ...values, note: values.note || null });
@@ -43,7 +46,9 @@ export function RecordAcceptanceSheet({ estimate, onClose }: { estimate: Estimat
   });
   if (!choice) return null;
   const { option, addOnIds, pricing } = choice;
-  const deposit = isPositive(pricing.dueOnSigning) ? ` and sends a ${formatMoney(pricing.dueOnSigning)} invoice` : '';
+  const deposit = isPositive(pricing.dueOnSigning)
+    ? ` and sends a ${formatMoney(pricing.dueOnSigning)} invoice`
+    : '';
   const refusal = obstacle ?? problem;
 
   return (
@@ -56,19 +61,32 @@ export function RecordAcceptanceSheet({ estimate, onClose }: { estimate: Estimat
           <Text variant="caption" color="muted">
             This creates the job{deposit}. An accepted estimate can’t be changed.
           </Text>
-          <Button label={`Accept for ${formatMoney(pricing.total)}`} disabled={obstacle !== null} loading={saving} onPress={submit} />
+          <Button
+            label={`Accept for ${formatMoney(pricing.total)}`}
+            disabled={obstacle !== null}
+            loading={saving}
+            onPress={submit}
+          />
         </>
       }
     >
       {estimate.hasUnsentChanges && (
-        <Banner tone="warning" message="This accepts your latest edits, which the client’s link doesn’t show yet." />
+        <Banner
+          tone="warning"
+          message="This accepts your latest edits, which the client’s link doesn’t show yet."
+        />
       )}
       <Controller
         control={form.control}
         name="method"
         render={({ field }) => (
           <FieldFrame label="How it was given">
-            <Segmented label="How it was given" options={methods} value={field.value} onChange={field.onChange} />
+            <Segmented
+              label="How it was given"
+              options={methods}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </FieldFrame>
         )}
       />
@@ -76,17 +94,33 @@ export function RecordAcceptanceSheet({ estimate, onClose }: { estimate: Estimat
         <FieldFrame label="Option">
           <Segmented
             label="Option"
-            options={view.options.map(({ id, label, totals }) => ({ value: id, label: label ?? '', detail: formatMoney(totals.total) }))}
+            options={view.options.map(({ id, label, totals }) => ({
+              value: id,
+              label: label ?? '',
+              detail: formatMoney(totals.total),
+            }))}
             value={option.id}
             onChange={choice.chooseOption}
           />
         </FieldFrame>
       )}
       {option.addOns.map(({ id, name: addOn, amount }) => (
-        <Checkbox key={id} label={addOn} hint={`${formatMoney(amount)} before tax`} value={addOnIds.includes(id)} onChange={(ticked) => choice.tick(id, ticked)} />
+        <Checkbox
+          key={id}
+          label={addOn}
+          hint={`${formatMoney(amount)} before tax`}
+          value={addOnIds.includes(id)}
+          onChange={(ticked) => choice.tick(id, ticked)}
+        />
       ))}
       <FormField control={form.control} name="name" kind="name" label="Accepted by" required />
-      <FormField control={form.control} name="note" label="Note" placeholder="Such as where the signed copy is filed" multiline />
+      <FormField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Such as where the signed copy is filed"
+        multiline
+      />
     </Sheet>
   );
 }

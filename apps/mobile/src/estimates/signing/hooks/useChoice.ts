@@ -20,7 +20,8 @@ interface Signed {
 export function useChoice(view: ClientView, { chosenOptionId, chosenAddOnIds }: Signed): Choice | null {
   const [optionId, chooseOption] = useState<string | null>(null);
   const [ticked, setTicked] = useState<string[]>([]);
-  const option = view.options.find(({ id }) => id === (chosenOptionId ?? optionId)) ?? firstChoice(view.options);
+  const option =
+    view.options.find(({ id }) => id === (chosenOptionId ?? optionId)) ?? firstChoice(view.options);
   if (!option) return null;
 
   const wanted = chosenOptionId ? chosenAddOnIds : ticked;
