@@ -60,6 +60,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   padded: { padding: space.lg, gap: space.md },
   flush: { overflow: 'hidden' },
   selected: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  flushTitle: { padding: space.lg, paddingBottom: space.sm },
+  flushTitle: { paddingHorizontal: space.lg, paddingVertical: space.md },
   title: { flexShrink: 1 },
 }));

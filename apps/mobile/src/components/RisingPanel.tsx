@@ -34,6 +34,8 @@ export function RisingPanel({ tall, onClose, children }: PanelProps) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        // Attached, it sits in a clipped box that a browser scrolls when focus lands in the rising sheet.
+        detached
         enablePanDownToClose
         enableContentPanningGesture={false}
         enableOverDrag={false}

@@ -42,7 +42,7 @@ const places = [
   place('/messages', 'Messages', 'Log of emails and texts', 'email-outline', 'info', 'messages'),
   place('/team', 'Team', 'Invitations, roles and hourly costs', 'account-hard-hat-outline', 'warning', 'team.costs'),
   place('/settings', 'Settings', 'Appearance and signing out', 'cog-outline', 'neutral', 'member'),
-  place('/settings/company', 'Company profile', 'Logo, contact details, currency and time zone', 'domain', 'success', 'settings', 'settings'),
+  place('/settings/company', 'Company profile', 'Logo, contacts, currency, time zone', 'domain', 'success', 'settings', 'settings'),
   place('/settings/estimates', 'Estimate defaults', 'Taxes, terms and payment schedule', 'file-cog-outline', 'purple', 'settings', 'settings'),
   place('/settings/reminders', 'Follow-ups and reminders', 'When clients hear from you', 'bell-ring-outline', 'warning', 'settings', 'settings'),
   place('/settings/reviews', 'Reviews', 'Ratings and your review link', 'star-outline', 'pink', 'settings', 'settings'),
