@@ -17,7 +17,7 @@ function wordsKey(thing: Partial<Identity>, has: ImportRow['has']): string {
   ].join('\n');
 }
 
-export class ItemIndex<Entry extends { id: string; values: Identity }> {
+export class ItemIndex<Entry extends { id: string; values: Identity & { archived: boolean } }> {
   private readonly entries = new Map<string, Set<Entry>>();
   private readonly shapes: ImportRow['has'][];
 
@@ -45,6 +45,7 @@ export class ItemIndex<Entry extends { id: string; values: Identity }> {
     for (const key of this.keysOf(entry)) this.entries.get(key)?.delete(entry);
   }
 
+  /** Archived items come last. */
   find({ values, has }: ImportRow): Entry[] {
     const idStates = values.sourceId ? [false] : [false, true];
     const codeStates = values.code ? [false] : [false, true];
@@ -56,7 +57,8 @@ export class ItemIndex<Entry extends { id: string; values: Identity }> {
     ];
     for (const keys of steps) {
       const found = keys.flatMap((key) => [...(this.entries.get(key) ?? [])]);
-      if (found.length > 0) return found;
+      if (found.length > 0)
+        return found.sort((a, b) => Number(a.values.archived) - Number(b.values.archived));
     }
     return [];
   }

@@ -10,8 +10,12 @@ export interface PhotoMatches<File, Target> {
   skipped: { file: File; reason: string }[];
 }
 
-/** File names cannot hold every character of a name, so only letters and digits count. */
-const keyOf = (text: string): string => wordsOf(text).join('').replace(/[./]/g, '');
+/** File names cannot hold every character of a name, so only its runs of letters and of digits count. */
+const keyOf = (text: string): string =>
+  wordsOf(text)
+    .join(' ')
+    .match(/\d+|[^\d ./]+/g)
+    ?.join(' ') ?? '';
 const stemOf = (fileName: string): string => fileName.replace(/\.[a-z]{3,4}$/i, '');
 const COPY_NUMBER = /(?:[\s_-]+\d{1,2}|\s*\(\d{1,2}\))$/;
 
@@ -34,7 +38,8 @@ export function matchPhotos<File extends { name: string }, Target extends Named>
 
   const filesByItem = new Map<Target, File[]>();
   const skipped: PhotoMatches<File, Target>['skipped'] = [];
-  const inOrder = [...files].sort((a, b) => byText(sortKey(stemOf(a.name)), sortKey(stemOf(b.name))));
+  const orderOf = ({ name }: File) => sortKey(keyOf(stemOf(name)));
+  const inOrder = [...files].sort((a, b) => byText(orderOf(a), orderOf(b)));
 
   for (const file of inOrder) {
     const stem = stemOf(file.name);

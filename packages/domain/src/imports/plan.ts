@@ -1,5 +1,6 @@
 // Decides what an import creates and updates. A preview shows this plan, and an import writes it.
-import { compare, ZERO } from '../money';
+import { compare } from '../money';
+import { blankItem } from '../pricebook/edits';
 import type { Item } from '../pricebook/records';
 import { ItemIndex } from './item-index';
 import type { ImportProblem } from './records';
@@ -27,20 +28,7 @@ export interface ImportPlan {
 
 type Entry = Pick<PlannedItem, 'id' | 'before' | 'values'>;
 
-const blankItem: ItemValues = {
-  name: '',
-  category: null,
-  description: null,
-  unit: null,
-  price: ZERO,
-  cost: null,
-  code: null,
-  defaultQty: '1',
-  taxable: true,
-  archived: false,
-  note: null,
-  sourceId: null,
-};
+const newItem = Object.fromEntries(importedFields.map((field) => [field, blankItem[field]])) as ItemValues;
 
 export const changedFields = ({ before, values }: Entry): ImportedField[] =>
   importedFields.filter((field) => before?.[field] !== values[field]);
@@ -59,56 +47,72 @@ function valuesFor({ id, before, values }: Entry, row: ImportRow): ItemValues {
   };
 }
 
+const TOTAL = /^(sub-?|grand )?totals?:?$/i;
+
 function whyNotNew({ values, has }: ImportRow): string | null {
   if (!values.name) return 'The row has no name, which a new item needs.';
+  if (TOTAL.test(values.name) && !values.code && !values.sourceId) return 'The row is a total, not an item.';
   return has.price ? null : 'No column is matched to Price, which a new item needs.';
 }
 
-export function planImport(
-  rows: readonly ImportRow[],
-  known: readonly KnownItem[],
-  newId: () => string,
-): ImportPlan {
-  const index = new ItemIndex<Entry>(rows);
-  for (const { id, ...values } of known) index.add({ id, before: values, values });
+/** Takes items and then rows a batch at a time, so that a server can answer others between batches. */
+export class ImportPlanner {
+  private readonly index: ItemIndex<Entry>;
+  private readonly firstRows = new Map<Entry, ImportRow>();
+  private readonly problems: ImportProblem[] = [];
 
-  const firstRows = new Map<Entry, ImportRow>();
-  const problems: ImportProblem[] = [];
+  constructor(
+    allRows: readonly ImportRow[],
+    private readonly newId: () => string,
+  ) {
+    this.index = new ItemIndex(allRows);
+  }
 
-  for (const row of rows) {
+  know(items: readonly KnownItem[]): void {
+    for (const { id, ...values } of items) this.index.add({ id, before: values, values });
+  }
+
+  take(rows: readonly ImportRow[]): void {
+    for (const row of rows) this.takeRow(row);
+  }
+
+  private takeRow(row: ImportRow): void {
     const report = (message: string, refused: boolean) =>
-      problems.push({ row: row.row, sheet: row.sheet, message, refused });
+      void this.problems.push({ row: row.row, sheet: row.sheet, message, refused });
 
-    const candidates = index.find(row);
-    const inUse = candidates.filter(({ values }) => !values.archived);
-    const [match, rival] = inUse.length > 0 ? inUse : candidates;
-    const refusal = rival
-      ? `The row fits ${candidates.length} items. Add a code, category or description to say which.`
-      : !match && whyNotNew(row);
-    if (refusal) {
-      report(refusal, true);
-      continue;
+    const [match, rival] = this.index.find(row);
+    if (rival && rival.values.archived === match?.values.archived) {
+      return report('The row fits several items. Add a code, category or description to say which.', true);
     }
+    const refusal = !match && whyNotNew(row);
+    if (refusal) return report(refusal, true);
 
-    if (match) index.remove(match);
-    const entry = match ?? { id: newId(), before: null, values: blankItem };
+    if (match) this.index.remove(match);
+    const entry = match ?? { id: this.newId(), before: null, values: newItem };
     entry.values = valuesFor(entry, row);
-    index.add(entry);
+    this.index.add(entry);
 
-    const first = firstRows.get(entry);
+    const first = this.firstRows.get(entry);
     if (first) {
       const where = first.sheet === row.sheet ? '' : ` of the sheet “${first.sheet}”`;
       report(`The same item as row ${first.row}${where}. The values of this row are used.`, false);
     } else {
-      firstRows.set(entry, row);
+      this.firstRows.set(entry, row);
     }
     if (!match && (row.values.price ?? row.priceOrCost) === undefined) {
       report('The price is blank, so the item comes in at 0.00.', false);
     }
   }
 
-  const planned = [...firstRows].map(([entry, { row, sheet }]) => ({ ...entry, row, sheet }));
-  const created = planned.filter(({ before }) => !before);
-  const updated = planned.filter((item) => item.before && changedFields(item).length > 0);
-  return { created, updated, unchanged: planned.length - created.length - updated.length, problems };
+  finish(): ImportPlan {
+    const planned = [...this.firstRows].map(([entry, { row, sheet }]) => ({ ...entry, row, sheet }));
+    const created = planned.filter(({ before }) => !before);
+    const updated = planned.filter((item) => item.before && changedFields(item).length > 0);
+    return {
+      created,
+      updated,
+      unchanged: planned.length - created.length - updated.length,
+      problems: this.problems,
+    };
+  }
 }

@@ -6,6 +6,8 @@ import { decimalMarks } from './amounts';
 export const importLimits = {
   sheets: 50,
   columns: 500,
+  /** In the rectangles that a workbook's sheets span, blank cells included. */
+  cells: 10_000_000,
   unzippedBytes: 150 * 1024 * 1024,
   /** How many created and how many updated rows a preview lists. Problems are all listed. */
   previewRows: 500,

@@ -4,43 +4,39 @@ import { errorMessage } from '@/api/errors';
 import { useCan } from '@/authorization/useCan';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import type { IconName } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { Loading } from '@/components/Loading';
-import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { useInstallStarter, useStarters } from '../hooks/useStarters';
+import { TaskCard } from './TaskCard';
 
-/** One tap adds the starter that fits the company's trade. Shows nothing to a role that cannot edit the pricebook. */
-export function StarterOffer() {
-  return useCan('pricebook.edit') ? <Offer /> : null;
+interface OfferProps {
+  /** Leaves the filled button to the screen's main action. */
+  quiet?: boolean;
 }
 
-function Offer() {
+/** One tap adds the starter that fits the company's trade. Shows nothing to a role that cannot edit the pricebook. */
+export function StarterOffer({ quiet }: OfferProps) {
+  return useCan('pricebook.edit') ? <Offer quiet={quiet} /> : null;
+}
+
+function Offer({ quiet }: OfferProps) {
   const { data: starters, error, refetch } = useStarters();
   const install = useInstallStarter();
   // The trades unfold in place, because the offer also stands inside the picker's sheet.
   const [choosing, setChoosing] = useState(false);
   const fitting = starters?.find(({ fitsTrade, installed }) => fitsTrade && !installed);
+  const contents = fitting ? `${fitting.summary}: ${fitting.itemCount} items` : 'Items for your trade';
 
   return (
-    <Card>
-      <Row align="flex-start">
-        <IconBadge name={fitting ? glyphOf(fitting) : 'book-open-variant'} size={48} />
-        <Stack grow gap="xs">
-          <Text variant="heading">Start from a ready-made pricebook</Text>
-          <Text color="muted">
-            {fitting ? `${fitting.summary}: ${fitting.itemCount} items` : 'Items for your trade'} with
-            descriptions, Good, Better and Best levels, and an estimate template. The prices are samples, and
-            stay marked until you set your own.
-          </Text>
-        </Stack>
-      </Row>
-
+    <TaskCard
+      icon={fitting ? glyphOf(fitting) : 'book-open-variant'}
+      tone="success"
+      title="Start from a ready-made pricebook"
+      text={`${contents} with descriptions, Good, Better and Best levels, and an estimate template. The prices are samples, and stay marked until you set your own.`}
+    >
       {!starters && !error && <Loading />}
       {!starters && error && (
         <Banner tone="warning" message={errorMessage(error)}>
@@ -55,6 +51,7 @@ function Offer() {
             <Button
               label={`Add ${fitting.trade} starter`}
               icon="plus"
+              variant={quiet ? 'secondary' : 'primary'}
               loading={install.isPending}
               onPress={() => install.mutate(fitting)}
             />
@@ -70,7 +67,7 @@ function Offer() {
           )}
         </Stack>
       )}
-    </Card>
+    </TaskCard>
   );
 }
 

@@ -1,0 +1,98 @@
+import type { ImportPreview, ImportProblem, PreviewRow } from '@crm/domain/imports/records';
+import { formatMoney } from '@crm/domain/money';
+import { categoryLabel } from '@crm/domain/pricebook/categories';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { makeStyles } from '@/theme/makeStyles';
+import { RowsCard } from './RowsCard';
+
+const placeOf = ({ row, sheet }: Pick<ImportProblem, 'row' | 'sheet'>) =>
+  sheet ? `${sheet}, row ${row}` : `Row ${row}`;
+
+/** A reason is shown whole, which a list row's subtitle would cut short. */
+export function ReasonRow({ title, reason }: { title: string; reason: string }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Divider />
+      <Stack gap="none" style={styles.reason}>
+        <Text variant="strong">{title}</Text>
+        <Text color="muted">{reason}</Text>
+      </Stack>
+    </>
+  );
+}
+
+export function Problems({ problems }: { problems: readonly ImportProblem[] }) {
+  const renderRow = (problem: ImportProblem, index: number) => (
+    <ReasonRow key={index} title={placeOf(problem)} reason={problem.message} />
+  );
+  return (
+    <>
+      <RowsCard
+        title="Refused"
+        tone="danger"
+        rows={problems.filter(({ refused }) => refused)}
+        renderRow={renderRow}
+      />
+      <RowsCard
+        title="Worth a look"
+        tone="warning"
+        rows={problems.filter(({ refused }) => !refused)}
+        renderRow={renderRow}
+      />
+    </>
+  );
+}
+
+function renderItem(item: PreviewRow, index: number) {
+  const changes = item.changes.length > 0 && `Changes ${item.changes.join(', ').toLowerCase()}`;
+  return (
+    <ListRow
+      key={index}
+      flush
+      divider
+      title={item.name}
+      subtitle={[placeOf(item), item.category && categoryLabel(item.category), changes]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        <Stack gap="none" align="flex-end">
+          <Text variant="strong" color="brandText">
+            {formatMoney(item.price)}
+          </Text>
+          {item.oldPrice ? (
+            <Text variant="caption" color="muted">
+              was {formatMoney(item.oldPrice)}
+            </Text>
+          ) : null}
+        </Stack>
+      }
+    />
+  );
+}
+
+export function PlannedItems({ preview }: { preview: ImportPreview }) {
+  return (
+    <>
+      <RowsCard
+        title="New items"
+        tone="success"
+        rows={preview.createdRows}
+        total={preview.created}
+        renderRow={renderItem}
+      />
+      <RowsCard
+        title="Updated items"
+        tone="info"
+        rows={preview.updatedRows}
+        total={preview.updated}
+        renderRow={renderItem}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ reason: { paddingVertical: space.sm } }));

@@ -1,0 +1,31 @@
+import type { ImportResult } from '@crm/domain/imports/records';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { figure } from '../wording';
+
+export function Tally({ result }: { result: ImportResult }) {
+  const counts = [
+    { label: 'New', count: result.created, color: 'brandText' },
+    { label: 'Updated', count: result.updated, color: 'text' },
+    { label: 'Unchanged', count: result.unchanged, color: 'text' },
+    { label: 'Refused', count: result.problems.filter(({ refused }) => refused).length, color: 'dangerText' },
+  ] as const;
+  return (
+    <Card testID="import-tally">
+      <Row gap="xs">
+        {counts.map(({ label, count, color }) => (
+          <Stack key={label} grow gap="none" align="center" accessible>
+            <Text variant="title" color={count > 0 ? color : 'faint'}>
+              {figure(count)}
+            </Text>
+            <Text variant="label" color="muted">
+              {label}
+            </Text>
+          </Stack>
+        ))}
+      </Row>
+    </Card>
+  );
+}
