@@ -1,0 +1,71 @@
+import { optionName } from '@crm/domain/estimates/editing/options';
+import { sectionNames } from '@crm/domain/estimates/editing/sections';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { SectionChooser } from '../editor/components/SectionChooser';
+import type { PickerProps } from './picking';
+import { Strip } from './Strip';
+
+/** Where the next tap puts its line: which options, whether as an add-on, and in which section. */
+export function DestinationBar({ content, to, onChangeDestination }: PickerProps) {
+  const [choosingSection, setChoosingSection] = useState(false);
+  const isAddOn = to.list === 'addOns';
+  const targets = [
+    { id: null, label: 'All options' },
+    ...content.options.map((option, index) => ({ id: option.id, label: optionName(option, index) })),
+  ];
+
+  return (
+    <View>
+      <Strip>
+        {content.options.length > 1 && (
+          <Row role="radiogroup" aria-label="Add to" gap="xs">
+            <Text variant="caption" color="muted">
+              {'Add to '}
+            </Text>
+            {targets.map(({ id, label }) => (
+              <Pill
+                key={id}
+                role="radio"
+                label={label}
+                aria-checked={id === to.optionId}
+                filled={id === to.optionId}
+                onPress={() => onChangeDestination({ ...to, optionId: id })}
+              />
+            ))}
+          </Row>
+        )}
+        <Pill
+          role="checkbox"
+          icon={isAddOn ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          label="As add-ons"
+          aria-checked={isAddOn}
+          filled={isAddOn}
+          onPress={() => onChangeDestination({ ...to, list: isAddOn ? 'lines' : 'addOns', section: null })}
+        />
+        {!isAddOn && (
+          <Pill
+            icon="floor-plan"
+            label={to.section ?? 'Room or section'}
+            filled={to.section !== null}
+            onPress={() => setChoosingSection(true)}
+          />
+        )}
+      </Strip>
+      <Sheet visible={choosingSection} title="Add to a section" onClose={() => setChoosingSection(false)}>
+        <SectionChooser
+          names={sectionNames(content)}
+          value={to.section}
+          onChange={(section) => {
+            onChangeDestination({ ...to, section });
+            setChoosingSection(false);
+          }}
+        />
+      </Sheet>
+    </View>
+  );
+}
