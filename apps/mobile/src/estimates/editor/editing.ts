@@ -1,7 +1,8 @@
-import type { EstimateContent, Line } from '@crm/domain/estimates/content';
+import type { EstimateContent, Line, Option } from '@crm/domain/estimates/content';
 import type { Edit } from '@crm/domain/estimates/editing/edits';
 import { EditRefused } from '@crm/domain/estimates/editing/refusal';
 import { toast } from '@/components/toast';
+import type { EditorPlace } from './store/editor-place';
 
 /** `typingIn` names the field being typed in, so that its keystrokes undo as one. */
 export type Dispatch = (edit: Edit, typingIn?: string) => void;
@@ -23,3 +24,16 @@ export function tryEdit(apply: () => void): void {
 }
 
 export const lineName = (line: Pick<Line, 'name'>): string => line.name.trim() || 'Unnamed line';
+
+/** The editor's parts that stand for the option in view. */
+export interface OptionEditing extends Editing {
+  option: Option;
+  /** Opens a part of the editor, or closes the open one. */
+  show: (place: EditorPlace | null) => void;
+}
+
+export interface SheetProps extends OptionEditing {
+  /** Says that something was removed, and offers to undo it. */
+  onRemoved: (name: string) => void;
+  onClose: () => void;
+}

@@ -22,7 +22,12 @@ export function PickerSearchBar({ search, inputRef }: { search: PickerSearch; in
         onChangeText={search.setQuery}
         {...enterAdds}
       />
-      <IconButton variant="secondary" icon="pencil-plus-outline" label="Type a new line" onPress={search.typeLine} />
+      <IconButton
+        variant="secondary"
+        icon="pencil-plus-outline"
+        label="Type a new line"
+        onPress={search.typeLine}
+      />
     </Row>
   );
 }

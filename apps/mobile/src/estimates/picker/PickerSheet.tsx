@@ -17,7 +17,10 @@ import { usePickerSearch } from './usePickerSearch';
 const ROOMY_HEIGHT = 700;
 
 function watchKeyboard(onChange: () => void): () => void {
-  const listeners = [Keyboard.addListener('keyboardDidShow', onChange), Keyboard.addListener('keyboardDidHide', onChange)];
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
   return () => listeners.forEach((listener) => listener.remove());
 }
 
@@ -53,7 +56,9 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
         <>
           {isRoomy && !isTyping && suggestions}
           <OptionTotals content={content} />
-          {!isTyping && <Button label={count > 0 ? `Done · ${counted(count, 'item')}` : 'Done'} onPress={onClose} />}
+          {!isTyping && (
+            <Button label={count > 0 ? `Done · ${counted(count, 'item')}` : 'Done'} onPress={onClose} />
+          )}
         </>
       }
     >

@@ -35,7 +35,9 @@ export const PickerTile = memo(function PickerTile(props: PickerTileProps) {
             key={entry.id}
             label={`${entry.name} quantity`}
             value={count}
-            onChange={(next) => dispatch({ type: 'setPickedCount', entry, to, count: next }, `count ${entry.id}`)}
+            onChange={(next) =>
+              dispatch({ type: 'setPickedCount', entry, to, count: next }, `count ${entry.id}`)
+            }
           />
         )
       }

@@ -7,7 +7,12 @@ import { useIsWide } from '@/theme/useIsWide';
 /** A row that scrolls sideways, out into the gutters. A mouse cannot swipe, so on a wide screen it wraps. */
 export function Strip({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  if (useIsWide()) return <Row wrap style={styles.wrapped}>{children}</Row>;
+  if (useIsWide())
+    return (
+      <Row wrap style={styles.wrapped}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal

@@ -20,7 +20,9 @@ const SHOWN_AT_MOST = 8;
 /** The extras that the lines so far suggest. One that is taken stays in its place, ticked. */
 export function SuggestedAddOns({ content, dispatch, to: { optionId } }: PickerProps) {
   const catalogue = useCatalogue();
-  const lines = content.options.flatMap((option) => ((optionId ?? option.id) === option.id ? option.lines : []));
+  const lines = content.options.flatMap((option) =>
+    (optionId ?? option.id) === option.id ? option.lines : [],
+  );
   const itemIds = new Set(lines.flatMap(({ pricebookItemId }) => pricebookItemId ?? []));
   const items = suggestedAddOns(catalogue, [...itemIds]).slice(0, SHOWN_AT_MOST);
   const offered = pickedLines(content, asAddOn(optionId));
@@ -56,7 +58,9 @@ const Suggestion = memo(function Suggestion({ item, optionId, isOffered, dispatc
       aria-label={`${item.name}, ${formatMoney(item.price)}`}
       aria-checked={isOffered}
       style={[styles.suggestion, isOffered && styles.offered]}
-      onPress={() => dispatch(isOffered ? { type: 'setPickedCount', ...pick, count: '0' } : { type: 'pick', ...pick })}
+      onPress={() =>
+        dispatch(isOffered ? { type: 'setPickedCount', ...pick, count: '0' } : { type: 'pick', ...pick })
+      }
     >
       <ItemPicture thing={item} size={36} />
       <Stack gap="none" style={styles.words}>

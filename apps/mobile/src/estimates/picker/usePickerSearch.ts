@@ -40,5 +40,17 @@ export function usePickerSearch({ content, dispatch, to, tiers, onOpenLine }: Pi
   }
 
   const fillsOptions = !asksLevel && to.optionId === null;
-  return { query, setQuery, isSearching, category, setCategory, entries, picked, fillsOptions, pick, typeLine, submit };
+  return {
+    query,
+    setQuery,
+    isSearching,
+    category,
+    setCategory,
+    entries,
+    picked,
+    fillsOptions,
+    pick,
+    typeLine,
+    submit,
+  };
 }

@@ -19,7 +19,7 @@ import type { LineList, NewId } from './lines';
 import { putMeasure, removeMeasure } from './measures';
 import type { Measured } from './measures';
 import { withoutStrayNotes } from './new-content';
-import { addOption, removeOption, updateOption } from './options';
+import { addOption, growTo, removeOption, updateOption } from './options';
 import type { OptionPatch } from './options';
 import { pick, setPickedCount, swapLevel } from './picks';
 import type { EntryPick, LevelSwap } from './picks';
@@ -51,6 +51,7 @@ export type Edit =
   | { type: 'renameSection'; name: string; to: string | null }
   | { type: 'moveSection'; name: string; before: string }
   | { type: 'addOption'; id: string; copyOf: string | null }
+  | { type: 'growTo'; count: number }
   | { type: 'updateOption'; optionId: string; patch: OptionPatch }
   | { type: 'removeOption'; optionId: string }
   | { type: 'putMeasure'; measure: Measure }
@@ -72,7 +73,7 @@ function edited(content: EstimateContent, edit: Edit, newId: NewId): EstimateCon
     case 'swapLevel':
       return swapLevel(content, edit, edit.id);
     case 'addLine':
-      return suggestTitle(addLine(content, edit.line, edit.to), edit.line.name, edit.to);
+      return suggestTitle(addLine(growTo(content, 1, newId), edit.line, edit.to), edit.line.name, edit.to);
     case 'updateLine':
       return updateLine(content, edit.lineId, edit.patch);
     case 'setQuantity':
@@ -97,6 +98,8 @@ function edited(content: EstimateContent, edit: Edit, newId: NewId): EstimateCon
       return moveSection(content, edit.name, edit.before);
     case 'addOption':
       return addOption(content, edit.copyOf, edit.id);
+    case 'growTo':
+      return growTo(content, edit.count, newId);
     case 'updateOption':
       return updateOption(content, edit.optionId, edit.patch);
     case 'removeOption':

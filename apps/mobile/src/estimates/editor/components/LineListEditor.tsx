@@ -29,9 +29,12 @@ export function LineListEditor({ lines, onChange, taxes, readOnly }: LineListEdi
   const [to, setTo] = useState(EVERY_OPTION);
   const [lineId, setLineId] = useState<string | null>(null);
   const content = { ...blankContent, taxes, options: [{ id: OPTION_ID, label: '', lines, addOns: [] }] };
-  const dispatch: Dispatch = (edit) => tryEdit(() => onChange(applyEdit(content, edit, newId).options[0]?.lines ?? []));
+  const dispatch: Dispatch = (edit) =>
+    tryEdit(() => onChange(applyEdit(content, edit, newId).options[0]?.lines ?? []));
   const editing = { content, dispatch, tiers: false };
-  const lineSheet = lineId && <LineSheet {...editing} lineId={lineId} optionId={OPTION_ID} onShow={setLineId} />;
+  const lineSheet = lineId && (
+    <LineSheet {...editing} lineId={lineId} optionId={OPTION_ID} onShow={setLineId} />
+  );
 
   return (
     <Card flush>
@@ -40,13 +43,31 @@ export function LineListEditor({ lines, onChange, taxes, readOnly }: LineListEdi
         <>
           {lines.length > 0 && <Divider />}
           <Row wrap gap="none">
-            <Button grow variant="ghost" icon="plus" label="Add from pricebook" onPress={() => setPicking(true)} />
-            <Button grow variant="ghost" icon="pencil-plus-outline" label="Type a line" onPress={() => setLineId(addTypedLine(dispatch, '', to))} />
+            <Button
+              grow
+              variant="ghost"
+              icon="plus"
+              label="Add from pricebook"
+              onPress={() => setPicking(true)}
+            />
+            <Button
+              grow
+              variant="ghost"
+              icon="pencil-plus-outline"
+              label="Type a line"
+              onPress={() => setLineId(addTypedLine(dispatch, '', to))}
+            />
           </Row>
         </>
       )}
       {picking ? (
-        <PickerSheet {...editing} to={to} onChangeDestination={setTo} onOpenLine={setLineId} onClose={() => setPicking(false)}>
+        <PickerSheet
+          {...editing}
+          to={to}
+          onChangeDestination={setTo}
+          onOpenLine={setLineId}
+          onClose={() => setPicking(false)}
+        >
           {lineSheet}
         </PickerSheet>
       ) : (

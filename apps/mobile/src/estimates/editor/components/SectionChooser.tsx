@@ -38,13 +38,18 @@ export function SectionChooser({ names, value, onChange }: SectionChooserProps) 
           onSubmitEditing={add}
           onBlur={add}
         />
-        {typed.trim() !== '' && <IconButton variant="primary" icon="check" label="Use this section" onPress={add} />}
+        {typed.trim() !== '' && (
+          <IconButton variant="primary" icon="check" label="Use this section" onPress={add} />
+        )}
       </Row>
       {offered.length > 0 && (
         <Pills
           wrap
           label="Sections"
-          options={[{ value: NONE, label: 'No section' }, ...offered.map((name) => ({ value: name, label: name }))]}
+          options={[
+            { value: NONE, label: 'No section' },
+            ...offered.map((name) => ({ value: name, label: name })),
+          ]}
           value={value ?? NONE}
           onChange={(chosen) => onChange(chosen === NONE ? null : chosen)}
         />

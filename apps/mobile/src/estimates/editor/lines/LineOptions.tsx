@@ -32,7 +32,8 @@ export function LineOptions({ line, content, dispatch, optionId, onReplace }: Li
   if (!own) return null;
 
   function toggle({ id, held }: (typeof options)[number]) {
-    if (held && holders.length === 1) toast.info('A line needs at least one option. Remove the line instead.');
+    if (held && holders.length === 1)
+      toast.info('A line needs at least one option. Remove the line instead.');
     else dispatch({ type: 'setHeld', lineId, optionId: id, held: !held });
   }
 
@@ -41,7 +42,11 @@ export function LineOptions({ line, content, dispatch, optionId, onReplace }: Li
       {set?.kind === 'levels' && set.levels.length > 1 && (
         <Select
           label={options.length > 1 ? `Level in ${own.name}` : 'Level'}
-          options={set.levels.map(({ item }) => ({ value: item.id, label: item.name, detail: formatMoney(item.price) }))}
+          options={set.levels.map(({ item }) => ({
+            value: item.id,
+            label: item.name,
+            detail: formatMoney(item.price),
+          }))}
           value={line.pricebookItemId}
           onChange={(itemId) => {
             if (itemId === line.pricebookItemId) return;
@@ -53,7 +58,10 @@ export function LineOptions({ line, content, dispatch, optionId, onReplace }: Li
         />
       )}
       {options.length > 1 && (
-        <FieldFrame label="In options" hint={holders.length > 1 ? 'One shared line: a change here shows in each of them.' : undefined}>
+        <FieldFrame
+          label="In options"
+          hint={holders.length > 1 ? 'One shared line: a change here shows in each of them.' : undefined}
+        >
           <Row wrap style={{ rowGap: 0 }}>
             {options.map((option) => (
               <Pill

@@ -13,7 +13,11 @@ export interface LineFieldsProps extends Editing {
   line: Line;
 }
 
-export function LinePriceFields({ line, dispatch, startOnPrice }: LineFieldsProps & { startOnPrice: boolean }) {
+export function LinePriceFields({
+  line,
+  dispatch,
+  startOnPrice,
+}: LineFieldsProps & { startOnPrice: boolean }) {
   const [costsHidden] = useCostsHidden();
   // A line needs a price, but its field may be blank: that shows a 0.00 which nobody typed.
   const [isPriceBlank, setPriceBlank] = useState(true);
@@ -37,7 +41,9 @@ export function LinePriceFields({ line, dispatch, startOnPrice }: LineFieldsProp
           placeholder="each, hr, sq ft"
           maxLength={limits.nameLength}
           value={line.unit ?? ''}
-          onChangeText={(unit) => dispatch({ type: 'updateLine', lineId, patch: { unit: unit || null } }, `${lineId} unit`)}
+          onChangeText={(unit) =>
+            dispatch({ type: 'updateLine', lineId, patch: { unit: unit || null } }, `${lineId} unit`)
+          }
         />
       </Row>
       <Row align="flex-start">
@@ -60,7 +66,9 @@ export function LinePriceFields({ line, dispatch, startOnPrice }: LineFieldsProp
             label="Your cost"
             hint={margin === null ? 'The client never sees it' : `${formatPercent(margin, 0)} margin`}
             value={line.unitCost}
-            onChange={(unitCost) => dispatch({ type: 'updateLine', lineId, patch: { unitCost } }, `${lineId} cost`)}
+            onChange={(unitCost) =>
+              dispatch({ type: 'updateLine', lineId, patch: { unitCost } }, `${lineId} cost`)
+            }
           />
         )}
       </Row>

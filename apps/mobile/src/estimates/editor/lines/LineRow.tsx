@@ -70,12 +70,25 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
 });
 
 const useStyles = makeStyles(({ colors, space, tones }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   words: { flex: 1, minWidth: 0, gap: 2 },
   end: { alignItems: 'flex-end', gap: 2 },
   marks: { flexDirection: 'row', gap: 3 },
-  mark: { minWidth: 20, paddingVertical: 1, borderRadius: 6, borderWidth: 1, overflow: 'hidden', textAlign: 'center' },
+  mark: {
+    minWidth: 20,
+    paddingVertical: 1,
+    borderRadius: 6,
+    borderWidth: 1,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
   held: { color: tones.success.text, backgroundColor: tones.success.fill, borderColor: tones.success.fill },
   absent: { color: colors.faint, borderColor: colors.border },
 }));

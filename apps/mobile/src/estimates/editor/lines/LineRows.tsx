@@ -43,7 +43,12 @@ export function LineRows({ content, lines, list, onOpen, onAddToSection }: LineR
               {name}
             </Text>
             {onAddToSection && (
-              <IconButton icon="plus" color="brandText" label={`Add to ${name}`} onPress={() => onAddToSection(name)} />
+              <IconButton
+                icon="plus"
+                color="brandText"
+                label={`Add to ${name}`}
+                onPress={() => onAddToSection(name)}
+              />
             )}
             {list === 'lines' && (
               <Text variant="strong" color="muted" align="right" style={styles.subtotal}>

@@ -18,6 +18,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { EditedPhotos } from '../components/EditedPhotos';
 import { SectionChooser } from '../components/SectionChooser';
+import { lineName } from '../editing';
 import type { Editing } from '../editing';
 import { LineMeasure } from './LineMeasure';
 import { LineOptions } from './LineOptions';
@@ -35,7 +36,7 @@ interface LineSheetProps extends Editing {
   tiers: boolean;
   /** Shows another line in this one's place, or closes the sheet. */
   onShow: (lineId: string | null) => void;
-  onRemoved?: (line: Line) => void;
+  onRemoved?: (name: string) => void;
 }
 
 /** Everything about one line. Changes apply as they are made. */
@@ -49,21 +50,26 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
 
   function close() {
     if (isUntouched(line)) dispatch({ type: 'removeLine', lineId });
-    else if (tiers && !isAddOn && content.title === '') dispatch({ type: 'setDetails', patch: { title: line.name.trim() } });
+    else if (tiers && !isAddOn && content.title === '')
+      dispatch({ type: 'setDetails', patch: { title: line.name.trim() } });
     onShow(null);
   }
 
   async function remove() {
-    const hasOtherLevels = distinctLines(content).some((other) => other.id !== lineId && slotOf(other) === slotOf(line));
+    const hasOtherLevels = distinctLines(content).some(
+      (other) => other.id !== lineId && slotOf(other) === slotOf(line),
+    );
     const options = [
       { value: 'all', label: 'Remove every level', variant: 'danger' },
       { value: 'one', label: 'Remove only this level', variant: 'secondary' },
     ] as const;
-    const scope = hasOtherLevels ? await choose({ title: 'Other options hold other levels of this', options }) : 'one';
+    const scope = hasOtherLevels
+      ? await choose({ title: 'Other options hold other levels of this', options })
+      : 'one';
     if (scope === null) return;
     dispatch({ type: 'removeLine', lineId, allLevels: scope === 'all' });
     onShow(null);
-    onRemoved?.(line);
+    onRemoved?.(lineName(line));
   }
 
   return (
@@ -79,7 +85,13 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
             </Text>
             <Text variant="total">{formatMoney(lineAmount(line))}</Text>
           </Stack>
-          <IconButton variant="secondary" icon="trash-can-outline" color="dangerText" label="Remove line" onPress={remove} />
+          <IconButton
+            variant="secondary"
+            icon="trash-can-outline"
+            color="dangerText"
+            label="Remove line"
+            onPress={remove}
+          />
           <Button label="Done" style={{ minWidth: 104 }} onPress={close} />
         </Row>
       }
@@ -102,7 +114,10 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
         maxLength={limits.textLength}
         value={line.description ?? ''}
         onChangeText={(typed) =>
-          dispatch({ type: 'updateLine', lineId, patch: { description: typed || null } }, `${lineId} description`)
+          dispatch(
+            { type: 'updateLine', lineId, patch: { description: typed || null } },
+            `${lineId} description`,
+          )
         }
       />
       {tiers && <LineMeasure {...fields} />}

@@ -13,7 +13,9 @@ export function LineTaxes({ line, content: { taxes }, dispatch }: LineFieldsProp
         label="Taxable"
         hint={describeTaxes(taxes)}
         value={taxable}
-        onChange={() => dispatch({ type: 'updateLine', lineId, patch: { taxable: !taxable, taxNames: null } })}
+        onChange={() =>
+          dispatch({ type: 'updateLine', lineId, patch: { taxable: !taxable, taxNames: null } })
+        }
       />
     );
   }
@@ -23,7 +25,9 @@ export function LineTaxes({ line, content: { taxes }, dispatch }: LineFieldsProp
       label={`Charge ${describeTaxes([tax])}`}
       value={bearsTax(line, tax)}
       onChange={(on) => {
-        const names = taxes.filter((other) => (other === tax ? on : bearsTax(line, other))).map(({ name }) => name);
+        const names = taxes
+          .filter((other) => (other === tax ? on : bearsTax(line, other)))
+          .map(({ name }) => name);
         dispatch({ type: 'updateLine', lineId, patch: bearing(names, taxes) });
       }}
     />

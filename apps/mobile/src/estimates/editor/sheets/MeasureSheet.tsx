@@ -22,7 +22,11 @@ interface MeasureSheetProps {
 }
 
 export function MeasureSheet({ measure, onSave, onClose }: MeasureSheetProps) {
-  const initial = { name: measure?.name ?? '', formula: measure?.formula ?? '', unit: measure?.unit ?? 'sq ft' };
+  const initial = {
+    name: measure?.name ?? '',
+    formula: measure?.formula ?? '',
+    unit: measure?.unit ?? 'sq ft',
+  };
   const [form, setForm] = useState(initial);
   const [tried, setTried] = useState(false);
   const name = form.name.trim();
@@ -41,7 +45,11 @@ export function MeasureSheet({ measure, onSave, onClose }: MeasureSheetProps) {
   }
 
   return (
-    <Sheet title={measure ? 'Measurement' : 'New measurement'} onClose={close} footer={<Button label="Save measurement" onPress={save} />}>
+    <Sheet
+      title={measure ? 'Measurement' : 'New measurement'}
+      onClose={close}
+      footer={<Button label="Save measurement" onPress={save} />}
+    >
       <Field
         required
         label="What you measured"

@@ -117,7 +117,12 @@ export function changeDraft(id: string, change: (history: History) => History): 
   if (!timers.has(id)) timers.set(id, setTimeout(saveDraft, SAVE_DELAY_MS, id));
 }
 
-export const discardDraft = (id: string): void => setDraft(id, undefined);
+const discardDraft = (id: string): void => setDraft(id, undefined);
+
+export function deleteDraft({ id, title }: Estimate): Promise<void> {
+  const effects = [{ collection: 'estimates', id, remove: true } as const];
+  return enqueue('deleteEstimate', { params: { id } }, { label: `Delete draft ${title}`.trim(), effects });
+}
 
 const compared = new WeakSet<Estimate>();
 

@@ -1,0 +1,39 @@
+import type { Estimate } from '@crm/domain/estimates/records';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useRecord } from '@/offline/records';
+import type { SaveState } from '../hooks/useEstimateDraft';
+
+const saveLooks: Record<SaveState, { label: string; icon: IconName }> = {
+  saving: { label: 'Saving…', icon: 'cloud-upload-outline' },
+  saved: { label: 'Saved', icon: 'cloud-check-outline' },
+  onDevice: { label: 'Saved on this device', icon: 'cellphone-check' },
+  failed: { label: 'Not saved', icon: 'alert-circle-outline' },
+  refused: { label: 'Needs attention', icon: 'alert-circle-outline' },
+};
+
+export function useEstimatePerson({ leadId, clientId }: Pick<Estimate, 'leadId' | 'clientId'>) {
+  const lead = useRecord('leads', leadId);
+  const client = useRecord('clients', clientId);
+  return { name: lead?.name ?? client?.name, address: lead?.address ?? client?.addresses[0] };
+}
+
+/** Whom the estimate is for, and whether it is saved. */
+export function ClientLine({ estimate, saveState }: { estimate: Estimate; saveState: SaveState }) {
+  const { name, address } = useEstimatePerson(estimate);
+  const { label, icon } = saveLooks[saveState];
+  const color = saveState === 'failed' || saveState === 'refused' ? 'dangerText' : 'muted';
+  return (
+    <Row gap="xs">
+      <Text variant="caption" color="muted" numberOfLines={1} style={{ flex: 1 }}>
+        {[name, address].filter(Boolean).join(' · ')}
+      </Text>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
