@@ -1,4 +1,4 @@
-import { distinctLines, slotOf } from '@crm/domain/estimates/editing/lines';
+import { slotLines } from '@crm/domain/estimates/editing/lines';
 import { useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
@@ -37,7 +37,7 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height / fontScale >= ROOMY_HEIGHT;
   const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
-  const count = new Set(distinctLines(content).map(slotOf)).size;
+  const count = slotLines(content).length;
   const destination = tiers && <DestinationBar {...picker} />;
   const suggestions = tiers && <SuggestedAddOns {...picker} />;
 

@@ -14,6 +14,14 @@ export function distinctLines(content: Pick<EstimateContent, 'options'>): Line[]
 /** The place that a line fills across options. The levels of one set fill the same place. */
 export const slotOf = (line: Line): string => line.level?.groupId ?? line.level?.setId ?? line.id;
 
+/** One line for each place that is filled, so that a level set counts once. */
+export function slotLines(content: Pick<EstimateContent, 'options'>): Line[] {
+  const bySlot = new Map<string, Line>();
+  for (const line of content.options.flatMap(linesOf))
+    if (!bySlot.has(slotOf(line))) bySlot.set(slotOf(line), line);
+  return [...bySlot.values()];
+}
+
 export const sectionOf = (line: Pick<Line, 'section'>): string | null => line.section?.trim() || null;
 
 export function findLine(content: EstimateContent, lineId: string): { line: Line; list: LineList } | null {

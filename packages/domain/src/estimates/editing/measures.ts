@@ -7,6 +7,13 @@ import { checkedQuantity } from './refusal';
 
 export type Measured = NonNullable<Line['measured']>;
 
+/** A line that changes measures keeps its waste, coverage and rounding. */
+export const following = (line: Line, measureId: string): Measured => ({
+  roundUp: false,
+  ...line.measured,
+  measureId,
+});
+
 /** 416 sq ft + 10%, at 350 a gallon, rounded up: 2. */
 export function measuredQuantity(value: Decimal, { wastePercent, coverage, roundUp }: Measured): Decimal {
   const withWaste = new Big(value).times(new Big(wastePercent ?? 0).plus(100)).times('0.01');

@@ -144,7 +144,7 @@ export function setPickedCount(
   if (step.eq(0) && isPositive(count)) return content;
   const recounted = (line: Line): Line[] => {
     const own = checkedQuantity(step.plus(pickedCount(entry, line)));
-    return isPositive(count) && isPositive(own) ? [withCount(entry, line, own)] : [];
+    return isPositive(count) ? [withCount(entry, line, isPositive(own) ? own : count)] : [];
   };
 
   const only = content.options.find(({ id }) => id === to.optionId);

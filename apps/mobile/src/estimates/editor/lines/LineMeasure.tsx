@@ -1,3 +1,4 @@
+import { following } from '@crm/domain/estimates/editing/measures';
 import type { Measured } from '@crm/domain/estimates/editing/measures';
 import * as f from '@crm/domain/fields';
 import { useState } from 'react';
@@ -16,7 +17,6 @@ export function LineMeasure({ line, content, dispatch }: LineFieldsProps) {
   const [adding, setAdding] = useState(false);
   const { id: lineId, measured } = line;
   const measure = content.measures.find(({ id }) => id === measured?.measureId);
-  const following = (measureId: string): Measured => ({ roundUp: false, ...measured, measureId });
   const follow = (next: Measured | null, field?: string) =>
     dispatch({ type: 'followMeasure', lineId, measured: next }, field && `${lineId} ${field}`);
 
@@ -32,7 +32,7 @@ export function LineMeasure({ line, content, dispatch }: LineFieldsProps) {
               detail={describeMeasure(other)}
               aria-checked={other === measure}
               filled={other === measure}
-              onPress={() => follow(other === measure ? null : following(other.id))}
+              onPress={() => follow(other === measure ? null : following(line, other.id))}
             />
           ))}
           <Pill icon="ruler" label="New measurement" onPress={() => setAdding(true)} />
@@ -72,20 +72,7 @@ export function LineMeasure({ line, content, dispatch }: LineFieldsProps) {
           </Text>
         </>
       )}
-      {adding && (
-        <MeasureSheet
-          onClose={() => setAdding(false)}
-          onSave={(added) =>
-            dispatch({
-              type: 'together',
-              edits: [
-                { type: 'putMeasure', measure: added },
-                { type: 'followMeasure', lineId, measured: following(added.id) },
-              ],
-            })
-          }
-        />
-      )}
+      {adding && <MeasureSheet {...{ content, dispatch }} forLine={line} onClose={() => setAdding(false)} />}
     </Stack>
   );
 }

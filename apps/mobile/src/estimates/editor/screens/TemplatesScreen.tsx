@@ -1,4 +1,4 @@
-import { distinctLines, slotOf } from '@crm/domain/estimates/editing/lines';
+import { slotLines } from '@crm/domain/estimates/editing/lines';
 import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Template } from '@crm/domain/estimates/records';
 import { formatMoney } from '@crm/domain/money';
@@ -17,7 +17,7 @@ import { NameSheet } from '../components/NameSheet';
 import { deleteTemplate, renameTemplate, useTemplates } from '../hooks/useTemplates';
 
 function describe({ content }: Template): string {
-  const lines = new Set(distinctLines(content).map(slotOf)).size;
+  const lines = slotLines(content).length;
   return [
     counted(content.options.length, 'option'),
     counted(lines, 'line'),

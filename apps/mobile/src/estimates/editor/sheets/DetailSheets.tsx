@@ -76,7 +76,9 @@ export function ExpirySheet({ content: { expiresAt }, dispatch, onClose }: Sheet
         label="Valid through"
         value={expiresAt}
         error={expiresAt !== null && expiresAt < today ? 'This date has passed' : null}
+        min={today}
         onChange={setExpiry}
+        onClear={() => setExpiry(null)}
       />
     </DoneSheet>
   );

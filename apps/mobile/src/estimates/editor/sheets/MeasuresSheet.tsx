@@ -1,5 +1,5 @@
 import type { Measure } from '@crm/domain/estimates/content';
-import { distinctLines, slotOf } from '@crm/domain/estimates/editing/lines';
+import { slotLines } from '@crm/domain/estimates/editing/lines';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,9 +13,8 @@ import { describeMeasure, MeasureSheet } from './MeasureSheet';
 
 export function MeasuresSheet({ content, dispatch, onClose, onRemoved }: SheetProps) {
   const [editing, setEditing] = useState<{ measure?: Measure } | null>(null);
-  const lines = distinctLines(content);
-  const usesOf = ({ id }: Measure) =>
-    new Set(lines.filter(({ measured }) => measured?.measureId === id).map(slotOf)).size;
+  const lines = slotLines(content);
+  const usesOf = ({ id }: Measure) => lines.filter(({ measured }) => measured?.measureId === id).length;
 
   function remove({ id, name }: Measure) {
     dispatch({ type: 'removeMeasure', measureId: id });
@@ -25,8 +24,7 @@ export function MeasuresSheet({ content, dispatch, onClose, onRemoved }: SheetPr
   return (
     <DoneSheet title="Measurements" onClose={onClose}>
       <Text color="muted">
-        Name a measurement once, then open a line to take its quantity from it. Changing it here updates every
-        option.
+        Name a measurement once, and let lines take their quantity from it. Changing it updates every option.
       </Text>
       <View>
         {content.measures.map((measure) => (
@@ -53,7 +51,8 @@ export function MeasuresSheet({ content, dispatch, onClose, onRemoved }: SheetPr
       {editing && (
         <MeasureSheet
           measure={editing.measure}
-          onSave={(measure) => dispatch({ type: 'putMeasure', measure })}
+          content={content}
+          dispatch={dispatch}
           onClose={() => setEditing(null)}
         />
       )}
