@@ -1,4 +1,4 @@
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { sectionNames } from '@crm/domain/estimates/editing/sections';
 import { useState } from 'react';
 import { View } from 'react-native';

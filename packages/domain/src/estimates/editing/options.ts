@@ -10,9 +10,6 @@ function freeLabel(options: readonly Option[]): string {
   return inTurn.find((label) => options.every((option) => option.label !== label)) ?? '';
 }
 
-export const optionName = (option: Pick<Option, 'label'>, index: number): string =>
-  option.label.trim() || `Option ${index + 1}`;
-
 /** Adds an option last. A copy shares its source's lines, add-ons and discount. */
 export function addOption(content: EstimateContent, copyOf: string | null, id: string): EstimateContent {
   const source = content.options.find((option) => option.id === copyOf);

@@ -3,7 +3,7 @@ import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { useRecord } from '@/offline/records';
+import { useRecipient } from '../../shared/useRecipient';
 import type { SaveState } from '../hooks/useEstimateDraft';
 
 const saveLooks: Record<SaveState, { label: string; icon: IconName }> = {
@@ -14,15 +14,9 @@ const saveLooks: Record<SaveState, { label: string; icon: IconName }> = {
   refused: { label: 'Needs attention', icon: 'alert-circle-outline' },
 };
 
-export function useEstimatePerson({ leadId, clientId }: Pick<Estimate, 'leadId' | 'clientId'>) {
-  const lead = useRecord('leads', leadId);
-  const client = useRecord('clients', clientId);
-  return { name: lead?.name ?? client?.name, address: lead?.address ?? client?.addresses[0] };
-}
-
 /** Whom the estimate is for, and whether it is saved. */
 export function ClientLine({ estimate, saveState }: { estimate: Estimate; saveState: SaveState }) {
-  const { name, address } = useEstimatePerson(estimate);
+  const { name, address } = useRecipient(estimate);
   const { label, icon } = saveLooks[saveState];
   const color = saveState === 'failed' || saveState === 'refused' ? 'dangerText' : 'muted';
   return (

@@ -1,4 +1,5 @@
 import { formatDay } from '@crm/domain/calendar';
+import { priceDisplayNames } from '@crm/domain/estimates/changes';
 import type { EstimateContent, Milestone } from '@crm/domain/estimates/content';
 import { formatMoney, formatPercent, ZERO } from '@crm/domain/money';
 import { Card } from '@/components/Card';
@@ -6,7 +7,6 @@ import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { counted } from '@/pricebook/models/captions';
 import { useCompany } from '@/session/company';
-import { priceDisplayChoices } from '../sheets/DetailSheets';
 import { describeMeasure } from '../sheets/MeasureSheet';
 import type { EditorPlace } from '../store/editor-place';
 
@@ -60,7 +60,7 @@ export function DetailsCard({ content, show }: DetailsCardProps) {
       place: 'priceDisplay',
       icon: 'eye-outline',
       label: 'What the client sees',
-      value: priceDisplayChoices[priceDisplay].label,
+      value: priceDisplayNames[priceDisplay],
     },
     {
       place: 'expiry',

@@ -13,14 +13,17 @@ interface EditedPhotosProps extends Editing {
 export function EditedPhotos({ content, dispatch, photoKeys, place, readOnly }: EditedPhotosProps) {
   return (
     <AnnotatedPhotos
-      photoKeys={photoKeys ?? []}
+      photoKeys={photoKeys}
       notes={content.photoNotes}
       readOnly={readOnly}
-      onChange={(next) =>
-        dispatch({
-          type: 'together',
-          edits: [place(next.photoKeys), { type: 'setDetails', patch: { photoNotes: next.notes } }],
-        })
+      onChange={(next, typingIn) =>
+        dispatch(
+          {
+            type: 'together',
+            edits: [place(next.photoKeys), { type: 'setDetails', patch: { photoNotes: next.notes } }],
+          },
+          typingIn,
+        )
       }
     />
   );

@@ -1,4 +1,4 @@
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { priceOption } from '@crm/domain/estimates/pricing';
 import type { Estimate } from '@crm/domain/estimates/records';
 import { useIsFocused } from 'expo-router';
@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
 import { makeStyles } from '@/theme/makeStyles';
 import { EstimateActivity } from '../../activity/components/EstimateActivity';
-import { EstimateStatusChip } from '../../list/components/EstimateStatusChip';
+import { EstimateStatusChip } from '../../shared/EstimateStatusChip';
 import { PickerPane } from '../../picker/PickerPane';
 import { EstimateActions } from '../../sending/components/EstimateActions';
 import { optionInView, useEditorView } from '../hooks/useEditorView';
@@ -66,7 +66,7 @@ export function Editor(props: EstimateDraft & { estimate: Estimate }) {
                 <IconButton icon="undo" label="Undo" color="muted" disabled={!canUndo} onPress={undo} />
               )}
               {canRedo && <IconButton icon="redo" label="Redo" color="muted" onPress={redo} />}
-              {!canRedo && <EstimateStatusChip status={status} />}
+              {!canRedo && <EstimateStatusChip estimate={estimate} />}
               <IconButton
                 icon="dots-vertical"
                 label="More"

@@ -1,5 +1,5 @@
 import type { Destination } from '@crm/domain/estimates/editing/line-edits';
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { limits } from '@crm/domain/limits';
 import { useCallback } from 'react';
 import { Button } from '@/components/Button';

@@ -1,5 +1,5 @@
 import type { EstimateContent } from '@crm/domain/estimates/content';
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { formatMoney } from '@crm/domain/money';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';

@@ -35,7 +35,15 @@ export function useEditorView({ id, status, chosenOptionId }: Estimate, content:
     [show],
   );
 
-  const isPickingInPane = hasPane && open?.place === 'lines' && !open.lineId;
+  const isPicking = open?.place === 'lines' && !open.lineId;
+  const [seen, setSeen] = useState<EditorPlace | null>(null);
+  if (open !== seen) {
+    setSeen(open);
+    // The send check points at an empty option.
+    if (isPicking && open.optionId) setDestination({ ...EVERY_OPTION, optionId: open.optionId });
+  }
+
+  const isPickingInPane = hasPane && isPicking;
   useEffect(() => {
     if (!isPickingInPane) return;
     searchRef.current?.focus();

@@ -1,6 +1,7 @@
 import type { Option } from '@crm/domain/estimates/content';
 import { optionMargin } from '@crm/domain/estimates/pricing';
-import { compare, formatPercent } from '@crm/domain/money';
+import { isUnderFloor } from '@crm/domain/estimates/warnings';
+import { formatPercent } from '@crm/domain/money';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
 import { useCompany } from '@/session/company';
 
@@ -18,11 +19,11 @@ export function useMargin(option: Option): ShownMargin | null {
   const floor = useCompany().marginFloorPercent;
   if (costsHidden || option.lines.length === 0) return null;
   const { percent, linesWithoutCost } = optionMargin(option);
-  const isUnder = percent !== null && floor !== null && compare(percent, floor) < 0;
+  const isUnder = isUnderFloor(percent, floor);
   return {
     // Rounded to a whole number, 29.6% would read as the 30% floor that it misses.
     percent: percent && formatPercent(percent, isUnder ? 2 : 0),
-    missedFloor: isUnder ? formatPercent(floor) : null,
+    missedFloor: isUnder && floor !== null ? formatPercent(floor) : null,
     linesWithoutCost,
   };
 }

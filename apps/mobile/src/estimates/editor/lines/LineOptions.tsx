@@ -1,5 +1,5 @@
 import { holds } from '@crm/domain/estimates/editing/lines';
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { formatMoney } from '@crm/domain/money';
 import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/FieldFrame';

@@ -1,13 +1,13 @@
 import { limits } from '@crm/domain/limits';
 import { compare } from '@crm/domain/money';
 import { useState } from 'react';
-import { errorMessage } from '@/api/errors';
 import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
 import { toast } from '@/components/toast';
 import { newId } from '@/offline/ids';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
 import { useSaveItem } from '@/pricebook/hooks/useSaveItem';
+import { reportFailure } from '../../shared/report-failure';
 import type { LineFieldsProps } from './LinePriceFields';
 
 /** Puts a typed line in the pricebook, or a changed price back on its item. */
@@ -29,7 +29,7 @@ export function SaveToPricebook({ line, dispatch }: LineFieldsProps) {
         dispatch({ type: 'updateLine', lineId: line.id, patch: { pricebookItemId: id, bookPrice: price } });
         toast.success('Saved to the pricebook');
       })
-      .catch((error: unknown) => toast.error(errorMessage(error)))
+      .catch(reportFailure)
       .finally(() => setSaving(false));
   }
 

@@ -3,7 +3,6 @@ import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Template } from '@crm/domain/estimates/records';
 import { formatMoney } from '@crm/domain/money';
 import { useState } from 'react';
-import { errorMessage } from '@/api/errors';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/dialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,8 +10,8 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { counted } from '@/pricebook/models/captions';
+import { reportFailure } from '../../shared/report-failure';
 import { NameSheet } from '../components/NameSheet';
 import { deleteTemplate, renameTemplate, useTemplates } from '../hooks/useTemplates';
 
@@ -31,7 +30,7 @@ async function remove(template: Template) {
     message: 'Estimates made from it stay as they are.',
   };
   if (!(await confirm({ ...question, confirmLabel: 'Delete template', destructive: true }))) return;
-  await deleteTemplate(template).catch((error: unknown) => toast.error(errorMessage(error)));
+  await deleteTemplate(template).catch(reportFailure);
 }
 
 export function TemplatesScreen() {

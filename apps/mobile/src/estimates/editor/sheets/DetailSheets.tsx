@@ -1,5 +1,6 @@
 // The small sheets behind the rows of the details card.
 import { addDays } from '@crm/domain/calendar';
+import { priceDisplayNames } from '@crm/domain/estimates/changes';
 import { priceDisplays } from '@crm/domain/estimates/content';
 import type { PriceDisplay } from '@crm/domain/estimates/content';
 import { limits } from '@crm/domain/limits';
@@ -84,13 +85,10 @@ export function ExpirySheet({ content: { expiresAt }, dispatch, onClose }: Sheet
   );
 }
 
-export const priceDisplayChoices: Record<PriceDisplay, { label: string; detail: string }> = {
-  lines: { label: 'Every line’s price', detail: 'Quantities, unit prices and amounts' },
-  sections: {
-    label: 'Section totals only',
-    detail: 'The lines without prices, and one amount for each section',
-  },
-  total: { label: 'The total only', detail: 'The lines without prices, and one amount for the whole option' },
+const priceDisplayHints: Record<PriceDisplay, string> = {
+  lines: 'Quantities, unit prices and amounts',
+  sections: 'The lines without prices, and one amount for each section',
+  total: 'The lines without prices, and one amount for the whole option',
 };
 
 export function PriceDisplaySheet({ content, dispatch, onClose }: SheetProps) {
@@ -106,8 +104,8 @@ export function PriceDisplaySheet({ content, dispatch, onClose }: SheetProps) {
               role="radio"
               aria-checked={chosen}
               chevron={false}
-              title={priceDisplayChoices[priceDisplay].label}
-              subtitle={priceDisplayChoices[priceDisplay].detail}
+              title={priceDisplayNames[priceDisplay]}
+              subtitle={priceDisplayHints[priceDisplay]}
               leading={
                 <Icon
                   name={chosen ? 'radiobox-marked' : 'radiobox-blank'}

@@ -1,9 +1,9 @@
 import type { CompanySettings } from '@crm/domain/company/records';
-import { errorMessage } from '@/api/errors';
 import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
 import { toast } from '@/components/toast';
-import { useSaveCompany } from '../../settings/hooks/useSaveCompany';
+import { saveCompany } from '@/company/hooks/useSaveCompany';
+import { reportFailure } from '../../shared/report-failure';
 
 interface MakeDefaultProps {
   settings: Partial<Pick<CompanySettings, 'taxes' | 'terms'>>;
@@ -12,13 +12,12 @@ interface MakeDefaultProps {
 
 /** Keeps what was typed for this estimate as the company's default. */
 export function MakeDefault({ settings, label = 'Use for new estimates too' }: MakeDefaultProps) {
-  const saveCompany = useSaveCompany();
   if (!useCan('settings')) return null;
 
   function save() {
-    saveCompany(settings).then(
+    saveCompany(settings, 'Save the estimate defaults').then(
       () => toast.success('New estimates will start with this'),
-      (error: unknown) => toast.error(errorMessage(error)),
+      reportFailure,
     );
   }
 

@@ -1,7 +1,6 @@
 import type { Estimate } from '@crm/domain/estimates/records';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { errorMessage } from '@/api/errors';
 import { choose, confirm } from '@/components/dialog';
 import { Divider } from '@/components/Divider';
 import { goBack } from '@/components/go-back';
@@ -12,7 +11,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { toast } from '@/components/toast';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
 import { useEstimateDocument } from '../../sending/hooks/useEstimateDocument';
-import { useEstimatePerson } from '../components/ClientLine';
+import { reportFailure } from '../../shared/report-failure';
+import { useRecipient } from '../../shared/useRecipient';
 import type { SheetProps } from '../editing';
 import { useCreateEstimate } from '../hooks/useCreateEstimate';
 import { deleteDraft } from '../store/drafts';
@@ -29,7 +29,7 @@ export function MenuSheet({ estimate, content, show, onClose }: SheetProps & { e
   const { id, leadId, clientId, status } = estimate;
   const { sharePdf, openClientPage } = useEstimateDocument(id);
   const [costsHidden, setCostsHidden] = useCostsHidden();
-  const person = useEstimatePerson(estimate);
+  const person = useRecipient(estimate);
   const create = useCreateEstimate();
   const isEditable = status !== 'signed';
 
@@ -37,7 +37,7 @@ export function MenuSheet({ estimate, content, show, onClose }: SheetProps & { e
     const whom = await choose({
       title: 'Who is the copy for?',
       options: [
-        { value: 'same', label: person.name ?? 'The same client' },
+        { value: 'same', label: person.name },
         { value: 'other', label: 'Someone else', variant: 'secondary' },
       ],
     });
@@ -97,7 +97,7 @@ export function MenuSheet({ estimate, content, show, onClose }: SheetProps & { e
     try {
       await run();
     } catch (error) {
-      toast.error(errorMessage(error));
+      reportFailure(error);
     }
   }
 

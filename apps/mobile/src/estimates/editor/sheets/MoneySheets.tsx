@@ -1,7 +1,7 @@
 import { sendBlockers } from '@crm/domain/estimates/blockers';
 import type { Discount } from '@crm/domain/estimates/content';
 import type { Edit } from '@crm/domain/estimates/editing/edits';
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import * as f from '@crm/domain/fields';
 import type { Decimal } from '@crm/domain/money';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { optionName } from '@crm/domain/estimates/editing/options';
+import { optionName } from '@crm/domain/estimates/warnings';
 import { limits } from '@crm/domain/limits';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
