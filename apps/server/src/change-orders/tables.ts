@@ -15,6 +15,7 @@ export const changeOrders = pgTable(
     number: integer().notNull(),
     description: text().notNull(),
     lines: jsonb().$type<Line[]>().notNull(),
+    mediaKeys: text().array().notNull(),
     daysAdded: integer().notNull(),
     amount: numeric().notNull(),
     taxes: jsonb().$type<TaxShare[]>().notNull(),

@@ -2,13 +2,27 @@ import { endpoints } from '@crm/contract/areas/invoices';
 import { unpaidStatuses } from '@crm/domain/invoices/records';
 import { and, eq, inArray } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { processorOf, setUpGateways } from '../payments/gateways';
+import { payByCard } from '../payments/pay-by-card';
+import { recordPayment } from '../payments/record-payment';
+import { refundPayment } from '../payments/refund-payment';
+import { reversePayment } from '../payments/reverse-payment';
+import { setPaymentAccount } from '../payments/set-payment-account';
+import { settleStalePayments } from '../payments/settle-stale';
 import { listPage } from '../sync/list-page';
+import { invoiceKind } from './issue-invoice';
+import { templates } from './messages';
+import { markOverdue, queueReminders, reminderKind, remindNow } from './reminders';
 import { loadInvoice } from './rows';
 import { invoiceSource } from './source';
 import { invoices } from './tables';
+import { voidInvoice } from './void-invoice';
 
 export const area = defineArea(endpoints, {
   sources: [invoiceSource],
+  setUp: setUpGateways,
+  tasks: [settleStalePayments, markOverdue, queueReminders],
+  messageKinds: { [templates.invoice]: invoiceKind, [templates.reminder]: reminderKind },
   handlers: {
     listInvoices(ctx, { query }) {
       const { jobId, clientId, status } = query;
@@ -20,5 +34,13 @@ export const area = defineArea(endpoints, {
       return listPage(ctx, invoiceSource, query, { where, order: { by: invoices.number } });
     },
     getInvoice: (ctx, { params }) => loadInvoice(ctx, params.id),
+    remindInvoice: (ctx, { params }) => remindNow(ctx, params.id),
+    voidInvoice: (ctx, { params, body }) => voidInvoice(ctx, params.id, body.outcome),
+    recordPayment: (ctx, { params, body }) => recordPayment(ctx, params.id, body),
+    reversePayment: (ctx, { params, body }) => reversePayment(ctx, params.id, body.note),
+    refundPayment: { staged: (stages, { params, body }) => refundPayment(stages, params.id, body) },
+    payByCard: { staged: (stages, { request, params, body }) => payByCard(stages, request, params.id, body) },
+    getPaymentAccount: (ctx) => ({ hasProcessor: processorOf(ctx.services) !== undefined }),
+    setPaymentAccount: (ctx, { body }) => setPaymentAccount(ctx, body.paymentAccount),
   },
 });

@@ -59,12 +59,10 @@ export async function revenueFrom(ctx: CompanyContext, starts: readonly Day[]): 
 
 /** A job's invoiced total for profit: before tax, without voids, and less credits. */
 export async function invoicedBeforeTax(ctx: CompanyContext, jobId: string): Promise<Decimal> {
-  const { surpluses } = await jobById(ctx, jobId);
+  const { surplus } = await jobById(ctx, jobId);
   const live = await ctx.tx
     .select({ subtotal: invoices.subtotal, credits: invoices.credits })
     .from(invoices)
     .where(and(eq(invoices.jobId, jobId), ne(invoices.status, 'void')));
-  return sum(
-    [...live, ...live.flatMap(({ credits }) => credits), ...surpluses].map(({ subtotal }) => subtotal),
-  );
+  return sum([...live, ...live.flatMap(({ credits }) => credits), surplus].map(({ subtotal }) => subtotal));
 }

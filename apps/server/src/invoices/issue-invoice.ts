@@ -1,11 +1,15 @@
+import { isUnpaid } from '@crm/domain/invoices/records';
 import { amountsOf, dueDateOf } from '@crm/domain/jobs/milestones';
 import type { JobMilestone } from '@crm/domain/jobs/milestones';
 import { isPositive } from '@crm/domain/money';
 import type { CompanyContext } from '../context';
 import { onlyRow } from '../db/database';
+import { jobContact } from '../jobs/rows';
 import type { JobRow } from '../jobs/tables';
+import type { MessageKind } from '../messages/content';
 import { nextNumber } from '../team/numbers';
-import { sendInvoice } from './messages';
+import { invoiceWording, sendInvoice } from './messages';
+import { loadInvoice } from './rows';
 import { invoices } from './tables';
 
 /** Makes a milestone's invoice and sends it. One of 0.00 bills nothing. */
@@ -30,3 +34,12 @@ export async function issueInvoice(ctx: CompanyContext, job: JobRow, milestone: 
     .returning();
   await sendInvoice(ctx, onlyRow(issued));
 }
+
+export const invoiceKind: MessageKind = {
+  async recheck(ctx, { aboutId }) {
+    const invoice = await loadInvoice(ctx, aboutId);
+    return isUnpaid(invoice.status)
+      ? invoiceWording(ctx, invoice, await jobContact(ctx, invoice.jobId))
+      : null;
+  },
+};

@@ -1,11 +1,12 @@
 // Reading and restating invoices, for a caller that has already been let in.
 import type { Payment } from '@crm/domain/invoices/records';
 import { standingOf } from '@crm/domain/invoices/standing';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import type { CompanyContext } from '../context';
+import type { CompanyContext, PortalContext } from '../context';
 import { onlyRow } from '../db/database';
 import { notFound } from '../http/refusal';
+import { jobs } from '../jobs/tables';
 import { invoices, payments, refunds } from './tables';
 import type { InvoiceRow } from './tables';
 
@@ -69,4 +70,12 @@ export async function restate(
     .where(eq(invoices.id, id))
     .returning();
   return { ...onlyRow(saved), payments: before.payments };
+}
+
+/** One of the invoices of the link's own job. */
+export async function loadClientInvoice(ctx: PortalContext, id: string): Promise<LoadedInvoice> {
+  const job = ctx.tx.select({ id: jobs.id }).from(jobs).where(eq(jobs.estimateId, ctx.link.estimateId));
+  const [invoice] = await loadInvoices(ctx, and(eq(invoices.id, id), inArray(invoices.jobId, job)));
+  if (!invoice) throw notFound('invoice');
+  return invoice;
 }

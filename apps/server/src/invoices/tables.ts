@@ -98,6 +98,8 @@ export const refunds = pgTable(
     ...companyColumns(),
     paymentId: uuid().notNull(),
     amount: numeric().notNull(),
+    /** How much of it paid back what the job owed to the client. */
+    repaid: numeric().notNull().default(ZERO),
     status: text().$type<Refund['status']>().notNull(),
     providerRef: text(),
     note: text(),

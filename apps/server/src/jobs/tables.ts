@@ -1,5 +1,6 @@
 import type { Tax } from '@crm/domain/estimates/content';
-import type { BillLine } from '@crm/domain/invoices/amounts';
+import { addUp } from '@crm/domain/invoices/amounts';
+import type { Amounts } from '@crm/domain/invoices/amounts';
 import type { JobMilestone } from '@crm/domain/jobs/milestones';
 import type { JobStatus, StatusChange } from '@crm/domain/jobs/records';
 import { ZERO } from '@crm/domain/money';
@@ -28,7 +29,8 @@ export const jobs = pgTable(
     taxes: jsonb().$type<Tax[]>().notNull(),
     milestones: jsonb().$type<JobMilestone[]>().notNull(),
     /** The parts of negative change orders that nothing unpaid was left to absorb. */
-    surpluses: jsonb().$type<BillLine[]>().notNull().default([]),
+    surplus: jsonb().$type<Amounts>().notNull().default(addUp([])),
+    /** The surplus, less what refunds have paid back. */
     owedToClient: numeric().notNull().default(ZERO),
     accountingId: text(),
   },

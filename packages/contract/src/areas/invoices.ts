@@ -1,11 +1,22 @@
 import * as f from '@crm/domain/fields';
-import { invoice, invoiceStatuses } from '@crm/domain/invoices/records';
+import {
+  cardOutcome,
+  cardPaymentInput,
+  invoice,
+  invoiceStatuses,
+  paymentInput,
+  refundInput,
+  voidOutcomes,
+} from '@crm/domain/invoices/records';
+import { company } from '@crm/domain/company/records';
+import { notification } from '@crm/domain/messages/records';
 import * as z from 'zod';
 import { defineCollections, defineEndpoints, pageOf, pageQuery } from '../endpoint';
 
 export const collections = defineCollections({ invoices: { permission: 'invoices', record: invoice } });
 
 const read = { method: 'GET', access: 'invoices' } as const;
+const action = { method: 'POST', access: 'invoices', write: 'online', output: invoice } as const;
 
 export const endpoints = defineEndpoints({
   listInvoices: {
@@ -20,4 +31,60 @@ export const endpoints = defineEndpoints({
     output: pageOf(invoice),
   },
   getInvoice: { ...read, path: '/invoices/:id', summary: 'Read an invoice', output: invoice },
+  remindInvoice: {
+    ...action,
+    path: '/invoices/:id/remind',
+    summary: 'Send a payment reminder now',
+    output: notification,
+  },
+  voidInvoice: {
+    ...action,
+    path: '/invoices/:id/void',
+    summary: 'Void an invoice on which nothing is paid',
+    body: z.object({ outcome: z.enum(voidOutcomes, 'Choose bill_again or write_off') }),
+  },
+  recordPayment: {
+    ...action,
+    path: '/invoices/:id/payments',
+    summary: 'Record cash, a check or a transfer',
+    body: paymentInput,
+  },
+  reversePayment: {
+    ...action,
+    path: '/payments/:id/reverse',
+    summary: 'Reverse a recorded payment, which reopens its invoice',
+    body: z.object({ note: f.clearable(f.shortText) }),
+  },
+  refundPayment: {
+    ...action,
+    access: 'refunds',
+    path: '/payments/:id/refunds',
+    summary: 'Refund a payment in whole or in part; its invoice stays paid',
+    body: refundInput,
+  },
+  payByCard: {
+    method: 'POST',
+    path: '/portal/:token/invoices/:id/pay',
+    summary: 'Pay an invoice by card; a decline is an answer, not an error',
+    access: 'portal',
+    write: 'online',
+    body: cardPaymentInput,
+    output: cardOutcome,
+  },
+  getPaymentAccount: {
+    method: 'GET',
+    path: '/payment-account',
+    summary: 'Whether this server has a card processor to connect',
+    access: 'billing',
+    output: z.object({ hasProcessor: z.boolean() }),
+  },
+  setPaymentAccount: {
+    method: 'PUT',
+    path: '/payment-account',
+    summary: 'Connect Test mode or the processor, or disconnect; leaving Test mode reverses its payments',
+    access: 'billing',
+    write: 'online',
+    body: company.pick({ paymentAccount: true }),
+    output: company,
+  },
 });

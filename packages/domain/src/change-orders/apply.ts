@@ -1,18 +1,18 @@
 // Where the money of an approved change order goes.
 import { stretchOf } from '../invoices/amounts';
-import type { BillLine } from '../invoices/amounts';
+import type { Amounts, BillLine } from '../invoices/amounts';
 import type { Invoice } from '../invoices/records';
 import { amountsOf, isUnbilled } from '../jobs/milestones';
 import type { JobMilestone } from '../jobs/milestones';
-import { greater, isNegative, isPositive, isZero, negate, subtract, ZERO } from '../money';
+import { greater, isNegative, isPositive, isZero, lesser, negate, subtract, ZERO } from '../money';
 import type { Decimal } from '../money';
 
 export type ChangeLine = BillLine & { changeOrderId: string };
 
-export interface AppliedChange {
+export interface AppliedChange<Issued> {
   /** A change order that gets an invoice of its own is added here as a milestone, with its own id. */
   milestones: JobMilestone[];
-  credits: { invoiceId: string; credit: BillLine }[];
+  credits: { invoice: Issued; credit: BillLine }[];
   /** What nothing unpaid was left to absorb. Its amounts are negative. */
   surplus: BillLine | null;
 }
@@ -32,11 +32,11 @@ function addCharge(change: ChangeLine, milestones: readonly JobMilestone[]): Job
 }
 
 /** `invoices` are the job's, oldest first. */
-export function applyChange(
+export function applyChange<Issued extends Pick<Invoice, 'balance'>>(
   change: ChangeLine,
   milestones: readonly JobMilestone[],
-  invoices: readonly Pick<Invoice, 'id' | 'balance'>[],
-): AppliedChange {
+  invoices: readonly Issued[],
+): AppliedChange<Issued> {
   if (isZero(change.total) && isZero(change.subtotal)) {
     return { milestones: [...milestones], credits: [], surplus: null };
   }
@@ -55,9 +55,23 @@ export function applyChange(
     const line = isUnbilled(milestone) && takeUpTo(amountsOf(milestone).total);
     return line ? withLine(milestone, line) : milestone;
   });
-  const credits = [...invoices].reverse().flatMap(({ id, balance }) => {
-    const credit = takeUpTo(balance);
-    return credit ? [{ invoiceId: id, credit }] : [];
+  const credits = [...invoices].reverse().flatMap((invoice) => {
+    const credit = takeUpTo(invoice.balance);
+    return credit ? [{ invoice, credit }] : [];
   });
   return { milestones: reduced.reverse(), credits, surplus: takeUpTo(negate(change.total)) };
+}
+
+/** When a payment is reversed, what seemed owed to the client first goes to the balance that reopens. */
+export function drawOnSurplus(
+  { surplus, owedToClient }: { surplus: Amounts; owedToClient: Decimal },
+  balance: Decimal,
+): { credit: BillLine; surplus: Amounts; owedToClient: Decimal } | null {
+  const drawn = lesser(owedToClient, balance);
+  if (!isPositive(drawn)) return null;
+  return {
+    credit: { name: 'Change orders', changeOrderId: null, ...stretchOf(surplus, ZERO, negate(drawn)) },
+    surplus: stretchOf(surplus, negate(drawn), surplus.total),
+    owedToClient: subtract(owedToClient, drawn),
+  };
 }

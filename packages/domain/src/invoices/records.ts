@@ -107,3 +107,10 @@ export const cardPaymentInput = z.object({
   cardToken: f.text(2000).min(1, 'Enter your card’s details'),
 });
 export type CardPaymentInput = z.infer<typeof cardPaymentInput>;
+
+/** "pending" means that the gateway has not answered; asking again with the same id charges nothing. */
+export const cardOutcome = z.object({
+  status: z.enum(['succeeded', 'failed', 'pending']),
+  reason: f.out.maybeText,
+});
+export type CardOutcome = z.infer<typeof cardOutcome>;

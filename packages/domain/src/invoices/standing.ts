@@ -45,6 +45,13 @@ export function whyNotAmount(amount: Decimal, balance: Decimal, method: Payment[
   return compare(amount, balance) > 0 ? `Enter at most the balance of ${formatMoney(balance)}.` : null;
 }
 
+/** A card payment that is going through holds back its share of the balance, and any other card. */
+export function whyNotYet(invoice: Payable, amount: Decimal, method: Payment['method']): string | null {
+  if (!hasPendingPayment(invoice)) return null;
+  const held = totalOf(invoice.payments.filter(({ status }) => status === 'pending'));
+  return method === 'card' || compare(sum([held, amount]), invoice.balance) > 0 ? CARD_IN_PROGRESS : null;
+}
+
 export function whyNotVoid(invoice: Payable): string | null {
   if (invoice.status === 'void') return 'This invoice is already void.';
   if (invoice.payments.some(isReceived)) return 'An invoice with a payment on it cannot be voided.';
