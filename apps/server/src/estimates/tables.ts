@@ -1,3 +1,4 @@
+import type { Parties, StoredDrawing } from '@crm/domain/estimates/client-document';
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import type { Estimate, EstimateEvent, EstimateStatus, Totals } from '@crm/domain/estimates/records';
 import { sql } from 'drizzle-orm';
@@ -87,6 +88,28 @@ export const revisions = pgTable(
     companyKey(table),
     unique('estimate_revisions_once').on(table.companyId, table.estimateId, table.revision),
     belongsTo('estimate_revisions_estimate', table, table.estimateId, estimates),
+  ],
+);
+
+/** The evidence of a signing. The choice, name and time are on the estimate. */
+export const signatures = pgTable(
+  'signatures',
+  {
+    ...companyColumns(),
+    estimateId: uuid().notNull(),
+    /** Both as they stood at signing. */
+    parties: json().$type<Parties>().notNull(),
+    drawing: json().$type<StoredDrawing>(),
+    consent: text(),
+    ipAddress: text().notNull(),
+    browser: text(),
+    /** The name of the member who took or recorded it. */
+    recordedBy: text(),
+  },
+  (table) => [
+    companyKey(table),
+    unique().on(table.companyId, table.estimateId),
+    belongsTo('signatures_estimate', table, table.estimateId, estimates),
   ],
 );
 

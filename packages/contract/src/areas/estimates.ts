@@ -1,5 +1,6 @@
 import { estimateContent } from '@crm/domain/estimates/content';
 import {
+  choice,
   drawing,
   estimate,
   estimateInput,
@@ -10,7 +11,6 @@ import {
   templateInput,
 } from '@crm/domain/estimates/records';
 import * as f from '@crm/domain/fields';
-import { limits } from '@crm/domain/limits';
 import { notification } from '@crm/domain/messages/records';
 import * as z from 'zod';
 import { defineCollections, defineEndpoints, done, link, pageOf, pageQuery } from '../endpoint';
@@ -22,21 +22,20 @@ export const collections = defineCollections({
 
 const sent = z.object({ portalUrl: f.out.text, revision: z.int(), notifications: z.array(notification) });
 
-const revision = z.object({ revision: z.int(), sentAt: f.out.text, content: estimateContent });
+const revision = z.object({ revision: z.int(), sentAt: f.out.text, sha256: f.out.text, content: estimateContent });
 
-const acceptance = z.object({
+const acceptance = choice.extend({
   /** The version on the device's screen. It is frozen as a revision, unless it is the one last sent. */
   baseVersion: z.int().min(0),
   method: z.enum(['in_person', 'paper', 'phone']),
-  optionId: f.id,
-  addOnIds: z.array(f.id).max(limits.addOnsPerOption),
-  total: f.amount,
   name: f.requiredText('Enter the client’s full name'),
   /** Required in person. */
   consent: z.boolean().optional(),
   drawing: drawing.nullish(),
   note: f.longText.nullish(),
 });
+
+export type Acceptance = z.infer<typeof acceptance>;
 
 const read = { method: 'GET', access: 'estimates' } as const;
 const action = { method: 'POST', access: 'estimates', write: 'online' } as const;
@@ -85,6 +84,12 @@ export const endpoints = defineEndpoints({
     ...action,
     path: '/estimates/:id/withdraw',
     summary: 'Withdraw a sent estimate',
+    output: estimate,
+  },
+  revokeEstimateLink: {
+    ...action,
+    path: '/estimates/:id/revoke-link',
+    summary: 'Give a sent estimate a new portal link; the old one stops working',
     output: estimate,
   },
   acceptEstimate: {

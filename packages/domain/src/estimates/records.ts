@@ -1,6 +1,7 @@
 // An estimate as the API takes and returns it.
 import * as z from 'zod';
 import * as f from '../fields';
+import { limits } from '../limits';
 import { estimateContent } from './content';
 import type { EstimateContent, Option } from './content';
 
@@ -54,6 +55,7 @@ export const estimateEvent = z.object({
 export type EstimateEvent = z.infer<typeof estimateEvent>;
 
 export const signingMethods = ['portal', 'in_person', 'paper', 'phone'] as const;
+export type SigningMethod = (typeof signingMethods)[number];
 
 /** A list row: everything but the content. */
 export const estimateSummary = z.object({
@@ -68,6 +70,8 @@ export const estimateSummary = z.object({
   clientId: f.out.maybeText,
   authorId: f.out.text,
   expiresAt: f.out.maybeText,
+  /** The expiry date that the client has, which an unsent edit of `expiresAt` does not move. */
+  validThrough: f.out.maybeText.optional(),
   /** The signed total, else the recommended option's, else the lowest. */
   total: f.out.text,
   /** The last revision sent, or 0. */
@@ -127,6 +131,15 @@ export const drawing = z.object({
   strokes: z.array(z.array(z.tuple([z.number(), z.number()])).max(5000)).max(200),
 });
 export type Drawing = z.infer<typeof drawing>;
+
+/** What a client picks, with the total that they were shown for it. */
+export const choice = z.object({
+  optionId: f.id,
+  addOnIds: z.array(f.id).max(limits.addOnsPerOption).default([]),
+  total: f.amount,
+  name: f.requiredText('Enter your full name'),
+});
+export type Choice = z.infer<typeof choice>;
 
 export const CONSENT_WORDING =
   'I accept this estimate and its terms, and agree that my electronic signature has the same effect as one written by hand.';
