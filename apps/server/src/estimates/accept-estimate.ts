@@ -10,7 +10,12 @@ import { versionConflict } from './rows';
 import { estimateSource } from './sources';
 
 /** The client signs on a member's device, or a member records what the client agreed to elsewhere. */
-export async function acceptEstimate(ctx: StaffContext, id: string, input: Acceptance, request: FastifyRequest) {
+export async function acceptEstimate(
+  ctx: StaffContext,
+  id: string,
+  input: Acceptance,
+  request: FastifyRequest,
+) {
   const before = await getRow(ctx, estimateSource, id);
   if (before.status === 'signed') {
     assertSameChoice(before, input);

@@ -1,3 +1,48 @@
+import { endpoints } from '@crm/contract/areas/estimates';
 import { defineArea } from '../area';
+import { getRecord, getRow, presentRow, removeRows } from '../sync/source';
+import { acceptEstimate } from './accept-estimate';
+import { expireEstimates } from './expire-estimates';
+import { listEstimates } from './list-estimates';
+import { listRevisions } from './revisions';
+import { saveEstimate } from './save-estimate';
+import { saveTemplate } from './save-template';
+import { sendEstimate } from './send-estimate';
+import { estimateSource, templateSource } from './sources';
+import { deleteDraft, extendEstimate, revokeLink, withdrawEstimate } from './staff-actions';
 
-export const area = defineArea({}, { handlers: {} });
+const { getEstimatePdf, getEstimatePdfUrl, getEstimatePreviewUrl, ...served } = endpoints;
+
+export const area = defineArea(served, {
+  sources: [estimateSource, templateSource],
+  tasks: [expireEstimates],
+  handlers: {
+    listEstimates: (ctx, { query }) => listEstimates(ctx, query),
+    getEstimate: (ctx, { params }) => getRecord(ctx, estimateSource, params.id),
+    putEstimate: async (ctx, { params, body }) =>
+      presentRow(ctx, estimateSource, await saveEstimate(ctx, params.id, body)),
+    async deleteEstimate(ctx, { params }) {
+      await deleteDraft(ctx, params.id);
+      return { ok: true };
+    },
+    sendEstimate: (ctx, { params, body }) => sendEstimate(ctx, params.id, body),
+    extendEstimate: async (ctx, { params, body }) =>
+      presentRow(ctx, estimateSource, await extendEstimate(ctx, params.id, body.expiresAt)),
+    withdrawEstimate: async (ctx, { params }) =>
+      presentRow(ctx, estimateSource, await withdrawEstimate(ctx, params.id)),
+    revokeEstimateLink: async (ctx, { params }) =>
+      presentRow(ctx, estimateSource, await revokeLink(ctx, params.id)),
+    acceptEstimate: async (ctx, { params, body, request }) =>
+      presentRow(ctx, estimateSource, await acceptEstimate(ctx, params.id, body, request)),
+    async listRevisions(ctx, { params }) {
+      await getRow(ctx, estimateSource, params.id);
+      return { items: await listRevisions(ctx, params.id) };
+    },
+    putTemplate: (ctx, { params, body }) => saveTemplate(ctx, params.id, body),
+    async deleteTemplate(ctx, { params }) {
+      await getRow(ctx, templateSource, params.id);
+      await removeRows(ctx, templateSource, [params.id]);
+      return { ok: true };
+    },
+  },
+});

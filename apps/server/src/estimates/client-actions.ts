@@ -19,9 +19,13 @@ function assertOpen(ctx: PortalContext, row: EstimateRow, revisionSeen = row.rev
   if (status === 'expired') {
     throw conflict(status, `This estimate expired after ${formatDay(row.validThrough ?? ctx.today)}. ${ask}`);
   }
-  if (status === 'withdrawn' || status === 'declined') throw conflict(status, `This estimate was ${status}. ${ask}`);
+  if (status === 'withdrawn' || status === 'declined')
+    throw conflict(status, `This estimate was ${status}. ${ask}`);
   if (revisionSeen !== row.revision) {
-    throw conflict('stale_page', 'This estimate has been revised since you opened it. Look at the new version first.');
+    throw conflict(
+      'stale_page',
+      'This estimate has been revised since you opened it. Look at the new version first.',
+    );
   }
 }
 

@@ -50,7 +50,8 @@ function priceChosen(content: EstimateContent, { optionId, addOnIds, total }: Ch
   const option = offered.find(({ id }) => id === optionId);
   if (!option) throw invalid('Choose one of this estimate’s options', 'optionId');
   const addOns = option.addOns.filter(({ id }) => addOnIds.includes(id));
-  if (addOns.length < new Set(addOnIds).size) throw invalid('An add-on is not part of that option', 'addOnIds');
+  if (addOns.length < new Set(addOnIds).size)
+    throw invalid('An add-on is not part of that option', 'addOnIds');
   const pricing = priceOption(option, content.taxes, addOnIds);
   if (compare(total, pricing.total) !== 0) {
     const message = `That choice comes to ${formatMoney(pricing.total)}, not ${formatMoney(total)}. Look at it again before signing.`;

@@ -16,7 +16,9 @@ export async function recipientOf(
   ctx: CompanyContext,
   estimate: Pick<EstimateRow, 'leadId' | 'clientId'>,
 ): Promise<Recipient> {
-  const [lead] = estimate.leadId ? await ctx.tx.select().from(leads).where(eq(leads.id, estimate.leadId)) : [];
+  const [lead] = estimate.leadId
+    ? await ctx.tx.select().from(leads).where(eq(leads.id, estimate.leadId))
+    : [];
   const clientId = estimate.clientId ?? lead?.clientId ?? null;
   const [client] = clientId ? await ctx.tx.select().from(clients).where(eq(clients.id, clientId)) : [];
   return {

@@ -18,7 +18,8 @@ import { offerMessage } from './wording';
 const channelNames: Record<Channel, string> = { email: 'email', sms: 'text' };
 
 function routeTo(recipient: Recipient, channel: Channel) {
-  const [to, what] = channel === 'email' ? [recipient.email, 'email address'] : [recipient.phone, 'phone number'];
+  const [to, what] =
+    channel === 'email' ? [recipient.email, 'email address'] : [recipient.phone, 'phone number'];
   if (!to) throw invalid(`${recipient.name} has no ${what}. Add one, or send it another way.`, 'channels');
   return { channel, to };
 }
@@ -29,7 +30,8 @@ export async function sendEstimate(ctx: StaffContext, id: string, input: z.infer
   if ((input.baseVersion ?? before.version) !== before.version) throw versionConflict();
 
   const channels = [...new Set(input.channels)];
-  const how = channels.length > 0 ? `By ${channels.map((name) => channelNames[name]).join(' and ')}` : 'As a link';
+  const how =
+    channels.length > 0 ? `By ${channels.map((name) => channelNames[name]).join(' and ')}` : 'As a link';
   const row = isOnOffer(ctx, before)
     ? await updateEstimate(ctx, before, { senderId: ctx.member.id }, { kind: 'resent', detail: how })
     : await freezeRevision(ctx, before, how);

@@ -12,7 +12,8 @@ import { estimateSource } from './sources';
 
 export async function deleteDraft(ctx: StaffContext, id: string): Promise<void> {
   const { status } = await getRow(ctx, estimateSource, id);
-  if (status !== 'draft') throw conflict('not_a_draft', 'Only a draft can be deleted. This one has been sent.');
+  if (status !== 'draft')
+    throw conflict('not_a_draft', 'Only a draft can be deleted. This one has been sent.');
   await removeRows(ctx, estimateSource, [id]);
 }
 
@@ -33,7 +34,8 @@ export async function extendEstimate(ctx: StaffContext, id: string, expiresAt: D
 export async function withdrawEstimate(ctx: StaffContext, id: string) {
   const row = await getRow(ctx, estimateSource, id);
   if (row.status === 'withdrawn') return row;
-  if (!canWithdraw(row.status)) throw conflict('not_open', 'Only a sent or expired estimate can be withdrawn');
+  if (!canWithdraw(row.status))
+    throw conflict('not_open', 'Only a sent or expired estimate can be withdrawn');
   return updateEstimate(ctx, row, { status: 'withdrawn' }, { kind: 'withdrawn' });
 }
 

@@ -31,7 +31,11 @@ export function offerMessage(
   };
 }
 
-export function signedCopyMessage({ company }: CompanyContext, row: EstimateRow, url: string): MessageContent {
+export function signedCopyMessage(
+  { company }: CompanyContext,
+  row: EstimateRow,
+  url: string,
+): MessageContent {
   return {
     subject: `Your signed contract with ${company.name}: ${row.title}`,
     paragraphs: ['Thank you. Your copy is attached, and the link below follows the job from here on.'],

@@ -22,7 +22,12 @@ export const collections = defineCollections({
 
 const sent = z.object({ portalUrl: f.out.text, revision: z.int(), notifications: z.array(notification) });
 
-const revision = z.object({ revision: z.int(), sentAt: f.out.text, sha256: f.out.text, content: estimateContent });
+const revision = z.object({
+  revision: z.int(),
+  sentAt: f.out.text,
+  sha256: f.out.text,
+  content: estimateContent,
+});
 
 const acceptance = choice.extend({
   /** The version on the device's screen. It is frozen as a revision, unless it is the one last sent. */
