@@ -7,7 +7,8 @@ import { ChromeContext, noChrome } from './chrome';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Overlays } from './Overlays';
-import { RisingPanel, type PanelProps } from './RisingPanel';
+import { PhonePanel } from './PhonePanel';
+import type { PanelProps } from './RisingPanel';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -32,7 +33,7 @@ interface SheetProps {
 export function Sheet(props: SheetProps) {
   const { visible = true, title, onClose, scroll = true, tall = !scroll, header, footer, children } = props;
   const styles = useStyles();
-  const Panel = useIsWide() ? CentredPanel : RisingPanel;
+  const Panel = useIsWide() ? CentredPanel : PhonePanel;
   if (!visible) return null;
 
   return (

@@ -1,6 +1,7 @@
 import type { Dashboard } from '@crm/contract/areas/dashboard';
 import { formatMoney } from '@crm/domain/money';
 import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { countOf } from '@/components/count-of';
 import { Icon, type IconName } from '@/components/Icon';
@@ -55,7 +56,7 @@ export function Tiles({ figures: { activeJobs, openEstimates, unpaid, overdue } 
 }
 
 /** Pairs wrap as one, so the tiles stand four or two across and never three. */
-function Pair({ children }: { children: React.ReactNode }) {
+function Pair({ children }: { children: ReactNode }) {
   return (
     <Row gap="md" align="stretch" style={useStyles().pair}>
       {children}

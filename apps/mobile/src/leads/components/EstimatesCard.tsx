@@ -1,9 +1,9 @@
 import { formatMoney } from '@crm/domain/money';
 import { router } from 'expo-router';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { newestFirst } from '@/components/newest-first';
+import { EstimateStatusChip } from '@/estimates/shared/EstimateStatusChip';
 import { useRecords } from '@/offline/records';
 
 /** The estimates of a lead or a client, if there are any. */
@@ -21,7 +21,7 @@ export function EstimatesCard({ of, id }: { of: 'leadId' | 'clientId'; id: strin
           subtitle={[estimate.number && `#${estimate.number}`, formatMoney(estimate.total)]
             .filter(Boolean)
             .join(' · ')}
-          trailing={<Chip label={estimate.status} />}
+          trailing={<EstimateStatusChip estimate={estimate} />}
           onPress={() => router.push(`/estimates/${estimate.id}`)}
         />
       ))}

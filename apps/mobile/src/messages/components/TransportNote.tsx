@@ -1,10 +1,10 @@
 import { Banner } from '@/components/Banner';
-import { useTransports } from '../hooks/useMessageLog';
+import { useTransports } from '@/estimates/sending/hooks/useTransports';
 
 /** Says which kinds of message this server has no way to send. */
 export function TransportNote() {
   const transports = useTransports();
-  if (!transports || (transports.email && transports.sms)) return null;
+  if (transports.email && transports.sms) return null;
 
   const missing = [!transports.email && 'email (SMTP_URL)', !transports.sms && 'texts (SMS_URL)'].filter(
     Boolean,

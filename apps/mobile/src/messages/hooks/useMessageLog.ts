@@ -1,5 +1,5 @@
 import type { Notification } from '@crm/domain/messages/records';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { api } from '@/api/client';
 
@@ -40,6 +40,3 @@ export function useRetryMessage() {
     onSettled: () => client.invalidateQueries({ queryKey: [KEY] }),
   });
 }
-
-export const useTransports = () =>
-  useQuery({ queryKey: ['transports'], queryFn: () => api.getTransports() }).data;

@@ -1,0 +1,1 @@
+export { RisingPanel as PhonePanel } from './RisingPanel';
