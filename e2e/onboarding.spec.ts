@@ -1,8 +1,6 @@
 import { PASSWORD } from '@crm/testkit/company';
+import { button, field } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function signIn(page, { email, password }) {
   await field(page, 'Email').fill(email);
@@ -94,9 +92,8 @@ test('a forgotten password is replaced through the emailed link, which works onc
   await button(page, 'Send reset link').click();
   await expect(page.getByText('the link is on its way')).toBeVisible();
   await server.deliver();
-  const [link] = server.mailbox
-    .to(owner.email)
-    .at(-1)
+  const [link] = server.mailbox.emails
+    .findLast(({ to }) => to === owner.email)
     .text.match(/http\S+\/reset\/[\w-]+/);
 
   await page.goto(link);
