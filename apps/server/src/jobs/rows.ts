@@ -1,4 +1,6 @@
 // Finders for a caller that has already been let in. They do not filter by member.
+import { portalTabUrl } from '@crm/domain/jobs/portal-tabs';
+import type { PortalTab } from '@crm/domain/jobs/portal-tabs';
 import { eq } from 'drizzle-orm';
 import type { CompanyContext, PortalContext } from '../context';
 import { onlyRow } from '../db/database';
@@ -38,9 +40,9 @@ export async function jobContact(ctx: CompanyContext, jobId: string) {
       .where(eq(jobs.id, jobId)),
   );
   const url = await portalUrlOf(ctx, job.estimateId);
-  const action = (label: string, tab: 'invoices' | 'changes' | 'progress') => ({
+  const action = (label: string, tab: PortalTab) => ({
     label,
-    url: `${url}?tab=${tab}`,
+    url: portalTabUrl(url, tab),
   });
   return { job, client, action };
 }

@@ -1,5 +1,5 @@
-import { activeStatuses } from '@crm/domain/jobs/records';
 import { unpaidStatuses } from '@crm/domain/invoices/records';
+import { activeStatuses, MIRRORED_DAYS } from '@crm/domain/jobs/records';
 import { gt, inArray, or } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { invoices } from '../invoices/tables';
@@ -9,9 +9,6 @@ import { DAY, later } from '../runtime/durations';
 import { defineSource, within } from '../sync/source';
 import { theirJobs } from './access';
 import { jobs } from './tables';
-
-/** Devices start with the jobs and invoices that are open, or that changed within this many days. */
-const MIRRORED_DAYS = 400;
 
 export const mirroredSince = (ctx: CompanyContext): string =>
   later(ctx.now, -MIRRORED_DAYS * DAY).toISOString();

@@ -1,4 +1,6 @@
-import { isPositive } from '../money';
+import type { Tax } from '../estimates/content';
+import { formatPercent, isPositive, negate } from '../money';
+import type { Decimal } from '../money';
 import type { Invoice, InvoiceStatus, Payment, PaymentMethod, PaymentStatus } from './records';
 import { isReceived } from './standing';
 
@@ -37,3 +39,24 @@ export const paymentStatusLabels: Record<PaymentStatus, string> = {
   refunded: 'Refunded',
   reversed: 'Reversed',
 };
+
+export const taxLabel = ({ name, ratePercent }: Tax): string => `${name} (${formatPercent(ratePercent)})`;
+
+export interface StatementRow {
+  label: string;
+  amount: Decimal;
+}
+
+/** The rows between an invoice's lines and its balance, as the app, the portal and the PDF show them. */
+export function statementOf(
+  invoice: Pick<Invoice, 'subtotal' | 'taxes' | 'total' | 'currency' | 'credits' | 'paid'>,
+): StatementRow[] {
+  const { subtotal, taxes, total, currency, credits, paid } = invoice;
+  return [
+    { label: 'Subtotal', amount: subtotal },
+    ...taxes.map((tax) => ({ label: taxLabel(tax), amount: tax.amount })),
+    { label: `Total (${currency})`, amount: total },
+    ...credits.map((credit) => ({ label: `Credit: ${credit.name}`, amount: credit.total })),
+    ...(isPositive(paid) ? [{ label: 'Paid', amount: negate(paid) }] : []),
+  ];
+}

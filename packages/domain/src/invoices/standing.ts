@@ -2,7 +2,7 @@
 import type { Day } from '../calendar';
 import { compare, formatMoney, isPositive, subtract, sum, ZERO } from '../money';
 import type { Decimal } from '../money';
-import { receivedStatuses } from './records';
+import { isUnpaid, receivedStatuses } from './records';
 import type { Invoice, InvoiceStatus, Payment } from './records';
 
 export const MINIMUM_CARD_PAYMENT: Decimal = '1.00';
@@ -78,3 +78,9 @@ export function whyNotReverse(payment: Payment): string | null {
   if (!isReceived(payment)) return 'This payment is already reversed.';
   return isPositive(refundedOf(payment)) ? 'A payment with a refund on it cannot be reversed.' : null;
 }
+
+/** An unpaid invoice is overdue from the day after its due date, whether or not it has been marked so yet. */
+export const statusOn = (
+  { status, dueDate }: Pick<Invoice, 'status' | 'dueDate'>,
+  today: Day,
+): InvoiceStatus => (isUnpaid(status) && today > dueDate ? 'overdue' : status);

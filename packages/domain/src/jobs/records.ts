@@ -24,6 +24,9 @@ export function whyNotStatus(from: JobStatus, to: JobStatus): string | null {
   return `This job is ${jobStatusLabels[from].toLowerCase()}. Reopen it first.`;
 }
 
+/** Devices start with the jobs and invoices that are open, or that changed within this many days. */
+export const MIRRORED_DAYS = 400;
+
 export const MAX_ASSIGNEES = 200;
 
 export const jobInput = z

@@ -1,0 +1,1 @@
+export { ChangeOrderScreen as default } from '@/change-orders/screens/ChangeOrderScreen';

@@ -1,0 +1,1 @@
+export { PaymentSettingsScreen as default } from '@/payments/screens/PaymentSettingsScreen';

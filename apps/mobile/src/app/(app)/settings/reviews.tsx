@@ -1,0 +1,1 @@
+export { ReviewSettingsScreen as default } from '@/ratings/screens/ReviewSettingsScreen';

@@ -1,0 +1,27 @@
+import type { TaxShare } from '@crm/domain/estimates/schedule';
+import { taxLabel } from '@crm/domain/invoices/labels';
+import { formatMoney } from '@crm/domain/money';
+import type { Decimal } from '@crm/domain/money';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+
+export function AmountRow({ label, amount, main }: { label: string; amount: Decimal; main?: boolean }) {
+  return (
+    <Row justify="space-between">
+      <Text variant={main ? 'heading' : 'body'} color={main ? 'text' : 'muted'} style={{ flexShrink: 1 }}>
+        {label}
+      </Text>
+      <Text
+        variant={main ? 'total' : 'body'}
+        color={main ? 'brandText' : 'text'}
+        testID={main ? 'main-amount' : undefined}
+      >
+        {formatMoney(amount)}
+      </Text>
+    </Row>
+  );
+}
+
+export function TaxRows({ taxes }: { taxes: readonly TaxShare[] }) {
+  return taxes.map((tax) => <AmountRow key={tax.name} label={taxLabel(tax)} amount={tax.amount} />);
+}
