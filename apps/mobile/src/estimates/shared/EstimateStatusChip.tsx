@@ -15,11 +15,11 @@ export const statusLooks: Record<EstimateStatus, { label: string; tone: Tone }> 
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
-type Dated = Pick<EstimateSummary, 'status' | 'expiresAt' | 'hasUnsentChanges'>;
+type Dated = Pick<EstimateSummary, 'status' | 'validThrough'>;
 
-/** An estimate runs out at midnight, with or without a sync. An unsent date is not the client's. */
-export const statusToday = ({ status, expiresAt, hasUnsentChanges }: Dated, today: Day): EstimateStatus =>
-  hasUnsentChanges ? status : statusOn(status, expiresAt, today);
+/** An estimate runs out at midnight, with or without a sync. */
+export const statusToday = ({ status, validThrough }: Dated, today: Day): EstimateStatus =>
+  statusOn(status, validThrough ?? null, today);
 
 export function EstimateStatusChip({ estimate }: { estimate: Dated }) {
   return <Chip {...statusLooks[statusToday(estimate, useToday())]} />;

@@ -10,16 +10,18 @@ export interface Recipient {
   address: string | null;
 }
 
+/** A lead's details come first, as they do when the server sends. */
 export function recipientOf(lead: Lead | undefined, client: Client | undefined): Recipient {
   return {
-    name: client?.name ?? lead?.name ?? 'the client',
-    email: client?.email ?? lead?.email ?? null,
-    phone: client?.phone ?? lead?.phone ?? null,
+    name: lead?.name ?? client?.name ?? 'the client',
+    email: lead?.email ?? client?.email ?? null,
+    phone: lead?.phone ?? client?.phone ?? null,
     address: lead?.address ?? client?.addresses[0] ?? null,
   };
 }
 
 /** Whom an estimate is for. */
 export function useRecipient(whom: Partial<Pick<EstimateSummary, 'leadId' | 'clientId'>> | undefined) {
-  return recipientOf(useRecord('leads', whom?.leadId), useRecord('clients', whom?.clientId));
+  const lead = useRecord('leads', whom?.leadId);
+  return recipientOf(lead, useRecord('clients', whom?.clientId ?? lead?.clientId));
 }

@@ -8,12 +8,12 @@ import { confirm } from '@/components/dialog';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
+import { useMessageLog } from '@/messages/hooks/useMessageLog';
 import { MessageResults } from '../../sending/components/MessageResults';
 import { PassLinkOn } from '../../sending/components/PassLinkOn';
 import { useEstimateDocument } from '../../sending/hooks/useEstimateDocument';
-import { useEstimateMessages } from '../../sending/hooks/useEstimateMessages';
 import { reportFailure } from '../../shared/report-failure';
-import { useWithdraw } from '../hooks/useEstimateLife';
+import { useRevokeLink, useWithdraw } from '../hooks/useEstimateLife';
 import { Revisions } from './Revisions';
 import { Timeline } from './Timeline';
 
@@ -27,7 +27,8 @@ interface ActivitySheetProps {
 
 export function ActivitySheet({ estimate, onStep, onClose }: ActivitySheetProps) {
   const online = useOnline();
-  const messages = useEstimateMessages(estimate);
+  const { messages = [], error } = useMessageLog({ aboutId: estimate.id });
+  const revocation = useRevokeLink(estimate.id);
   const withdrawal = useWithdraw(estimate.id);
   const { sharePdf, openClientPage } = useEstimateDocument(estimate.id);
   const { status, portalUrl } = estimate;
@@ -41,6 +42,16 @@ export function ActivitySheet({ estimate, onStep, onClose }: ActivitySheetProps)
       destructive: true,
     });
     if (sure) withdrawal.mutate(undefined, { onError: reportFailure });
+  }
+
+  async function replaceLink() {
+    const sure = await confirm({
+      title: 'Replace the link?',
+      message: 'The link that was sent stops working at once. You’ll need to send the new one.',
+      confirmLabel: 'Replace link',
+      destructive: true,
+    });
+    if (sure) revocation.mutate(undefined, { onError: reportFailure });
   }
 
   return (
@@ -88,16 +99,28 @@ export function ActivitySheet({ estimate, onStep, onClose }: ActivitySheetProps)
         />
       )}
       {portalUrl ? (
-        <Section title="The client’s link">
+        <Section
+          title="The client’s link"
+          action={
+            status !== 'signed' && (
+              <Button
+                size="small"
+                variant="ghost"
+                label="Replace"
+                aria-label="Replace the link"
+                disabled={!online}
+                onPress={replaceLink}
+              />
+            )
+          }
+        >
           <PassLinkOn estimate={estimate} link={portalUrl} />
         </Section>
       ) : null}
-      {online && messages.error && (
-        <Banner tone="danger" title="Messages didn’t load" message={errorMessage(messages.error)} />
-      )}
-      {messages.data && messages.data.length > 0 && (
+      {online && error && <Banner tone="danger" title="Messages didn’t load" message={errorMessage(error)} />}
+      {messages.length > 0 && (
         <Section title="Messages">
-          <MessageResults messages={messages.data} />
+          <MessageResults messages={messages} />
         </Section>
       )}
       {online && (

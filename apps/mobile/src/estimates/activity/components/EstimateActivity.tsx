@@ -7,13 +7,13 @@ import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useMessageLog } from '@/messages/hooks/useMessageLog';
 import { useQueuedSend } from '@/offline/outbox';
 import { useRecord } from '@/offline/records';
 import { useCompany } from '@/session/company';
 import { useTheme } from '@/theme/useTheme';
 import { QueuedSendBanner } from '../../sending/components/QueuedSendBanner';
 import { SendSheet } from '../../sending/components/SendSheet';
-import { useEstimateMessages } from '../../sending/hooks/useEstimateMessages';
 import { RecordAcceptanceSheet } from '../../signing/components/RecordAcceptanceSheet';
 import { eventLook } from '../events';
 import { ActivitySheet, type ActivityStep } from './ActivitySheet';
@@ -31,7 +31,14 @@ export function EstimateActivity({ estimateId }: { estimateId: string }) {
   return (
     <>
       {queued && <QueuedSendBanner estimateId={estimateId} queued={queued} />}
-      {latest && <Latest estimate={estimate} event={latest} onPress={() => setSheet('activity')} />}
+      {latest && (
+        <Latest
+          key={estimate.timeline.length}
+          estimate={estimate}
+          event={latest}
+          onPress={() => setSheet('activity')}
+        />
+      )}
       {sheet === 'activity' && <ActivitySheet {...shared} onStep={setSheet} />}
       {sheet === 'send' && <SendSheet {...shared} onRecordAcceptance={() => setSheet('acceptance')} />}
       {sheet === 'extend' && <ExtendSheet {...shared} />}
@@ -51,14 +58,15 @@ function Latest({
 }) {
   const { timezone } = useCompany();
   const { space } = useTheme();
-  const { status, expiresAt, hasUnsentChanges } = estimate;
-  const { data: messages } = useEstimateMessages(estimate);
+  const { status, validThrough, hasUnsentChanges } = estimate;
+  const { messages } = useMessageLog({ aboutId: estimate.id });
   const undelivered =
     status === 'sent' &&
     Boolean(messages?.length) &&
     messages?.every((message) => message.status === 'failed');
   const look = eventLook(event, estimate);
-  const validity = isOpen(status) && expiresAt ? ` · valid through ${formatDay(expiresAt, 'MMM D')}` : '';
+  const validity =
+    isOpen(status) && validThrough ? ` · valid through ${formatDay(validThrough, 'MMM D')}` : '';
 
   return (
     <Card flush>

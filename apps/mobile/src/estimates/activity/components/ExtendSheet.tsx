@@ -15,7 +15,9 @@ const OFFERED_DAYS = [7, USUAL_DAYS, 30];
 
 export function ExtendSheet({ estimate, onClose }: { estimate: Estimate; onClose: () => void }) {
   const today = useToday();
-  const [from] = useState(estimate.expiresAt && estimate.expiresAt > today ? estimate.expiresAt : today);
+  const [from] = useState(
+    estimate.validThrough && estimate.validThrough > today ? estimate.validThrough : today,
+  );
   const [day, setDay] = useState(addDays(from, USUAL_DAYS));
   const { mutate, isPending, error } = useExtend(estimate.id);
 

@@ -26,3 +26,6 @@ export const useExtend = (id: string) =>
   useTransition(id, (expiresAt: Day) => api.extendEstimate({ params: { id }, body: { expiresAt } }));
 
 export const useWithdraw = (id: string) => useTransition(id, () => api.withdrawEstimate({ params: { id } }));
+
+export const useRevokeLink = (id: string) =>
+  useTransition(id, () => api.revokeEstimateLink({ params: { id } }));

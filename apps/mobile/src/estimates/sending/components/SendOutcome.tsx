@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Section } from '@/components/Section';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
+import { useMessageLog } from '@/messages/hooks/useMessageLog';
 import { lastReply } from '@/offline/sync';
 import { useRecipient } from '../../shared/useRecipient';
-import { useEstimateMessages } from '../hooks/useEstimateMessages';
 import { MessageResults } from './MessageResults';
 import { PassLinkOn } from './PassLinkOn';
 
@@ -13,7 +13,7 @@ import { PassLinkOn } from './PassLinkOn';
 export function SendOutcome({ estimate }: { estimate: Estimate }) {
   const [reply] = useState(() => lastReply('sendEstimate', estimate.id));
   const { name } = useRecipient(estimate);
-  const { data: latest } = useEstimateMessages(estimate);
+  const { messages: latest } = useMessageLog({ aboutId: estimate.id });
   const messages = (reply?.notifications ?? []).map(
     (sent) => latest?.find(({ id }) => id === sent.id) ?? sent,
   );

@@ -1,0 +1,1 @@
+export { EstimatesScreen as default } from '@/estimates/list/screens/EstimatesScreen';

@@ -1,0 +1,1 @@
+export { PresentScreen as default } from '@/estimates/present/screens/PresentScreen';

@@ -1,0 +1,1 @@
+export { NewEstimateScreen as default } from '@/estimates/new/screens/NewEstimateScreen';

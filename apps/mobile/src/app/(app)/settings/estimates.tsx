@@ -1,0 +1,1 @@
+export { EstimateDefaultsScreen as default } from '@/estimates/defaults/EstimateDefaultsScreen';

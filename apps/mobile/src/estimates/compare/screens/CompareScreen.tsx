@@ -1,0 +1,81 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { MissingRecord } from '@/components/MissingRecord';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
+import { SitePhotos } from '../../editor/components/EditedPhotos';
+import { SaveTemplateSheet } from '../../editor/components/SaveTemplateSheet';
+import { useEstimateDraft } from '../../editor/hooks/useEstimateDraft';
+import { showInEditor } from '../../editor/store/editor-place';
+import { SendButton } from '../../sending/components/SendButton';
+import { openEditor } from '../../shared/open-editor';
+import { ComparisonTable } from '../components/ComparisonTable';
+
+export function CompareScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { estimate, content, dispatch, readOnly } = useEstimateDraft(id);
+  const [costsHidden, setCostsHidden] = useCostsHidden();
+  const [savingTemplate, setSavingTemplate] = useState(false);
+  if (!estimate) return <MissingRecord kind="Estimate" backTo="/estimates" />;
+
+  function openLine(optionId: string, lineId: string) {
+    if (!readOnly) showInEditor(id, { place: 'lines', optionId, lineId });
+    openEditor(id);
+  }
+
+  return (
+    <Screen
+      title="Compare options"
+      width="page"
+      backTo={{ pathname: '/estimates/[id]', params: { id } }}
+      actions={
+        <>
+          <IconButton
+            icon={costsHidden ? 'eye-off-outline' : 'eye-outline'}
+            label={costsHidden ? 'Show margins' : 'Hide margins'}
+            color="muted"
+            onPress={() => setCostsHidden(!costsHidden)}
+          />
+          {!readOnly && (
+            <Pill
+              label="Present"
+              onPress={() => router.push({ pathname: '/estimates/[id]/present', params: { id } })}
+            />
+          )}
+        </>
+      }
+      footer={
+        <Row>
+          <Button variant="secondary" label="Save as template" onPress={() => setSavingTemplate(true)} />
+          <SendButton grow estimate={estimate} />
+        </Row>
+      }
+    >
+      <ComparisonTable
+        content={content}
+        highlightedId={estimate.chosenOptionId ?? content.recommendedOptionId}
+        onRecommend={(recommendedOptionId) =>
+          dispatch({ type: 'setDetails', patch: { recommendedOptionId } })
+        }
+        onOpenLine={openLine}
+      />
+      {!readOnly && (
+        <Text variant="caption" color="muted" align="center">
+          Tap an option to recommend it, or a difference to edit it.
+        </Text>
+      )}
+      {(!readOnly || content.photoKeys.length > 0) && (
+        <Section title="Site photos">
+          <SitePhotos content={content} dispatch={dispatch} readOnly={readOnly} />
+        </Section>
+      )}
+      <SaveTemplateSheet content={content} open={savingTemplate} onClose={() => setSavingTemplate(false)} />
+    </Screen>
+  );
+}
