@@ -1,11 +1,10 @@
 import { addEstimate, anOption } from '@crm/testkit/builders';
 import type { Page } from '@playwright/test';
+import { button, field } from './support/controls';
 import {
   addTieredEstimate,
-  button,
   done,
   expectSaved,
-  field,
   footerTotal,
   fromMenu,
   optionTotals,

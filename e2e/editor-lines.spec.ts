@@ -1,15 +1,6 @@
 import { aPicture } from '@crm/testkit/builders';
-import {
-  addTieredEstimate,
-  button,
-  done,
-  expectSaved,
-  field,
-  optionTab,
-  optionTotals,
-  row,
-  sheet,
-} from './support/editor';
+import { button, dialog, field } from './support/controls';
+import { addTieredEstimate, done, expectSaved, optionTab, optionTotals, row } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 test('a shared line is edited once, leaves an option, splits off and becomes an add-on', async ({
@@ -65,7 +56,7 @@ test('lines are put in sections, dragged and moved by their arrows, in every opt
   await button(page, 'Rename Basement').click();
   await field(page, 'Section name').fill('Cellar');
   await button(page, 'Rename').click();
-  await expect(sheet(page, 'Rename section')).toBeHidden();
+  await expect(dialog(page, 'Rename section')).toBeHidden();
   await done(page);
 
   await expect(page.getByRole('heading', { name: 'Cellar' }).locator('..')).toContainText('$1,500.00');
@@ -100,10 +91,10 @@ test('a measurement gives quantities with waste and coverage, and updates every 
   await done(page);
 
   await row(page, 'Measurements').click();
-  await row(sheet(page, 'Measurements'), 'Walls').click();
+  await row(dialog(page, 'Measurements'), 'Walls').click();
   await field(page, 'Size').fill(`87' 6" × 8`);
   await button(page, 'Save measurement').click();
-  await expect(sheet(page, 'Measurement')).toBeHidden();
+  await expect(dialog(page, 'Measurement')).toBeHidden();
   await done(page);
   await expect(row(page, 'Pipe, 3 ft × $10.00 · from Walls')).toBeVisible();
   await expect(optionTotals(page)).toHaveText(['$1,430.00', '$2,430.00', '$3,430.00']);
@@ -119,7 +110,7 @@ test('an option is described, pictured, recommended, removed and copied', async 
 
   await button(page, 'Edit Good').click();
   await button(page, 'Copy as a new option').click();
-  const third = sheet(page, 'Option 3');
+  const third = dialog(page, 'Option 3');
   await field(third, 'Label').fill('<b>Deluxe</b>');
   await field(third, 'Description').fill('With the longest warranty');
   await page.getByRole('switch', { name: 'Recommended' }).click();

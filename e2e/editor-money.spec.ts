@@ -1,16 +1,14 @@
 import { addEstimate, aLine, anOption, newId } from '@crm/testkit/builders';
 import cases from '../packages/domain/src/fixtures/estimates.json' with { type: 'json' };
+import { button, dialog, field } from './support/controls';
 import {
   addTieredEstimate,
-  button,
   done,
   expectSaved,
-  field,
   footerTotal,
   fromMenu,
   optionTotals,
   row,
-  sheet,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
 
@@ -77,7 +75,7 @@ test('the schedule shows what each option bills, and 30 + 30 + 30 blocks sending
 }) => {
   await open(`/estimates/${(await addTieredEstimate(owner)).id}`);
   await row(page, 'Payment schedule').click();
-  const schedule = sheet(page, 'Payment schedule');
+  const schedule = dialog(page, 'Payment schedule');
   await page.getByRole('radio', { name: '30 / 40 / 30' }).click();
   await expect(schedule.getByText(/^\$\d/)).toContainText(['$450.00', '$750.00', '$1,050.00', '$600.00']);
   await field(page, 'Milestone 2 percent').fill('30');

@@ -1,16 +1,14 @@
 import { addEstimate, anOption, newId } from '@crm/testkit/builders';
 import type { Owner } from '@crm/testkit/company';
+import { button, dialog, field } from './support/controls';
 import {
-  button,
   done,
   expectSaved,
-  field,
   footerTotal,
   optionTab,
   optionTotals,
   picker,
   row,
-  sheet,
   tapTiles,
   tile,
 } from './support/editor';
@@ -98,7 +96,7 @@ test('a line is typed key by key, and saved to the pricebook on the spot', async
   await page.getByRole('searchbox').fill('Snake a drain');
   await button(page, 'Add “Snake a drain” as a new line').click();
 
-  const line = sheet(page, 'Line');
+  const line = dialog(page, 'Line');
   await field(line, 'Unit price').pressSequentially('45.50');
   await field(line, 'Quantity').clear();
   await field(line, 'Quantity').pressSequentially('2.5');

@@ -4,7 +4,8 @@ import { PASSWORD } from '@crm/testkit/company';
 import type { Owner } from '@crm/testkit/company';
 import { httpClient } from '@crm/testkit/http-client';
 import type { Page } from '@playwright/test';
-import { button, done, field, row, tapTiles } from './support/editor';
+import { button, field } from './support/controls';
+import { done, row, tapTiles } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 390, height: 844 } });

@@ -3,16 +3,12 @@ import type { EstimateInput } from '@crm/domain/estimates/records';
 import { addEstimate, aLine, anOption } from '@crm/testkit/builders';
 import type { Owner } from '@crm/testkit/company';
 import type { Locator, Page } from '@playwright/test';
+import { button, dialog } from './controls';
 import { expect } from './fixtures';
 
 const startingWith = (text: string) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
-export const field = (within: Page | Locator, name: string) =>
-  within.getByRole('textbox', { name, exact: true });
-export const sheet = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
-export const picker = (page: Page) => sheet(page, 'Add from pricebook');
+export const picker = (page: Page) => dialog(page, 'Add from pricebook');
 /** A line of the estimate, a tile of the pricebook or a row of the details. */
 export const row = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name: startingWith(name) });

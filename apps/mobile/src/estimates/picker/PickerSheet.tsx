@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import { OptionTotals } from '../editor/components/OptionTotals';
 import { DestinationBar } from './DestinationBar';
 import { PickerGrid } from './PickerGrid';
@@ -57,7 +57,7 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
           {isRoomy && !isTyping && suggestions}
           <OptionTotals content={content} />
           {!isTyping && (
-            <Button label={count > 0 ? `Done · ${counted(count, 'item')}` : 'Done'} onPress={onClose} />
+            <Button label={count > 0 ? `Done · ${countOf(count, 'item')}` : 'Done'} onPress={onClose} />
           )}
         </>
       }

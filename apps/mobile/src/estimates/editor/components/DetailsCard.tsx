@@ -5,7 +5,7 @@ import { formatMoney, formatPercent, ZERO } from '@crm/domain/money';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import { useCompany } from '@/session/company';
 import { describeMeasure } from '../sheets/MeasureSheet';
 import type { EditorPlace } from '../store/editor-place';
@@ -67,7 +67,7 @@ export function DetailsCard({ content, show }: DetailsCardProps) {
       icon: 'clock-outline',
       label: 'Valid through',
       value: expiresAt && formatDay(expiresAt),
-      blank: `${counted(validityDays, 'day')} from sending`,
+      blank: `${countOf(validityDays, 'day')} from sending`,
     },
     {
       place: 'terms',

@@ -2,7 +2,7 @@ import type { EstimateContent } from '@crm/domain/estimates/content';
 import { router } from 'expo-router';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import type { EstimateDraft } from '../hooks/useEstimateDraft';
 import { usePriceChanges } from '../hooks/usePriceChanges';
 
@@ -29,7 +29,7 @@ export function StalePricesNotice({ content, onReview }: { content: EstimateCont
   return (
     <Banner
       icon="tag-arrow-up-outline"
-      message={`The pricebook has a new price for ${counted(stale.length, 'line')}.`}
+      message={`The pricebook has a new price for ${countOf(stale.length, 'line')}.`}
     >
       <Button size="small" variant="secondary" label="Review prices" onPress={onReview} />
     </Banner>

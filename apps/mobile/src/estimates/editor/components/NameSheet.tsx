@@ -1,52 +1,34 @@
-import { limits } from '@crm/domain/limits';
-import { useState } from 'react';
-import { errorMessage } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Sheet } from '@/components/Sheet';
+import * as f from '@crm/domain/fields';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
+
+const named = z.object({ name: f.requiredText('Enter a name') });
 
 interface NameSheetProps {
   title: string;
   label: string;
   confirmLabel: string;
-  initial?: string;
-  placeholder?: string;
+  initial: string;
   hint?: string;
-  /** Resolve to false to stay open. */
   onName: (name: string) => unknown;
   onClose: () => void;
 }
 
 /** Asks for one name. */
-export function NameSheet({ title, confirmLabel, initial = '', onName, onClose, ...field }: NameSheetProps) {
-  const [name, setName] = useState(initial);
-  const [problem, setProblem] = useState<string | null>(null);
-
-  async function submit() {
-    if (name.trim() === '') return setProblem('Enter a name');
-    try {
-      const outcome = await onName(name.trim());
-      if (outcome !== false) onClose();
-    } catch (error) {
-      setProblem(errorMessage(error));
-    }
-  }
-
+export function NameSheet({ title, confirmLabel, initial, onName, onClose, ...field }: NameSheetProps) {
+  const form = useForm({ resolver: zodResolver(named), defaultValues: { name: initial } });
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} onPress={submit} />}>
-      <Field
-        {...field}
-        autoFocus
-        selectTextOnFocus
-        maxLength={limits.nameLength}
-        value={name}
-        error={problem}
-        onChangeText={(typed) => {
-          setName(typed);
-          setProblem(null);
-        }}
-        onSubmitEditing={submit}
-      />
-    </Sheet>
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={confirmLabel}
+      onSave={async ({ name }) => onName(name)}
+      onClose={onClose}
+    >
+      <FormField {...field} control={form.control} name="name" autoFocus selectTextOnFocus />
+    </FormSheet>
   );
 }

@@ -14,17 +14,16 @@ export function SaveTemplateSheet({ content, open, onClose }: SaveTemplateSheetP
   const templates = useTemplates();
   if (!open) return null;
 
-  async function save(name: string): Promise<boolean> {
+  async function save(name: string): Promise<void> {
     const namesake = templates.find((template) => template.name.toLowerCase() === name.toLowerCase());
     const question = {
       title: `Replace “${name}”?`,
       message: 'A template already has this name.',
       confirmLabel: 'Replace template',
     };
-    if (namesake && !(await confirm(question))) return false;
+    if (namesake && !(await confirm(question))) throw new Error('Choose another name to keep both.');
     await saveTemplate(name, content, namesake);
     toast.success('Template saved');
-    return true;
   }
 
   return (

@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import { useCompany } from '@/session/company';
 import { makeStyles } from '@/theme/makeStyles';
 import { useMargin } from '../hooks/useMargin';
@@ -30,7 +30,7 @@ export function TotalsCard({ option, pricing, show }: TotalsCardProps) {
   const editDiscount = show && (() => show({ place: 'discount' }));
   const editTaxes = show && (() => show({ place: 'taxes' }));
   const uncosted = margin?.linesWithoutCost
-    ? `, without ${counted(margin.linesWithoutCost, 'line')} of unknown cost`
+    ? `, without ${countOf(margin.linesWithoutCost, 'line')} of unknown cost`
     : '';
 
   return (

@@ -2,12 +2,11 @@ import { limits } from '@crm/domain/limits';
 import { compare } from '@crm/domain/money';
 import { useState } from 'react';
 import { useCan } from '@/authorization/useCan';
+import { attempt } from '@/components/attempt';
 import { Button } from '@/components/Button';
-import { toast } from '@/components/toast';
 import { newId } from '@/offline/ids';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
 import { useSaveItem } from '@/pricebook/hooks/useSaveItem';
-import { reportFailure } from '../../shared/report-failure';
 import type { LineFieldsProps } from './LinePriceFields';
 
 /** Puts a typed line in the pricebook, or a changed price back on its item. */
@@ -19,18 +18,16 @@ export function SaveToPricebook({ line, dispatch }: LineFieldsProps) {
   const isAsInBook = item !== undefined && compare(item.price, line.unitPrice) === 0;
   if (!useCan('pricebook.edit') || isAsInBook || line.name.trim() === '') return null;
 
-  function save() {
+  async function save() {
     const { name, description, unit, taxable, unitPrice: price, unitCost: cost } = line;
     const photoKeys = line.photoKeys?.slice(0, limits.photosPerItem);
     const input = item ? { price } : { name, description, unit, taxable, price, cost, photoKeys };
     setSaving(true);
-    saveItem(item?.id ?? newId(), input)
-      .then(({ id }) => {
-        dispatch({ type: 'updateLine', lineId: line.id, patch: { pricebookItemId: id, bookPrice: price } });
-        toast.success('Saved to the pricebook');
-      })
-      .catch(reportFailure)
-      .finally(() => setSaving(false));
+    await attempt(async () => {
+      const { id } = await saveItem(item?.id ?? newId(), input);
+      dispatch({ type: 'updateLine', lineId: line.id, patch: { pricebookItemId: id, bookPrice: price } });
+    }, 'Saved to the pricebook');
+    setSaving(false);
   }
 
   return (

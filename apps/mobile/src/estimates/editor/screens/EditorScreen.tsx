@@ -1,21 +1,9 @@
-import { router } from 'expo-router';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { MissingRecord } from '@/components/MissingRecord';
 import { Editor } from '../components/Editor';
 import { useEstimateDraft } from '../hooks/useEstimateDraft';
 
 export function EditorScreen({ id }: { id: string }) {
   const { estimate, ...draft } = useEstimateDraft(id);
-  if (estimate) return <Editor key={id} estimate={estimate} {...draft} />;
-  return (
-    <Screen title="Estimate" backTo="/estimates">
-      <EmptyState
-        icon="file-question-outline"
-        tone="neutral"
-        title="This estimate isn’t here"
-        message="It may have been deleted, or belong to someone else."
-        action={{ label: 'See all estimates', onPress: () => router.replace('/estimates') }}
-      />
-    </Screen>
-  );
+  if (!estimate) return <MissingRecord kind="Estimate" backTo="/estimates" />;
+  return <Editor key={id} estimate={estimate} {...draft} />;
 }

@@ -3,6 +3,7 @@ import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Template } from '@crm/domain/estimates/records';
 import { formatMoney } from '@crm/domain/money';
 import { useState } from 'react';
+import { attempt } from '@/components/attempt';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/dialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,16 +11,15 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { counted } from '@/pricebook/models/captions';
-import { reportFailure } from '../../shared/report-failure';
+import { countOf } from '@/components/count-of';
 import { NameSheet } from '../components/NameSheet';
 import { deleteTemplate, renameTemplate, useTemplates } from '../hooks/useTemplates';
 
 function describe({ content }: Template): string {
   const lines = slotLines(content).length;
   return [
-    counted(content.options.length, 'option'),
-    counted(lines, 'line'),
+    countOf(content.options.length, 'option'),
+    countOf(lines, 'line'),
     formatMoney(estimateValue(content)),
   ].join(' · ');
 }
@@ -30,7 +30,7 @@ async function remove(template: Template) {
     message: 'Estimates made from it stay as they are.',
   };
   if (!(await confirm({ ...question, confirmLabel: 'Delete template', destructive: true }))) return;
-  await deleteTemplate(template).catch(reportFailure);
+  await attempt(() => deleteTemplate(template));
 }
 
 export function TemplatesScreen() {

@@ -10,7 +10,7 @@ import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Pills } from '@/components/Pills';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import { useCompany, useToday } from '@/session/company';
 import { SitePhotos } from '../components/EditedPhotos';
 import type { SheetProps } from '../editing';
@@ -67,7 +67,7 @@ export function ExpirySheet({ content: { expiresAt }, dispatch, onClose }: Sheet
         wrap
         label="Usual periods"
         options={[
-          { value: '', label: `${counted(validityDays, 'day')} from sending` },
+          { value: '', label: `${countOf(validityDays, 'day')} from sending` },
           ...SOON_DAYS.map((days) => ({ value: addDays(today, days), label: `${days} days from today` })),
         ]}
         value={expiresAt ?? ''}

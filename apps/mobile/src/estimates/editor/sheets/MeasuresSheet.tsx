@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import type { SheetProps } from '../editing';
 import { DoneSheet } from './DoneSheet';
 import { describeMeasure, MeasureSheet } from './MeasureSheet';
@@ -33,7 +33,7 @@ export function MeasuresSheet({ content, dispatch, onClose, onRemoved }: SheetPr
             flush
             divider
             title={measure.name}
-            subtitle={`${measure.formula} · used by ${counted(usesOf(measure), 'line')}`}
+            subtitle={`${measure.formula} · used by ${countOf(usesOf(measure), 'line')}`}
             trailing={<Text variant="strong">{describeMeasure(measure)}</Text>}
             action={
               <IconButton

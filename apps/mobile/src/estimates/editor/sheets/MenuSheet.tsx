@@ -1,6 +1,7 @@
 import type { Estimate } from '@crm/domain/estimates/records';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { attempt } from '@/components/attempt';
 import { choose, confirm } from '@/components/dialog';
 import { Divider } from '@/components/Divider';
 import { goBack } from '@/components/go-back';
@@ -11,7 +12,6 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { toast } from '@/components/toast';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
 import { useEstimateDocument } from '../../sending/hooks/useEstimateDocument';
-import { reportFailure } from '../../shared/report-failure';
 import { useRecipient } from '../../shared/useRecipient';
 import type { SheetProps } from '../editing';
 import { useCreateEstimate } from '../hooks/useCreateEstimate';
@@ -92,13 +92,9 @@ export function MenuSheet({ estimate, content, show, onClose }: SheetProps & { e
     },
   ];
 
-  async function press({ run }: Action) {
+  function press({ run }: Action) {
     onClose();
-    try {
-      await run();
-    } catch (error) {
-      reportFailure(error);
-    }
+    void attempt(async () => run());
   }
 
   return (

@@ -7,7 +7,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
-import { counted } from '@/pricebook/models/captions';
+import { countOf } from '@/components/count-of';
 import { OptionTotals } from '../components/OptionTotals';
 import { lineName } from '../editing';
 import type { SheetProps } from '../editing';
@@ -51,7 +51,7 @@ export function RefreshPricesSheet({ content, dispatch, onClose }: SheetProps) {
           <Text variant="label">With these prices</Text>
           <OptionTotals content={refreshPrices(content, chosen)} />
           <Button
-            label={`Update ${counted(chosen.length, 'line')}`}
+            label={`Update ${countOf(chosen.length, 'line')}`}
             disabled={chosen.length === 0}
             onPress={apply}
           />
