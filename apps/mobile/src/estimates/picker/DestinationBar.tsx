@@ -6,6 +6,7 @@ import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTheme } from '@/theme/useTheme';
 import { SectionChooser } from '../editor/components/SectionChooser';
 import type { PickerProps } from './picking';
 import { Strip } from './Strip';
@@ -13,14 +14,16 @@ import { Strip } from './Strip';
 /** Where the next tap puts its line: which options, whether as an add-on, and in which section. */
 export function DestinationBar({ content, to, onChangeDestination }: PickerProps) {
   const [choosingSection, setChoosingSection] = useState(false);
+  const { space } = useTheme();
   const isAddOn = to.list === 'addOns';
+  const only = content.options.length === 1 ? content.options[0] : undefined;
   const targets = [
     { id: null, label: 'All options' },
     ...content.options.map((option, index) => ({ id: option.id, label: optionName(option, index) })),
   ];
 
   return (
-    <View>
+    <View style={{ paddingBottom: space.xs }}>
       <Strip>
         {content.options.length > 1 && (
           <Row role="radiogroup" aria-label="Add to" gap="xs">
@@ -53,6 +56,16 @@ export function DestinationBar({ content, to, onChangeDestination }: PickerProps
             label={to.section ?? 'Room or section'}
             filled={to.section !== null}
             onPress={() => setChoosingSection(true)}
+          />
+        )}
+        {only && !isAddOn && (
+          <Pill
+            role="checkbox"
+            icon={to.optionId ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            label="One option only"
+            aria-checked={to.optionId !== null}
+            filled={to.optionId !== null}
+            onPress={() => onChangeDestination({ ...to, optionId: to.optionId ? null : only.id })}
           />
         )}
       </Strip>

@@ -14,8 +14,9 @@ export function usePickerSearch({ content, dispatch, to, tiers, onOpenLine }: Pi
   const isSearching = query.trim() !== '';
   const entries = usePricebookEntries({ query, category: isSearching ? null : category });
   const picked = pickedLines(content, to);
-  // An add-on never makes options, so with one option its level has to be asked.
-  const asksLevel = !tiers || (to.list === 'addOns' && content.options.length === 1);
+  // With one option that is to stay the only one, a set's level has to be asked. An add-on never makes options.
+  const asksLevel =
+    !tiers || (content.options.length === 1 && (to.list === 'addOns' || to.optionId !== null));
 
   const pick = useCallback(
     (entry: Entry, isAdded: boolean) => {

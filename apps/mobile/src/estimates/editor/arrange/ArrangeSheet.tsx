@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { ItemPicture } from '@/pricebook/components/ItemPicture';
 import { makeStyles } from '@/theme/makeStyles';
 import { NameSheet } from '../components/NameSheet';
 import { lineName } from '../editing';
@@ -82,6 +83,7 @@ export function ArrangeSheet({ option, dispatch, onClose }: SheetProps) {
                   move(index, positionAfter(index, distance));
                 }}
               />
+              <ItemPicture thing={line} size={32} style={styles.picture} />
               <Text numberOfLines={2} style={styles.name}>
                 {name}
               </Text>
@@ -152,5 +154,6 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   },
   heading: { backgroundColor: colors.fill },
   lifted: { zIndex: 1, backgroundColor: colors.brandSoft, boxShadow: shadow.floating },
+  picture: { marginRight: space.sm },
   name: { flex: 1 },
 }));

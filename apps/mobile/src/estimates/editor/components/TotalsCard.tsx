@@ -109,6 +109,6 @@ const useStyles = makeStyles(({ size, space }) => ({
   figure: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.touch },
   label: { flexShrink: 1 },
   value: { flexGrow: 1 },
-  total: { minHeight: size.field },
+  total: { paddingVertical: space.md },
   margin: { paddingBottom: space.md },
 }));

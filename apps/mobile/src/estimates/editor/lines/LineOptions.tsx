@@ -82,7 +82,7 @@ export function LineOptions({ line, content, dispatch, optionId, onReplace }: Li
           size="small"
           variant="secondary"
           icon="call-split"
-          label={`Split off for ${own.name} only`}
+          label={holders.length > 1 ? `Split off for ${own.name} only` : 'Give this level its own quantity'}
           onPress={() => {
             const id = newId();
             dispatch({ type: 'splitOff', lineId, optionId: own.id, id });
