@@ -1,20 +1,32 @@
 import { optionName } from '@crm/domain/estimates/warnings';
 import { sectionNames } from '@crm/domain/estimates/editing/sections';
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
 import { SectionChooser } from '../editor/components/SectionChooser';
 import type { PickerProps } from './picking';
 import { Strip } from './Strip';
 
+function Wrapping({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {children}
+    </Row>
+  );
+}
+
 /** Where the next tap puts its line: which options, whether as an add-on, and in which section. */
 export function DestinationBar({ content, to, onChangeDestination }: PickerProps) {
   const [choosingSection, setChoosingSection] = useState(false);
   const { space } = useTheme();
+  const wraps = useIsWide();
+  const Frame = wraps ? Wrapping : Strip;
   const isAddOn = to.list === 'addOns';
   const only = content.options.length === 1 ? content.options[0] : undefined;
   const targets = [
@@ -24,9 +36,15 @@ export function DestinationBar({ content, to, onChangeDestination }: PickerProps
 
   return (
     <View style={{ paddingBottom: space.xs }}>
-      <Strip>
+      <Frame>
         {content.options.length > 1 && (
-          <Row role="radiogroup" aria-label="Add to" gap="xs">
+          <Row
+            role="radiogroup"
+            aria-label="Add to"
+            gap="xs"
+            wrap={wraps}
+            style={{ flexShrink: 1, rowGap: 0 }}
+          >
             <Text variant="caption" color="muted">
               {'Add to '}
             </Text>
@@ -68,7 +86,7 @@ export function DestinationBar({ content, to, onChangeDestination }: PickerProps
             onPress={() => onChangeDestination({ ...to, optionId: to.optionId ? null : only.id })}
           />
         )}
-      </Strip>
+      </Frame>
       <Sheet visible={choosingSection} title="Add to a section" onClose={() => setChoosingSection(false)}>
         <SectionChooser
           names={sectionNames(content)}

@@ -29,9 +29,7 @@ export function PickerPane({ searchRef, ...picker }: PickerProps & { searchRef: 
         )}
       </Stack>
       <PickerGrid search={search} dispatch={picker.dispatch} to={picker.to} tileWidth={148} />
-      <View style={styles.bottom}>
-        <SuggestedAddOns {...picker} />
-      </View>
+      <SuggestedAddOns {...picker} style={styles.bottom} />
     </View>
   );
 }
@@ -39,5 +37,10 @@ export function PickerPane({ searchRef, ...picker }: PickerProps & { searchRef: 
 const useStyles = makeStyles(({ colors, space }) => ({
   pane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border, backgroundColor: colors.card },
   top: { paddingHorizontal: space.lg, paddingTop: space.md },
-  bottom: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bottom: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

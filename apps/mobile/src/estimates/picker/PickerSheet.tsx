@@ -1,7 +1,7 @@
 import { slotLines } from '@crm/domain/estimates/editing/lines';
 import { useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { countOf } from '@/components/count-of';
@@ -13,8 +13,8 @@ import type { PickerProps } from './picking';
 import { SuggestedAddOns } from './SuggestedAddOns';
 import { usePickerSearch } from './usePickerSearch';
 
-/** Under this height, what usually stands still scrolls with the tiles, to leave them room. */
-const ROOMY_HEIGHT = 700;
+/** On a screen shorter than these, each part scrolls with the tiles, to leave them room. */
+const STANDS_STILL_FROM = { destination: 700, suggestions: 620 };
 
 function watchKeyboard(onChange: () => void): () => void {
   const listeners = [
@@ -35,7 +35,7 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
   const { content, dispatch, to, tiers } = picker;
   const search = usePickerSearch(picker);
   const { height, fontScale } = useWindowDimensions();
-  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const standsStill = (part: keyof typeof STANDS_STILL_FROM) => height / fontScale >= STANDS_STILL_FROM[part];
   const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   const count = slotLines(content).length;
   const destination = tiers && <DestinationBar {...picker} />;
@@ -49,12 +49,12 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
       header={
         <>
           <PickerSearchBar search={search} />
-          {isRoomy && destination}
+          {standsStill('destination') && tiers ? destination : <View />}
         </>
       }
       footer={
         <>
-          {isRoomy && !isTyping && suggestions}
+          {standsStill('suggestions') && !isTyping && suggestions}
           <OptionTotals content={content} />
           {!isTyping && (
             <Button label={count > 0 ? `Done · ${countOf(count, 'item')}` : 'Done'} onPress={onClose} />
@@ -65,12 +65,10 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
       <PickerGrid
         {...{ search, dispatch, to }}
         header={
-          !isRoomy && (
-            <>
-              {destination}
-              {suggestions}
-            </>
-          )
+          <>
+            {!standsStill('destination') && destination}
+            {!standsStill('suggestions') && suggestions}
+          </>
         }
       />
       {children}

@@ -4,6 +4,7 @@ import { formatMoney } from '@crm/domain/money';
 import { itemEntry, suggestedAddOns } from '@crm/domain/pricebook/entries';
 import type { Item } from '@crm/domain/pricebook/records';
 import { memo } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -18,7 +19,12 @@ import { Strip } from './Strip';
 const SHOWN_AT_MOST = 8;
 
 /** The extras that the lines so far suggest. One that is taken stays in its place, ticked. */
-export function SuggestedAddOns({ content, dispatch, to: { optionId } }: PickerProps) {
+export function SuggestedAddOns({
+  content,
+  dispatch,
+  to: { optionId },
+  style,
+}: PickerProps & { style?: ViewStyle }) {
   const catalogue = useCatalogue();
   const lines = content.options.flatMap((option) =>
     (optionId ?? option.id) === option.id ? option.lines : [],
@@ -29,7 +35,7 @@ export function SuggestedAddOns({ content, dispatch, to: { optionId } }: PickerP
   if (items.length === 0) return null;
 
   return (
-    <Stack gap="xs" role="group" aria-label="Offer as add-ons">
+    <Stack gap="xs" role="group" aria-label="Offer as add-ons" style={style}>
       <Text variant="label">Offer as add-ons</Text>
       <Strip>
         {items.map((item) => (

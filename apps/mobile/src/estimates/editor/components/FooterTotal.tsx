@@ -19,7 +19,7 @@ export function FooterTotal({ option, name, pricing }: FooterTotalProps) {
   const what = `${name ?? 'Total'}${pricing.taxes.length > 0 ? ', with tax' : ''}`;
   return (
     <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 }} testID="footer-total">
-      <Text variant="caption" color={margin?.missedFloor ? 'warningText' : 'muted'} numberOfLines={1}>
+      <Text variant="caption" color={margin?.missedFloor ? 'warningText' : 'muted'} numberOfLines={2}>
         {margin?.percent ? `${what} · ${margin.percent} margin` : what}
       </Text>
       <Text variant="total">{formatMoney(pricing.total)}</Text>

@@ -23,7 +23,7 @@ const types: Choice<Milestone['type']>[] = [
 
 const triggers: Choice<Milestone['trigger']>[] = [
   { value: 'on_sign', label: 'On signing' },
-  { value: 'manual', label: 'When I bill it' },
+  { value: 'manual', label: 'Manually' },
   { value: 'on_complete', label: 'When done' },
 ];
 

@@ -29,7 +29,7 @@ export function OptionLines({ content, dispatch, option, show, onPick, onCompare
 
   const adding = (label: string, typedLabel: string, to: Destination) => (
     <Row gap="none" style={styles.adding}>
-      <Button grow variant="ghost" icon="plus" label={label} onPress={() => onPick(to)} />
+      <Button grow variant="ghost" icon="plus" label={label} style={styles.add} onPress={() => onPick(to)} />
       <IconButton
         icon="pencil-plus-outline"
         color="brandText"
@@ -94,5 +94,6 @@ export function OptionLines({ content, dispatch, option, show, onPick, onCompare
 
 const useStyles = makeStyles(({ space }) => ({
   adding: { paddingHorizontal: space.xs },
+  add: { paddingHorizontal: 0 },
   empty: { padding: space.xl },
 }));
