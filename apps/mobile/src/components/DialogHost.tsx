@@ -1,8 +1,9 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { useQuestions } from './dialog';
+import { Layer } from './Layer';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -13,13 +14,7 @@ export function DialogHost() {
   const dismiss = () => question.answer(null);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={dismiss}
-    >
+    <Layer label={question.title} onClose={dismiss}>
       <View style={styles.centre}>
         <Backdrop onPress={dismiss} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
@@ -38,7 +33,7 @@ export function DialogHost() {
           </Stack>
         </ScrollView>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

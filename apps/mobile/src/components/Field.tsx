@@ -51,6 +51,7 @@ export function Field(props: FieldProps) {
           aria-label={label}
           aria-invalid={invalid}
           aria-required={required}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={theme.colors.faint}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           secureTextEntry={kind === 'password' && !revealed}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
 import { useIsWide } from '@/theme/useIsWide';
 import { Backdrop } from './Backdrop';
 import { ChromeContext, noChrome } from './chrome';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
+import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { PhonePanel } from './PhonePanel';
 import type { PanelProps } from './RisingPanel';
@@ -37,13 +38,7 @@ export function Sheet(props: SheetProps) {
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <ChromeContext value={noChrome}>
         <KeyboardRoom>
           <Panel tall={tall} onClose={onClose}>
@@ -66,7 +61,7 @@ export function Sheet(props: SheetProps) {
         </KeyboardRoom>
       </ChromeContext>
       <Overlays />
-    </Modal>
+    </Layer>
   );
 }
 

@@ -19,8 +19,8 @@ export function useTypedNumber({ value, onChange, onInvalid, schema }: TypedNumb
 
   if (held !== seen) {
     setSeen(held);
-    // A value that the typing did not cause, such as an undo, replaces the text.
-    if (draft && !meansTheSame(held, draft.sent)) setDraft(null);
+    // A value that the typing did not cause, such as an undo, replaces the text. A cleared field stays clear.
+    if (draft?.sent && !meansTheSame(held, draft.sent)) setDraft(null);
   }
 
   function onChangeText(text: string) {

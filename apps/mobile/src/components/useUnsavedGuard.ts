@@ -24,8 +24,9 @@ export function useUnsavedGuard(unsaved: boolean): () => void {
   });
 
   useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
+    if (!unsaved) return;
     released.current = false;
+    if (Platform.OS !== 'web') return;
     const warn = (event: BeforeUnloadEvent) => event.preventDefault();
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);
