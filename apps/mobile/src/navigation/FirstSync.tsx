@@ -5,11 +5,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/Loading';
 import { syncNow, useSyncError } from '@/offline/sync';
 import { signOut } from '@/session/session';
-import { Centred } from './Centred';
 
 const PATIENCE_MS = 15_000;
 
-/** Stands in for the app until this device holds its first copy of the company. */
+/** Stands in for content until this device holds its first copy of the company. */
 export function FirstSync() {
   const online = useOnline();
   const failure = useSyncError();
@@ -29,16 +28,14 @@ export function FirstSync() {
   }
 
   return (
-    <Centred>
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
-        title={online ? (failure ?? 'This is taking a while') : 'Can’t reach the server'}
-        message="This device needs a connection once, to copy your company’s records."
-        action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
-      >
-        <Button label="Sign out" variant="ghost" onPress={signOut} />
-      </EmptyState>
-    </Centred>
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="warning"
+      title={online ? (failure ?? 'This is taking a while') : 'Can’t reach the server'}
+      message="This device needs a connection once, to copy your company’s records."
+      action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
+    >
+      <Button label="Sign out" variant="ghost" onPress={signOut} />
+    </EmptyState>
   );
 }

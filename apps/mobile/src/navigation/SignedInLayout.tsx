@@ -7,9 +7,8 @@ import { OfflineStrip } from '@/offline/OfflineStrip';
 import { useMirrorReady } from '@/offline/records';
 import { useSession } from '@/session/session';
 import { useIsWide } from '@/theme/useIsWide';
-import { FirstSync } from './FirstSync';
 import { setReturnPath } from './return-path';
-import { guardByRole } from './RoleGuard';
+import { guardScreen } from './ScreenGuard';
 import { SideRail } from './SideRail';
 
 const chrome = { strip: <OfflineStrip />, clearance: 0 };
@@ -29,15 +28,14 @@ export function SignedInLayout({ children }: { children: ReactNode }) {
   if (status === 'loading') return <Loading />;
   if (status !== 'signedIn')
     return <Redirect href={status === 'signedOut' ? '/sign-in' : '/create-company'} />;
-  if (!ready) return <FirstSync />;
 
   return (
     <ChromeContext value={chrome}>
       <View style={{ flex: 1, flexDirection: 'row' }}>
         {wide && <SideRail />}
         <View style={{ flex: 1 }}>
-          <Stack screenOptions={{ headerShown: false }} screenLayout={guardByRole} />
-          {children}
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+          {ready && children}
         </View>
       </View>
     </ChromeContext>

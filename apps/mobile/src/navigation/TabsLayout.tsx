@@ -5,7 +5,7 @@ import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
 import { InboxButton } from './InboxButton';
 import { MenuButton } from './MenuButton';
-import { guardByRole } from './RoleGuard';
+import { guardScreen } from './ScreenGuard';
 import { TabBar } from './TabBar';
 
 export function TabsLayout() {
@@ -21,7 +21,7 @@ export function TabsLayout() {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        screenLayout={guardByRole}
+        screenLayout={guardScreen}
         tabBar={({ state }) => !wide && <TabBar routeName={state.routes[state.index]?.name ?? ''} />}
       />
     </ChromeContext>

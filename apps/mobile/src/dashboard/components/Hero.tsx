@@ -26,10 +26,10 @@ export function Hero() {
     >
       <View style={styles.orb} />
       <Stack gap="lg" style={styles.column}>
-        <Stack gap="xs">
+        <Stack gap="xs" style={!company.name && styles.unknown}>
           <Text color="white">{formatDay(today, 'dddd, MMMM D')}</Text>
           <Text variant="hero" color="white" numberOfLines={2}>
-            {company.name}
+            {company.name || '…'}
           </Text>
         </Stack>
         <Row wrap>
@@ -80,6 +80,8 @@ const useStyles = makeStyles(({ colors, hero, radius, size, space }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.whiteWash,
   },
+  // Holds the room until the company, and with it the time zone, has arrived.
+  unknown: { opacity: 0 },
   column: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
   button: {
     flexDirection: 'row',

@@ -5,11 +5,12 @@ import { useEffect } from 'react';
 import { api } from '@/api/client';
 import { keepLastKnown, readLastKnown } from '@/offline/last-known';
 import { useRecords } from '@/offline/records';
-import { useMember, useToday } from '@/session/company';
+import { useToday } from '@/session/company';
+import { useSession } from '@/session/session';
 
 /** The server's figures, or the last ones it gave while it is out of reach. */
 export function useDashboard() {
-  const key = `dashboard/${useMember().id}`;
+  const key = `dashboard/${useSession(({ identity }) => identity?.member?.id)}`;
   const kept = useQuery({
     queryKey: [key, 'kept'],
     queryFn: () => readLastKnown<Dashboard>(key),

@@ -9,6 +9,8 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useLeads } from '@/leads/hooks/useLeads';
+import { FirstSync } from '@/navigation/FirstSync';
+import { useMirrorReady } from '@/offline/records';
 import { syncNow } from '@/offline/sync';
 import { useCompany } from '@/session/company';
 import { Hero } from '../components/Hero';
@@ -23,6 +25,7 @@ export function DashboardScreen() {
   const { figures, asOf, error, refetch } = useDashboard();
   const { timezone } = useCompany();
   const leads = useLeads();
+  const ready = useMirrorReady();
 
   return (
     <Screen
@@ -31,7 +34,7 @@ export function DashboardScreen() {
       hero={<Hero />}
       onRefresh={() => Promise.all([syncNow(), refetch()])}
     >
-      {leads.length === 0 && (
+      {ready && leads.length === 0 && (
         <EmptyState
           icon="account-plus-outline"
           title="Start with someone who needs a price"
@@ -49,10 +52,8 @@ export function DashboardScreen() {
           <Loading label="Loading the figures…" />
         ))}
       <Row wrap gap="md" align="flex-start">
-        {leads.length > 0 && (
-          <Stack style={half}>
-            <OpenLeads leads={leads} />
-          </Stack>
+        {!(ready && leads.length === 0) && (
+          <Stack style={half}>{ready ? <OpenLeads leads={leads} /> : <FirstSync />}</Stack>
         )}
         {figures && (
           <Stack style={half}>

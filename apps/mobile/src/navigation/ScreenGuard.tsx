@@ -3,7 +3,9 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useMirrorReady } from '@/offline/records';
 import { mayOpen } from './destinations';
+import { FirstSync } from './FirstSync';
 import { openDestination } from './open-destination';
 import { routePath } from './route-path';
 import { useRole } from './useRole';
@@ -14,12 +16,26 @@ interface GuardProps {
 }
 
 /** A navigator's `screenLayout`, so that no screen can forget its guard. */
-export const guardByRole = (props: GuardProps) => <RoleGuard route={props.route}>{props.children}</RoleGuard>;
+export const guardScreen = (props: GuardProps) => (
+  <ScreenGuard route={props.route}>{props.children}</ScreenGuard>
+);
 
-function RoleGuard({ route, children }: GuardProps) {
+function ScreenGuard({ route, children }: GuardProps) {
   const role = useRole();
+  const ready = useMirrorReady();
   const pathname = routePath(route.name);
-  if (mayOpen(role, pathname)) return children;
+  const allowed = mayOpen(role, pathname);
+  // The dashboard's figures come from the server, so they need not wait for a large company's first copy.
+  const needsMirror = pathname !== '/' && route.name !== '(tabs)';
+
+  if (allowed && (ready || !needsMirror)) return children;
+  if (allowed) {
+    return (
+      <Screen title="One moment">
+        <FirstSync />
+      </Screen>
+    );
+  }
   if (pathname === '/') return <Redirect href="/today" />;
 
   return (
