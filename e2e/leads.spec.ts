@@ -93,3 +93,19 @@ test('an edit asks before it is dropped, and leaves a colleague’s change alone
   await expect.poll(() => savedLead(owner)).toMatchObject({ address: '2 Birch Road', phone: '312 555 0100' });
   await expect(heading(page, 'Edit lead')).toBeHidden();
 });
+
+test('a long list keeps its place while a lead is open', async ({ page, open, owner }) => {
+  for (let n = 0; n < 40; n++) await addLead(owner.api, { name: `Lead ${n} of many` });
+  await open('/leads');
+  await button(page, /Lead 39 of/).hover();
+  const farDown = button(page, /Lead 15 of/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(farDown).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await farDown.click();
+  await radio(page, 'Contacted').click();
+  await button(page, 'Back').click();
+  await expect(farDown).toBeInViewport();
+  await expect(farDown).toContainText('Contacted');
+});

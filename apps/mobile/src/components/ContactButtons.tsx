@@ -10,7 +10,7 @@ const open = (url: string, failure: string) => () => openURL(url).catch(() => to
 
 export function ContactButtons({ phone, email }: { phone?: string | null; email?: string | null }) {
   if (!phone && !email) return null;
-  const look = { variant: 'soft', size: 'small', grow: true } as const;
+  const look = { variant: 'soft', size: 'small', grow: true, style: { paddingHorizontal: 6 } } as const;
   return (
     <Row wrap>
       {phone ? (

@@ -7,7 +7,10 @@ const FITS_HALF_A_PHONE = 18;
 export function Fact({ label, value }: { label: string; value: string | null | undefined }) {
   if (!value) return null;
   return (
-    <Stack gap="none" style={{ flexGrow: 1, flexBasis: value.length > FITS_HALF_A_PHONE ? '100%' : '45%' }}>
+    <Stack
+      gap="none"
+      style={{ flexGrow: 1, minWidth: 136, flexBasis: value.length > FITS_HALF_A_PHONE ? '100%' : '45%' }}
+    >
       <Text variant="caption" color="muted">
         {label}
       </Text>

@@ -40,7 +40,6 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <View
       style={styles.fill}
-      // A screen that another one covers measures 0 on the web.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <FlashList

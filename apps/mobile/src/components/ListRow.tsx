@@ -34,15 +34,17 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
-      <Stack grow gap="none">
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
-      {trailing}
+      <View style={styles.body}>
+        <Stack gap="none" style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {trailing}
+      </View>
       {chevron && <Icon name="chevron-right" color="faint" />}
     </>
   );
@@ -65,6 +67,16 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   padded: { paddingHorizontal: space.lg },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  // What trails drops under the words when it would leave them too little room.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useMirrorReady } from '@/offline/records';
+import { Coverable } from './Coverable';
 import { mayOpen } from './destinations';
 import { FirstSync } from './FirstSync';
 import { openDestination } from './open-destination';
@@ -17,7 +18,9 @@ interface GuardProps {
 
 /** A navigator's `screenLayout`, so that no screen can forget its guard. */
 export const guardScreen = (props: GuardProps) => (
-  <ScreenGuard route={props.route}>{props.children}</ScreenGuard>
+  <Coverable>
+    <ScreenGuard route={props.route}>{props.children}</ScreenGuard>
+  </Coverable>
 );
 
 function ScreenGuard({ route, children }: GuardProps) {

@@ -7,6 +7,7 @@ import { OfflineStrip } from '@/offline/OfflineStrip';
 import { useMirrorReady } from '@/offline/records';
 import { useSession } from '@/session/session';
 import { useIsWide } from '@/theme/useIsWide';
+import { stackOptions } from './Coverable';
 import { setReturnPath } from './return-path';
 import { guardScreen } from './ScreenGuard';
 import { SideRail } from './SideRail';
@@ -34,7 +35,7 @@ export function SignedInLayout({ children }: { children: ReactNode }) {
       <View style={{ flex: 1, flexDirection: 'row' }}>
         {wide && <SideRail />}
         <View style={{ flex: 1 }}>
-          <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+          <Stack screenOptions={stackOptions} screenLayout={guardScreen} />
           {ready && children}
         </View>
       </View>

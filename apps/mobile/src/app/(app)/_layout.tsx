@@ -1,4 +1,5 @@
 import { useReopenDraft } from '@/estimates/editor/hooks/useReopenDraft';
+import { PresentationGate } from '@/estimates/present/components/PresentationGate';
 import { SignedInLayout } from '@/navigation/SignedInLayout';
 
 function DraftReopener() {
@@ -8,8 +9,10 @@ function DraftReopener() {
 
 export default function Layout() {
   return (
-    <SignedInLayout>
-      <DraftReopener />
-    </SignedInLayout>
+    <PresentationGate>
+      <SignedInLayout>
+        <DraftReopener />
+      </SignedInLayout>
+    </PresentationGate>
   );
 }

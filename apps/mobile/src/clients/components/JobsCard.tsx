@@ -1,9 +1,8 @@
-import { jobStatusLabels } from '@crm/domain/jobs/records';
 import { router } from 'expo-router';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { JobStatusChip } from '@/jobs/components/JobStatusChip';
 import { useJobsOfClient } from '../hooks/useClients';
 
 export function JobsCard({ clientId }: { clientId: string }) {
@@ -19,7 +18,7 @@ export function JobsCard({ clientId }: { clientId: string }) {
           divider
           title={title}
           subtitle={address}
-          trailing={<Chip label={jobStatusLabels[status]} />}
+          trailing={<JobStatusChip status={status} />}
           onPress={() => router.push(`/jobs/${id}`)}
         />
       ))}

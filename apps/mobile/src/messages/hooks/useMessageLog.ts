@@ -4,8 +4,8 @@ import { useIsFocused } from 'expo-router';
 import { api } from '@/api/client';
 
 const KEY = 'notifications';
-const DELIVERY_POLL_MS = 3000;
-const JUST_QUEUED_MS = 120_000;
+const DELIVERY_POLL_MS = 1000;
+const JUST_QUEUED_MS = 60_000;
 
 // Automatic messages can wait all night, so only those queued a moment ago are watched.
 const isLeaving = ({ status, updatedAt }: Notification) =>
