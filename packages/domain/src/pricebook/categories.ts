@@ -73,3 +73,12 @@ export function orderAfterMove(tree: readonly Category[], path: string, step: -1
   };
   return moved(tree).flatMap((parent) => [parent.path, ...moved(parent.children).map((child) => child.path)]);
 }
+
+/** A renamed category keeps its place; one that is merged into another gives its place up. */
+export function orderAfterRename(order: readonly string[], from: string, to: string): string[] {
+  const renamed = order.flatMap((path) => {
+    const next = renamedCategory(path, from, to);
+    return next !== path && order.includes(next) ? [] : [next];
+  });
+  return [...new Set(renamed)];
+}

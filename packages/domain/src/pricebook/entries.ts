@@ -163,6 +163,9 @@ export function itemsOf(entry: Entry): Item[] {
   return entry.parts.flatMap((part) => itemsOf(part.entry));
 }
 
+/** The items that some entries stand for, each once. */
+export const distinctItems = (entries: readonly Entry[]): Item[] => [...new Set(entries.flatMap(itemsOf))];
+
 /** A part's item, or each of its levels, with the part's quantity worked in. */
 export function portionsOf({ entry, qty }: KitPart): Portion[] {
   if (entry.kind === 'item') return [{ item: entry.item, qty }];

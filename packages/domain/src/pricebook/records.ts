@@ -5,6 +5,9 @@ import { limits } from '../limits';
 /** Joins a category to its subcategory: "Panels > Upgrades". */
 export const CATEGORY_SEPARATOR = ' > ';
 
+export const MOST_ADD_ONS = 20;
+export const MOST_PARTS = 100;
+
 const sharedInput = {
   name: f.requiredText('Enter a name'),
   category: f.clearable(f.shortText),
@@ -39,7 +42,7 @@ export const itemInput = z
     /** Sets the cover alone. */
     photoKey: f.mediaKey.nullable(),
     photoKeys: z.array(f.mediaKey).max(limits.photosPerItem, `Use at most ${limits.photosPerItem} photos`),
-    addOnIds: z.array(f.id).max(20, 'Suggest at most 20 add-ons'),
+    addOnIds: z.array(f.id).max(MOST_ADD_ONS, `Suggest at most ${MOST_ADD_ONS} add-ons`),
     samplePrice: z.boolean(),
   })
   .partial();
@@ -79,7 +82,7 @@ export const bundleInput = z
   .object({
     ...sharedInput,
     kind: z.enum(bundleKinds),
-    parts: z.array(bundlePart).max(100, 'Use at most 100 parts'),
+    parts: z.array(bundlePart).max(MOST_PARTS, `Use at most ${MOST_PARTS} parts`),
   })
   .partial();
 export type BundleInput = z.infer<typeof bundleInput>;
