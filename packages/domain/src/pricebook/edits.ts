@@ -83,7 +83,7 @@ export function partsProblem(
 }
 
 /** "Good, Better, Best" for three levels; two are the lowest and the highest. */
-export const levelNames = (count: number): readonly string[] =>
+export const levelNames = (count: number): readonly ('Good' | 'Better' | 'Best')[] =>
   count === 2 ? ['Good', 'Best'] : ['Good', 'Better', 'Best'];
 
 const COPY_SUFFIX = ' (copy)';

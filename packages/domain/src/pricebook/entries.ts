@@ -201,6 +201,10 @@ export function suggestedAddOns(book: Book, itemIds: readonly string[]): Item[] 
   return [...suggested].flatMap(itemAt).filter(({ id, archived }) => !archived && !itemIds.includes(id));
 }
 
+/** The level sets and kits that an item or level set is part of. */
+export const holdersOf = ({ tiles }: Book, id: string): Entry[] =>
+  tiles.filter((tile) => tile.kind !== 'item' && tile.bundle.parts.some((part) => part.id === id));
+
 /** A kit's margin with each level set at its lowest level. Null while any cost is unknown. */
 export function kitMargin({ parts }: KitEntry): Decimal | null {
   const portions = parts.flatMap((part) => portionsOf(part).slice(0, 1));
