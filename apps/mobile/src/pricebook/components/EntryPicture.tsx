@@ -4,7 +4,15 @@ import { makeStyles } from '@/theme/makeStyles';
 import { ItemPicture } from './ItemPicture';
 
 /** Fills its frame. A level set or kit whose items have photos shows up to three of them together. */
-export function EntryPicture({ entry, glyphSize }: { entry: Entry; glyphSize: number }) {
+export function EntryPicture({
+  entry,
+  glyphSize,
+  sharp,
+}: {
+  entry: Entry;
+  glyphSize: number;
+  sharp?: boolean;
+}) {
   const styles = useStyles();
   const photographed = entry.kind === 'item' ? [] : itemsOf(entry).filter(({ photoKey }) => photoKey);
   const main = photographed.find(({ photoKey }) => photoKey === entry.photoKey) ?? photographed[0];
@@ -12,7 +20,7 @@ export function EntryPicture({ entry, glyphSize }: { entry: Entry; glyphSize: nu
 
   return (
     <View style={styles.mosaic}>
-      <ItemPicture thing={main ?? entry} glyphSize={glyphSize} style={styles.main} />
+      <ItemPicture thing={main ?? entry} glyphSize={glyphSize} sharp={sharp} style={styles.main} />
       {others.length > 0 && (
         <View style={styles.side}>
           {others.map((item, place) => (

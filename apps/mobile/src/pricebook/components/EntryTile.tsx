@@ -9,6 +9,7 @@ import { makeStyles } from '@/theme/makeStyles';
 import { useCostsHidden } from '../hooks/useCostsHidden';
 import { captionOf, tagOf } from '../models/captions';
 import { EntryPicture } from './EntryPicture';
+import { PictureTag } from './PictureTag';
 
 /** Pass it to `List` as `minColumnWidth`. Two columns fit the narrowest phone. */
 export const TILE_WIDTH = 136;
@@ -54,8 +55,8 @@ export function EntryTile({
       >
         <View style={styles.picture}>
           <EntryPicture entry={entry} glyphSize={56} />
-          {tag && <Tag label={tag} style={styles.topLeft} />}
-          {entry.samplePrice && <Tag label="Sample price" style={styles.bottomLeft} />}
+          {tag && <PictureTag label={tag} />}
+          {entry.samplePrice && <PictureTag label="Sample price" corner="bottom" />}
           {checkable ? (
             <View style={[styles.badge, !selected && styles.unticked]}>
               {selected && <Icon name="check-bold" size={16} color="onBrand" />}
@@ -91,32 +92,11 @@ export function EntryTile({
   );
 }
 
-function Tag({ label, style }: { label: string; style: object }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.tag, style]}>
-      <Text variant="label" color="white">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const BADGE = 28;
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   grow: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1.6 },
-  tag: {
-    position: 'absolute',
-    left: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 3,
-    borderRadius: radius.small,
-    backgroundColor: colors.tag,
-  },
-  topLeft: { top: space.sm },
-  bottomLeft: { bottom: space.sm },
   badge: {
     position: 'absolute',
     top: space.sm,

@@ -1,0 +1,1 @@
+export { PricebookScreen as default } from '@/pricebook/screens/PricebookScreen';
