@@ -21,8 +21,8 @@ test('every zone keeps its offsets in the years that the app deals with', () => 
   }
 });
 
-test('the icon names cover the app’s own and the pricebook’s', () => {
-  const names = Object.keys(read(require('../bundling/icon-names').iconNamesInUse()));
+test('the icon names cover the app’s own and the pricebook’s', async () => {
+  const names = Object.keys(read((await require('../bundling/icon-set').smallIconSet()).names));
   expect(names).toEqual(expect.arrayContaining(['chevron-left', 'chevron-right', 'water-boiler']));
   expect(names.length).toBeLessThan(1500);
 });
