@@ -37,13 +37,14 @@ test('the list filters, searches, duplicates and deletes a draft', async ({ page
     .toEqual(['draft', 'sent']);
 });
 
-test('an estimate closed years ago is found on the server', async ({ page, server, owner, open }) => {
+test('an estimate closed years ago is found on the server', async ({ page, server, open }) => {
   server.clock.set('2020-03-02T15:00:00Z');
+  const owner = await server.newCompany();
   const params = { id: (await addOffer(owner)).id };
   await owner.api.sendEstimate({ params, body: { channels: [] } });
   await owner.api.withdrawEstimate({ params });
   server.clock.set(new Date());
-  await open('/estimates');
+  await open('/estimates', owner);
   await expect(page.getByText('No estimates yet')).toBeVisible();
   await button(page, 'Find older estimates').click();
   await expect(cards(page)).toHaveText([/Withdrawn.*Water heater replacement/]);

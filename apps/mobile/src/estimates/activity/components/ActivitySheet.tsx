@@ -32,7 +32,13 @@ export function ActivitySheet({ estimate, onStep, onClose }: ActivitySheetProps)
   const withdrawal = useWithdraw(estimate.id);
   const { sharePdf, openClientPage } = useEstimateDocument(estimate.id);
   const { status, portalUrl } = estimate;
-  const look = { grow: true, size: 'small', variant: 'secondary', disabled: !online } as const;
+  const look = {
+    grow: true,
+    size: 'small',
+    variant: 'secondary',
+    disabled: !online,
+    style: { minWidth: '45%' },
+  } as const;
 
   async function withdraw() {
     const sure = await confirm({

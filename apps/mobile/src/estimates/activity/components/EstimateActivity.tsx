@@ -1,4 +1,4 @@
-import { formatDay, formatInstant } from '@crm/domain/calendar';
+import { formatDay, formatIn } from '@crm/domain/calendar';
 import { isOpen } from '@crm/domain/estimates/records';
 import type { Estimate, EstimateEvent } from '@crm/domain/estimates/records';
 import { useState } from 'react';
@@ -65,15 +65,14 @@ function Latest({
     Boolean(messages?.length) &&
     messages?.every((message) => message.status === 'failed');
   const look = eventLook(event, estimate);
-  const validity =
-    isOpen(status) && validThrough ? ` · valid through ${formatDay(validThrough, 'MMM D')}` : '';
+  const validity = isOpen(status) && validThrough ? ` · valid to ${formatDay(validThrough, 'MMM D')}` : '';
 
   return (
     <Card flush>
       <ListRow
         {...look}
         aria-label={`Activity: ${look.title}`}
-        subtitle={`${formatInstant(event.at, timezone)}${validity}`}
+        subtitle={`${formatIn(event.at, timezone, 'MMM D, h:mm a')}${validity}`}
         trailing={
           <Text variant="label" color="brandText">
             Activity

@@ -52,7 +52,7 @@ export function LineCell({ row, column, optionName, isAddOn, onOpen }: LineCellP
           {line.description}
         </Text>
       ) : null}
-      <Text variant="label" color="muted" align="center">
+      <Text variant="label" color="muted" align="center" style={styles.price}>
         {line.qty !== '1' || varies('qty') ? `${quantityOf(line)} · ${price}` : price}
       </Text>
     </Touchable>
@@ -60,6 +60,7 @@ export function LineCell({ row, column, optionName, isAddOn, onOpen }: LineCellP
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
+  price: { marginTop: 'auto' },
   mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 6 },
   detail: { flexGrow: 1, alignItems: 'center', gap: 2, minHeight: size.touch, paddingVertical: space.md },
 }));

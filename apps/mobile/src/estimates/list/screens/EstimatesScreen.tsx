@@ -1,3 +1,4 @@
+import { addMonths } from '@crm/domain/calendar';
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useStatusParam } from '@/navigation/useStatusParam';
 import { syncNow } from '@/offline/sync';
-import { useToday } from '@/session/company';
+import { useCompany, useToday } from '@/session/company';
 import { statusLooks, statusToday } from '../../shared/EstimateStatusChip';
 import { EstimateCard } from '../components/EstimateCard';
 import { OlderEstimatesFooter } from '../components/OlderEstimatesFooter';
@@ -28,7 +29,8 @@ export function EstimatesScreen() {
   const today = useToday();
   const { all, found } = useEstimateRows(query);
   const older = useOlderEstimates(query, filter);
-  const mayBeOlder = !ALWAYS_ON_DEVICE.includes(filter);
+  const isOverAYearOld = useCompany().createdAt < addMonths(today, -12);
+  const mayBeOlder = isOverAYearOld && !ALWAYS_ON_DEVICE.includes(filter);
 
   const within = (wanted: Filter) => found.filter((estimate) => passes(statusToday(estimate, today), wanted));
   const pills = filters.map((value) => ({

@@ -84,7 +84,12 @@ export function Presentation({ estimate, content, onLeave }: PresentationProps) 
         </View>
       )}
       {signing && choice && !signature && (
-        <SignSheet choice={choice} acceptance={acceptance} onClose={() => setSigning(false)} />
+        <SignSheet
+          choice={choice}
+          terms={view.terms}
+          acceptance={acceptance}
+          onClose={() => setSigning(false)}
+        />
       )}
     </View>
   );

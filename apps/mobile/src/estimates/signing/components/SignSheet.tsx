@@ -36,11 +36,12 @@ const signature = z
 
 interface SignSheetProps {
   choice: Choice;
+  terms: string | null;
   acceptance: ReturnType<typeof useAcceptance>;
   onClose: () => void;
 }
 
-export function SignSheet({ choice, acceptance: { accept, obstacle }, onClose }: SignSheetProps) {
+export function SignSheet({ choice, terms, acceptance: { accept, obstacle }, onClose }: SignSheetProps) {
   const styles = useStyles();
   const [isDrawing, setDrawing] = useState(false);
   const form = useForm({
@@ -134,6 +135,11 @@ export function SignSheet({ choice, acceptance: { accept, obstacle }, onClose }:
             </FieldFrame>
           )}
         />
+        {terms ? (
+          <Card title="Terms">
+            <Text color="muted">{terms}</Text>
+          </Card>
+        ) : null}
       </ScrollView>
     </Sheet>
   );
