@@ -6,13 +6,12 @@ import { useForm } from 'react-hook-form';
 import { errorMessage, isRefusal } from '@/api/errors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
 import { Loading } from '@/components/Loading';
 import { useSubmit } from '@/components/useSubmit';
 import { acceptInvite, useSession } from '@/session/session';
+import { AccountField } from '../components/AccountField';
 import { AuthFrame } from '../components/AuthFrame';
 import { BackToSignIn } from '../components/BackToSignIn';
-import { NewPasswordField } from '../components/NewPasswordField';
 import { ServerButton } from '../components/ServerButton';
 import { useInvitation } from '../hooks/account-requests';
 
@@ -54,15 +53,8 @@ function Invitation({ token }: { token: string }) {
       {signedInAs && !saving && (
         <Banner tone="warning" message={`Joining signs ${signedInAs} out of this device.`} />
       )}
-      <FormField
-        control={form.control}
-        name="name"
-        label="Your name"
-        kind="name"
-        autoComplete="name"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
+      <AccountField control={form.control} name="name" onEnter={() => form.setFocus('password')} />
+      <AccountField control={form.control} name="password" onEnter={submit} />
       {problem && <Banner tone="danger" message={problem} />}
       <Button label="Join the team" loading={saving} onPress={submit} />
     </AuthFrame>

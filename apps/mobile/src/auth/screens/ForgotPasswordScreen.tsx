@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
 import { useSubmit } from '@/components/useSubmit';
+import { AccountField } from '../components/AccountField';
 import { AuthFrame } from '../components/AuthFrame';
 import { BackToSignIn } from '../components/BackToSignIn';
 import { useRequestPasswordReset } from '../hooks/account-requests';
@@ -22,14 +22,7 @@ export function ForgotPasswordScreen() {
       subtitle="We’ll email you a link to set a new one."
       below={<BackToSignIn />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        label="Email"
-        kind="email"
-        autoComplete="email"
-        onSubmitEditing={submit}
-      />
+      <AccountField control={form.control} name="email" onEnter={submit} />
       {result?.canEmail && (
         <Banner tone="success" message="If that address has an account, the link is on its way." />
       )}

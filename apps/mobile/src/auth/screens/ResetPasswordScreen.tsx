@@ -6,9 +6,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { toast } from '@/components/toast';
 import { useSubmit } from '@/components/useSubmit';
+import { AccountField } from '../components/AccountField';
 import { AuthFrame } from '../components/AuthFrame';
 import { BackToSignIn } from '../components/BackToSignIn';
-import { NewPasswordField } from '../components/NewPasswordField';
 import { useResetPassword } from '../hooks/account-requests';
 
 const passwordOnly = resetPasswordInput.pick({ password: true });
@@ -29,7 +29,7 @@ export function ResetPasswordScreen() {
       subtitle="This signs you out of all your devices."
       below={<BackToSignIn />}
     >
-      <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
+      <AccountField control={form.control} name="password" onEnter={submit} />
       {problem && (
         <Banner tone="danger" message={problem}>
           <Button

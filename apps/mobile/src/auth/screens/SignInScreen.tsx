@@ -10,6 +10,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSubmit } from '@/components/useSubmit';
 import { canChooseServer, CONNECT_TO_SIGN_IN, signIn, useServerAddress, useSession } from '@/session/session';
+import { AccountField } from '../components/AccountField';
 import { AuthFrame } from '../components/AuthFrame';
 import { ServerButton } from '../components/ServerButton';
 import { useSignUpPolicy } from '../hooks/account-requests';
@@ -58,14 +59,7 @@ export function SignInScreen() {
           message="This server is new. Create an account to set up your company."
         />
       )}
-      <FormField
-        control={form.control}
-        name="email"
-        label="Email"
-        kind="email"
-        autoComplete="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <AccountField control={form.control} name="email" onEnter={() => form.setFocus('password')} />
       <FormField
         control={form.control}
         name="password"

@@ -7,9 +7,9 @@ import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useSubmit } from '@/components/useSubmit';
 import { signUp } from '@/session/session';
+import { AccountField } from '../components/AccountField';
 import { AuthFrame } from '../components/AuthFrame';
 import { BackToSignIn } from '../components/BackToSignIn';
-import { NewPasswordField } from '../components/NewPasswordField';
 import { useSignUpPolicy } from '../hooks/account-requests';
 
 export function SignUpScreen() {
@@ -34,23 +34,9 @@ export function SignUpScreen() {
       subtitle="Next, you’ll set up your company."
       below={<BackToSignIn />}
     >
-      <FormField
-        control={form.control}
-        name="name"
-        label="Your name"
-        kind="name"
-        autoComplete="name"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormField
-        control={form.control}
-        name="email"
-        label="Email"
-        kind="email"
-        autoComplete="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
+      <AccountField control={form.control} name="name" onEnter={() => form.setFocus('email')} />
+      <AccountField control={form.control} name="email" onEnter={() => form.setFocus('password')} />
+      <AccountField control={form.control} name="password" onEnter={submit} />
       {policy?.needsSetupCode && (
         <FormField
           control={form.control}
