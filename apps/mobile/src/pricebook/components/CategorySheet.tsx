@@ -7,6 +7,7 @@ import {
 import { categoryRename } from '@crm/domain/pricebook/records';
 import { fold } from '@crm/domain/pricebook/words';
 import { useState } from 'react';
+import { countOf } from '@/components/count-of';
 import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { List } from '@/components/List';
@@ -15,7 +16,6 @@ import { matchesQuery } from '@/components/matches-query';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCatalogue } from '../hooks/useCatalogue';
-import { counted } from '../models/captions';
 import { NO_CATEGORY } from '../models/grid-rows';
 
 interface CategorySheetProps {
@@ -45,7 +45,7 @@ export function CategorySheet({ title, value, onChoose, onClose }: CategorySheet
     .map(({ path, count }): Offer => ({
       path,
       title: categoryLabel(path),
-      subtitle: counted(count, 'item'),
+      subtitle: countOf(count, 'item'),
     }));
 
   const places =

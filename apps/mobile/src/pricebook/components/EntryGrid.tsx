@@ -1,12 +1,12 @@
 import type { Entry } from '@crm/domain/pricebook/entries';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { countOf } from '@/components/count-of';
 import { List } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/theme/makeStyles';
 import { useIsWide } from '@/theme/useIsWide';
-import { counted } from '../models/captions';
 import type { GridRow, Heading } from '../models/grid-rows';
 import { EntryTile, TILE_WIDTH, WIDE_TILE_WIDTH } from './EntryTile';
 
@@ -78,7 +78,7 @@ function GridHeading({
         />
       ) : (
         <Text variant="caption" color="faint">
-          {counted(entries.length, 'item')}
+          {countOf(entries.length, 'item')}
         </Text>
       )}
     </Row>

@@ -3,6 +3,7 @@ import { errorMessage } from '@/api/errors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { countOf } from '@/components/count-of';
 import { confirm } from '@/components/dialog';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -13,7 +14,6 @@ import { makeStyles } from '@/theme/makeStyles';
 import { useBulkEdits } from '../hooks/useBulkEdits';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { usePriceChanges } from '../hooks/usePriceChanges';
-import { counted } from '../models/captions';
 
 export function SamplePricesNotice({ onReprice }: { onReprice: () => void }) {
   const samples = useCatalogue().tiles.filter(({ samplePrice }) => samplePrice);
@@ -22,7 +22,7 @@ export function SamplePricesNotice({ onReprice }: { onReprice: () => void }) {
 
   async function confirmAll() {
     const agreed = await confirm({
-      title: `Use ${counted(count, 'sample price')} as your own?`,
+      title: `Use ${countOf(count, 'sample price')} as your own?`,
       message: 'They lose their mark, and estimates stop warning about them.',
       confirmLabel: 'Confirm prices',
     });
@@ -33,7 +33,7 @@ export function SamplePricesNotice({ onReprice }: { onReprice: () => void }) {
     <Banner
       tone="warning"
       icon="tag-outline"
-      message={`${counted(count, 'sample price')} to replace with your own.`}
+      message={`${countOf(count, 'sample price')} to replace with your own.`}
     >
       <Button label="Change prices" variant="secondary" size="small" onPress={onReprice} />
       <Button label="Confirm all" variant="secondary" size="small" onPress={confirmAll} />
@@ -51,7 +51,7 @@ export function UndoPricesNotice() {
     undo().then(
       (count) =>
         toast.success(
-          `Put back ${counted(count, 'price')}${count < undoable ? '. Later edits were kept.' : ''}`,
+          `Put back ${countOf(count, 'price')}${count < undoable ? '. Later edits were kept.' : ''}`,
         ),
       (error: unknown) => toast.error(errorMessage(error)),
     );
@@ -61,7 +61,7 @@ export function UndoPricesNotice() {
       <Row role="status">
         <Icon name="check-circle" color="brandText" />
         <Text variant="strong" style={styles.words}>
-          Changed {counted(undoable, 'price')}
+          Changed {countOf(undoable, 'price')}
         </Text>
         <Button label="Undo" icon="undo" variant="ghost" size="small" onPress={putBack} />
         <IconButton icon="close" label="Keep the new prices" color="muted" onPress={keep} />

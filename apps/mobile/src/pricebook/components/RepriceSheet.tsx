@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { errorMessage } from '@/api/errors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { countOf } from '@/components/count-of';
 import { DecimalField } from '@/components/DecimalField';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
@@ -19,7 +20,6 @@ import { Text } from '@/components/Text';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useCostsHidden } from '../hooks/useCostsHidden';
 import { usePriceChanges } from '../hooks/usePriceChanges';
-import { counted } from '../models/captions';
 import { ItemPicture } from './ItemPicture';
 
 const WHOLE_BOOK = '';
@@ -110,14 +110,14 @@ export function RepriceSheet({ selected, category, onApplied, onClose }: Reprice
 
   return (
     <Sheet
-      title={selected ? `Change the prices of ${counted(items.length, 'item')}` : 'Change prices'}
+      title={selected ? `Change the prices of ${countOf(items.length, 'item')}` : 'Change prices'}
       scroll={false}
       onClose={onClose}
       footer={
         <>
           {failure && <Banner tone="danger" message={failure} />}
           <Button
-            label={changes.length > 0 ? `Change ${counted(changes.length, 'price')}` : 'Change prices'}
+            label={changes.length > 0 ? `Change ${countOf(changes.length, 'price')}` : 'Change prices'}
             disabled={changes.length === 0}
             loading={saving}
             onPress={save}
@@ -137,7 +137,7 @@ export function RepriceSheet({ selected, category, onApplied, onClose }: Reprice
           <Text color="muted">
             {plan
               ? 'No price would change.'
-              : `Enter a percentage to see the new prices of ${counted(items.length, 'item')}.`}
+              : `Enter a percentage to see the new prices of ${countOf(items.length, 'item')}.`}
           </Text>
         }
         renderItem={({ item: change, index }) => (
@@ -150,8 +150,8 @@ export function RepriceSheet({ selected, category, onApplied, onClose }: Reprice
 
 function LeftAlone({ plan: { withoutCost, tooLarge } }: { plan: RepricePlan }) {
   const reasons = [
-    withoutCost.length > 0 && `${counted(withoutCost.length, 'item')} with no cost to work from`,
-    tooLarge.length > 0 && `${counted(tooLarge.length, 'item')} whose price would be too large`,
+    withoutCost.length > 0 && `${countOf(withoutCost.length, 'item')} with no cost to work from`,
+    tooLarge.length > 0 && `${countOf(tooLarge.length, 'item')} whose price would be too large`,
   ].filter(Boolean);
   return (
     reasons.length > 0 && <Banner tone="warning" message={`Left as they are: ${reasons.join(', and ')}.`} />

@@ -2,11 +2,11 @@ import { MOST_LEVELS } from '@crm/domain/pricebook/edits';
 import { MOST_PARTS } from '@crm/domain/pricebook/records';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
+import { countOf } from '@/components/count-of';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { useBulkEdits } from '../hooks/useBulkEdits';
 import type { Selection } from '../hooks/useSelection';
-import { counted } from '../models/captions';
 import { startEntry } from '../models/routes';
 import { ActionSheet } from './ActionSheet';
 import { CategorySheet } from './CategorySheet';
@@ -62,7 +62,7 @@ export function SelectionBar({ selection, onReprice }: { selection: Selection; o
       />
       {sheet === 'move' && (
         <CategorySheet
-          title={`Move ${counted(entries.length, 'item')}`}
+          title={`Move ${countOf(entries.length, 'item')}`}
           onChoose={(category) => finish(edits.move(entries, category))}
           onClose={close}
         />

@@ -6,12 +6,12 @@ import {
 } from '@crm/domain/pricebook/categories';
 import { distinctItems, type Entry } from '@crm/domain/pricebook/entries';
 import type { BulkEdit } from '@crm/domain/pricebook/records';
-import { errorMessage } from '@/api/errors';
+import { attempt } from '@/components/attempt';
+import { countOf } from '@/components/count-of';
 import { toast } from '@/components/toast';
 import { enqueue, type Effect } from '@/offline/outbox';
 import { getRecord } from '@/offline/records';
 import { getCompany } from '@/session/company';
-import { counted } from '../models/captions';
 import { getCatalogue } from './useCatalogue';
 
 const patchOf = (id: string, patch: BulkEdit['set']): Effect =>
@@ -24,21 +24,11 @@ const orderPatch = (categoryOrder: string[]): Effect => ({
 });
 
 const nameOf = (things: readonly { name: string }[]) =>
-  things.length === 1 && things[0] ? things[0].name : counted(things.length, 'item');
-
-/** Resolves to whether the change was stored, and says why if it was not. */
-const wasStored = (work: Promise<void>): Promise<boolean> =>
-  work.then(
-    () => true,
-    (error: unknown) => {
-      toast.error(errorMessage(error));
-      return false;
-    },
-  );
+  things.length === 1 && things[0] ? things[0].name : countOf(things.length, 'item');
 
 function edit(label: string, things: readonly { id: string }[], set: BulkEdit['set']) {
   const ids = [...new Set(things.map(({ id }) => id))];
-  return wasStored(
+  return attempt(() =>
     enqueue('editInBulk', { body: { ids, set } }, { label, effects: ids.map((id) => patchOf(id, set)) }),
   );
 }
@@ -70,7 +60,7 @@ async function move(entries: readonly Entry[], category: string | null) {
 async function confirmPrices(entries: readonly Entry[]) {
   const samples = distinctItems(entries).filter(({ samplePrice }) => samplePrice);
   const stored = await edit(`Confirm the price of ${nameOf(samples)}`, samples, { samplePrice: false });
-  if (stored) toast.success(`Confirmed ${counted(samples.length, 'price')}`);
+  if (stored) toast.success(`Confirmed ${countOf(samples.length, 'price')}`);
   return stored;
 }
 
@@ -81,13 +71,13 @@ function renameCategory(from: string, to: string) {
       : [],
   );
   const effects = [...patches, orderPatch(orderAfterRename(getCompany().categoryOrder, from, to))];
-  return wasStored(
+  return attempt(() =>
     enqueue('renameCategory', { body: { from, to } }, { label: `Rename ${categoryLabel(from)}`, effects }),
   );
 }
 
 const reorderCategories = (categoryOrder: string[]) =>
-  wasStored(
+  attempt(() =>
     enqueue(
       'updateCompany',
       { body: { categoryOrder } },

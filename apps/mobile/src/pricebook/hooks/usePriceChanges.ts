@@ -1,10 +1,10 @@
 import type { PriceChange } from '@crm/domain/pricebook/records';
 import { changesOf, undoOf, type RepricePlan } from '@crm/domain/pricebook/reprice';
 import { create } from 'zustand';
+import { countOf } from '@/components/count-of';
 import { enqueue } from '@/offline/outbox';
 import { getRecord } from '@/offline/records';
 import { getMember, useMember } from '@/session/company';
-import { counted } from '../models/captions';
 
 /** It outlives the screen, so that the new prices can be looked over before they are kept. */
 const useLastChange = create<{ last: { memberId: string; undo: PriceChange[] } | null }>(() => ({
@@ -23,7 +23,7 @@ function save(label: string, changes: PriceChange[]): Promise<void> {
 const keep = () => useLastChange.setState({ last: null });
 
 async function apply(plan: RepricePlan): Promise<void> {
-  await save(`Change ${counted(plan.changes.length, 'price')}`, changesOf(plan));
+  await save(`Change ${countOf(plan.changes.length, 'price')}`, changesOf(plan));
   useLastChange.setState({ last: { memberId: getMember().id, undo: undoOf(plan) } });
 }
 
@@ -31,7 +31,7 @@ async function apply(plan: RepricePlan): Promise<void> {
 async function undo(): Promise<number> {
   const changes = useLastChange.getState().last?.undo ?? [];
   const untouched = changes.filter(({ id, from }) => getRecord('items', id)?.price === from);
-  await save(`Put back ${counted(untouched.length, 'price')}`, untouched);
+  await save(`Put back ${countOf(untouched.length, 'price')}`, untouched);
   keep();
   return untouched.length;
 }

@@ -3,9 +3,7 @@ import { levelNames } from '@crm/domain/pricebook/edits';
 import { kitMargin, type Entry } from '@crm/domain/pricebook/entries';
 import { marginOf } from '@crm/domain/pricebook/margin';
 import type { Item } from '@crm/domain/pricebook/records';
-
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+import { countOf } from '@/components/count-of';
 
 export const kindNames = { item: 'item', levels: 'level set', kit: 'kit' } as const;
 
@@ -14,7 +12,7 @@ export const unitPriceLabel = ({ price, unit }: Item): string =>
 
 export function tagOf(entry: Entry): string | null {
   if (entry.kind === 'item') return null;
-  return entry.kind === 'kit' ? 'Kit' : counted(entry.levels.length, 'level');
+  return entry.kind === 'kit' ? 'Kit' : countOf(entry.levels.length, 'level');
 }
 
 function costLine(item: Item): string | null {
@@ -30,6 +28,6 @@ export function captionOf(entry: Entry, costsHidden: boolean): string {
     return levelNames(entry.levels.length).slice(0, entry.levels.length).join(' · ');
   const margin = costsHidden ? null : kitMargin(entry);
   return (
-    counted(entry.parts.length, 'item') + (margin === null ? '' : ` · ${formatPercent(margin, 0)} margin`)
+    countOf(entry.parts.length, 'item') + (margin === null ? '' : ` · ${formatPercent(margin, 0)} margin`)
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@crm/domain/pricebook/categories';
 import { useState } from 'react';
 import { Card } from '@/components/Card';
+import { countOf } from '@/components/count-of';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -18,7 +19,6 @@ import { ItemPicture } from '../components/ItemPicture';
 import { RenameCategorySheet } from '../components/RenameCategorySheet';
 import { useBulkEdits } from '../hooks/useBulkEdits';
 import { useCatalogue } from '../hooks/useCatalogue';
-import { counted } from '../models/captions';
 
 export function CategoriesScreen() {
   const { categories } = useCatalogue();
@@ -43,7 +43,7 @@ export function CategoriesScreen() {
           )
         }
         title={category.name}
-        subtitle={counted(category.count, 'item')}
+        subtitle={countOf(category.count, 'item')}
         trailing={<Icon name="pencil-outline" color="faint" />}
         onPress={() => setRenaming(category.path)}
         action={

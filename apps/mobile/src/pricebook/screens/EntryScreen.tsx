@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCan } from '@/authorization/useCan';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { goBack } from '@/components/go-back';
 import { IconButton } from '@/components/IconButton';
+import { MissingRecord } from '@/components/MissingRecord';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
@@ -24,18 +24,7 @@ const titles = { item: 'Item', levels: 'Level set', kit: 'Kit' };
 export function EntryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const entry = useCatalogue().byId.get(id);
-  if (entry) return <EntryPage entry={entry} />;
-  return (
-    <Screen title="Pricebook" backTo="/pricebook">
-      <EmptyState
-        icon="tag-off-outline"
-        tone="neutral"
-        title="This isn’t in the pricebook"
-        message="The link may be wrong, or belong to another company."
-        action={{ label: 'Open the pricebook', onPress: () => router.replace('/pricebook') }}
-      />
-    </Screen>
-  );
+  return entry ? <EntryPage entry={entry} /> : <MissingRecord kind="Item" backTo="/pricebook" />;
 }
 
 function EntryPage({ entry }: { entry: Entry }) {

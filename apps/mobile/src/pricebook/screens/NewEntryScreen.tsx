@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId } from '@/offline/ids';
 import { BundleForm } from '../components/form/BundleForm';
@@ -11,5 +11,13 @@ export function NewEntryScreen() {
   const start = useLocalSearchParams<Start>();
   const book = useCatalogue();
   const [record] = useState(() => newRecord(newId(), start, book));
-  return 'kind' in record ? <BundleForm bundle={record} isNew /> : <ItemForm item={record} isNew />;
+  // A copy opens as its own page; going back would show the original.
+  const onDone = start.copyOf
+    ? () => router.replace({ pathname: '/pricebook/[id]', params: { id: record.id } })
+    : undefined;
+  return 'kind' in record ? (
+    <BundleForm bundle={record} isNew onDone={onDone} />
+  ) : (
+    <ItemForm item={record} isNew onDone={onDone} />
+  );
 }

@@ -4,6 +4,7 @@ import type { Entry } from '@crm/domain/pricebook/entries';
 import { useState } from 'react';
 import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
+import { countOf } from '@/components/count-of';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -21,7 +22,6 @@ import { useCatalogue } from '../hooks/useCatalogue';
 import { useCostsHidden } from '../hooks/useCostsHidden';
 import { usePricebookEntries } from '../hooks/usePricebookEntries';
 import { useSelection } from '../hooks/useSelection';
-import { counted } from '../models/captions';
 import { underCategories, underOneHeading } from '../models/grid-rows';
 import { openEntry } from '../models/routes';
 
@@ -78,7 +78,7 @@ export function PricebookScreen() {
         <SearchField
           grow
           label="Search the pricebook"
-          placeholder={`Search ${counted(tiles.length, 'item')}`}
+          placeholder={`Search ${countOf(tiles.length, 'item')}`}
           value={query}
           onChangeText={setQuery}
         />

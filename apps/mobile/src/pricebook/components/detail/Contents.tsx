@@ -12,10 +12,11 @@ import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { countOf } from '@/components/count-of';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { counted, unitPriceLabel } from '../../models/captions';
+import { unitPriceLabel } from '../../models/captions';
 import { openEntry } from '../../models/routes';
 import { EntryRow } from '../EntryRow';
 import { ItemPicture } from '../ItemPicture';
@@ -26,7 +27,7 @@ const levelTones = { Good: 'neutral', Better: 'info', Best: 'warning' } as const
 function LeftOut({ count }: { count: number }) {
   return (
     count > 0 && (
-      <Banner tone="warning" message={`Left out of new estimates: ${counted(count, 'archived item')}.`} />
+      <Banner tone="warning" message={`Left out of new estimates: ${countOf(count, 'archived item')}.`} />
     )
   );
 }

@@ -3,11 +3,11 @@ import { marginOf } from '@crm/domain/pricebook/margin';
 import type { Item } from '@crm/domain/pricebook/records';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { countOf } from '@/components/count-of';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCostsHidden } from '../../hooks/useCostsHidden';
-import { counted } from '../../models/captions';
 
 export function ItemFacts({ item }: { item: Item }) {
   const [costsHidden] = useCostsHidden();
@@ -30,7 +30,7 @@ export function ItemFacts({ item }: { item: Item }) {
               value={margin === null ? 'Unknown' : formatPercent(margin, 1)}
               isAlarming={margin !== null && isNegative(margin)}
             />
-            <Fact label="Used in" value={counted(item.useCount, 'estimate')} />
+            <Fact label="Used in" value={countOf(item.useCount, 'estimate')} />
           </Row>
           {item.note && <Text>{item.note}</Text>}
         </Card>

@@ -1,17 +1,17 @@
 import { KIT_GLYPH } from '@crm/domain/pricebook/look';
-import type { Bundle } from '@crm/domain/pricebook/records';
+import type { Bundle, BundlePart } from '@crm/domain/pricebook/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { Card } from '@/components/Card';
+import { changedFields } from '@/components/changed-fields';
 import { FormField } from '@/components/FormField';
 import { Row } from '@/components/Row';
 import { getCatalogue } from '../../hooks/useCatalogue';
 import { useSaveBundle } from '../../hooks/useSaveBundle';
 import { bundleForm } from '../../models/bundle-form';
 import { kindNames } from '../../models/captions';
-import { changedFields } from '../../models/changed-fields';
 import { CategoryField } from './CategoryField';
 import { FormScreen } from './FormScreen';
 import { GlyphButton } from './GlyphButton';
@@ -21,7 +21,13 @@ const schema = bundleForm(getCatalogue);
 const examples = { levels: 'Gas water heater', kit: 'Standard install' };
 const EDITED = { shouldDirty: true };
 
-export function BundleForm({ bundle, isNew }: { bundle: Bundle; isNew: boolean }) {
+interface BundleFormProps {
+  bundle: Bundle;
+  isNew: boolean;
+  onDone?: () => void;
+}
+
+export function BundleForm({ bundle, isNew, onDone }: BundleFormProps) {
   const saveBundle = useSaveBundle();
   const [opened] = useState(bundle);
   const { id, kind } = opened;
@@ -36,8 +42,20 @@ export function BundleForm({ bundle, isNew }: { bundle: Bundle; isNew: boolean }
   const save = (fields: z.output<typeof schema>) =>
     saveBundle(id, isNew ? fields : { ...changedFields(opened, fields), kind });
 
+  function changeParts(next: BundlePart[]) {
+    parts.field.onChange(next);
+    // A new set or kit belongs with its parts until it is given a category of its own.
+    if (isNew && category === null)
+      setValue('category', getCatalogue().byId.get(next[0]?.id ?? '')?.category ?? null);
+  }
+
   return (
-    <FormScreen title={`${isNew ? 'New' : 'Edit'} ${kindNames[kind]}`} form={form} onSave={save}>
+    <FormScreen
+      title={`${isNew ? 'New' : 'Edit'} ${kindNames[kind]}`}
+      form={form}
+      onSave={save}
+      onDone={onDone}
+    >
       <Card>
         <Row align="flex-start" gap="md">
           <GlyphButton
@@ -50,7 +68,7 @@ export function BundleForm({ bundle, isNew }: { bundle: Bundle; isNew: boolean }
       <PartsCard
         bundle={{ ...opened, parts: parts.field.value }}
         error={parts.fieldState.error?.message}
-        onChange={parts.field.onChange}
+        onChange={changeParts}
       />
       <Card title="Details">
         <CategoryField value={category} onChange={(path) => setValue('category', path, EDITED)} />

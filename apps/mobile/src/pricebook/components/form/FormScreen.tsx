@@ -14,6 +14,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (values: Output) => Promise<unknown>;
+  /** Where to go after saving; back unless given. */
+  onDone?: () => void;
   children: ReactNode;
 }
 
@@ -21,13 +23,13 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 export function FormScreen<Values extends FieldValues, Output extends { name: string }>(
   props: FormScreenProps<Values, Output>,
 ) {
-  const { title, form, onSave, children } = props;
+  const { title, form, onSave, onDone = () => goBack('/pricebook'), children } = props;
   const { errors, isDirty } = useFormState({ control: form.control });
   const release = useUnsavedGuard(isDirty);
   const { submit, saving, problem } = useSubmit(form, async (values) => {
     await onSave(values);
     release();
-    goBack('/pricebook');
+    onDone();
     toast.success(`Saved ${values.name}`);
   });
 

@@ -4,12 +4,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
+import { changedFields } from '@/components/changed-fields';
 import { FormField } from '@/components/FormField';
 import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useCostsHidden } from '../../hooks/useCostsHidden';
 import { useSaveItem } from '../../hooks/useSaveItem';
-import { changedFields } from '../../models/changed-fields';
 import { itemForm, itemFormValues, type ItemFormOutput } from '../../models/item-form';
 import { AddOnsCard } from './AddOnsCard';
 import { CategoryField } from './CategoryField';
@@ -20,7 +20,13 @@ import { PriceFields } from './PriceFields';
 
 const EDITED = { shouldDirty: true };
 
-export function ItemForm({ item, isNew }: { item: Item; isNew: boolean }) {
+interface ItemFormProps {
+  item: Item;
+  isNew: boolean;
+  onDone?: () => void;
+}
+
+export function ItemForm({ item, isNew, onDone }: ItemFormProps) {
   const saveItem = useSaveItem();
   const [costsHidden] = useCostsHidden();
   const [opened] = useState(item);
@@ -38,7 +44,7 @@ export function ItemForm({ item, isNew }: { item: Item; isNew: boolean }) {
   }
 
   return (
-    <FormScreen title={isNew ? 'New item' : 'Edit item'} form={form} onSave={save}>
+    <FormScreen title={isNew ? 'New item' : 'Edit item'} form={form} onSave={save} onDone={onDone}>
       <Card>
         <Row align="flex-start" gap="md">
           <GlyphButton
