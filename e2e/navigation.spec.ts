@@ -73,3 +73,40 @@ test('on a wide screen the rail stays beside inner screens, and the chosen theme
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
   await expectAccessible(page);
 });
+
+test('a sheet reaches the bottom edge, and dragging it down asks about typed text first', async ({
+  page,
+  open,
+  owner,
+}) => {
+  const { id } = await addLead(owner.api);
+  await open(`/leads/${id}`);
+  await button(page, 'Mark lost').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Moved away');
+  const submit = button(page.getByRole('dialog'), 'Mark lost');
+  const isAtRest = () =>
+    expect.poll(async () => Math.round((await submit.boundingBox()).y)).toBe(844 - 16 - 48);
+  await isAtRest();
+
+  const { y } = await button(page, 'Close').boundingBox();
+  await page.mouse.move(195, y - 12);
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 8 });
+  await page.mouse.up();
+  await button(page, 'Keep editing').click();
+  await isAtRest();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Moved away');
+});
+
+test('leaving a form by the rail asks about typed text first', async ({ page, open }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await open();
+  await button(page, 'Add lead').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Dana');
+  await page.getByRole('link', { name: 'Pricebook' }).click();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/leads/new');
+  await page.getByRole('link', { name: 'Pricebook' }).click();
+  await button(page, 'Discard').click();
+  await expect(heading(page, 'Pricebook')).toBeVisible();
+});

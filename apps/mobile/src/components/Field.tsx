@@ -52,7 +52,7 @@ export function Field(props: FieldProps) {
           aria-invalid={invalid}
           aria-required={required}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={theme.colors.faint}
+          placeholderTextColor={theme.colors.placeholder}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           secureTextEntry={kind === 'password' && !revealed}
           style={[styles.input, input.multiline && styles.multiline]}

@@ -13,6 +13,7 @@ const lightColors = {
   muted: '#475569',
   /** Readable on the page and on cards, not on `fill`. */
   faint: '#64748b',
+  placeholder: '#5d6c83',
   brand: '#047857',
   onBrand: '#ffffff',
   brandText: '#047857',
@@ -44,6 +45,7 @@ const darkColors: typeof lightColors = {
   text: '#ffffff',
   muted: '#a1a1aa',
   faint: '#a1a1aa',
+  placeholder: '#8e8e98',
   brand: '#10b981',
   onBrand: '#0f172a',
   brandText: '#34d399',
