@@ -62,13 +62,14 @@ test('categories are renamed and reordered, and items move between them, offline
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await expectTiles(page, ['Copper pipe', 'Évier', 'Tankless', 'Standard tank']);
-  await expect(heading(page, 'Hot water › Tanks')).toBeVisible();
+  await expect(heading(page, 'Hot water')).toBeVisible();
 
   await openTool(page, 'Select items');
   await tick(page, 'Évier');
   await button(page, 'Move').click();
   await field(page, 'Find or create a category').fill('Sinks');
   await row(dialog(page, 'Move 1 item'), 'Create “Parts › Sinks”').click();
+  await radio(page, 'Parts').click();
   await expect(heading(page, 'Parts › Sinks')).toBeVisible();
 
   await page.context().setOffline(false);
@@ -153,8 +154,8 @@ test('sample prices are marked until they are confirmed', async ({ page, owner, 
   await addItem(owner.api, 'Toilet', '495', { samplePrice: true });
   await open('/pricebook');
   await expect(row(page, 'Toilet')).toContainText('Sample price');
-  await button(page, 'Confirm all').click();
-  await button(page, 'Confirm prices').click();
+  await row(page, '1 sample price to replace').click();
+  await button(page, 'Confirm them all').click();
   await expect(row(page, 'Toilet')).not.toContainText('Sample price');
   await expectOnServer(owner, [{ samplePrice: false }]);
 });

@@ -15,6 +15,8 @@ import { PictureTag } from './PictureTag';
 export const TILE_WIDTH = 136;
 export const WIDE_TILE_WIDTH = 184;
 
+const LONG_PRICE = 16;
+
 interface EntryTileProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'aria-label' | 'disabled'> {
   entry: Entry;
   selected?: boolean;
@@ -77,7 +79,7 @@ export function EntryTile({
           <Text variant="strong" numberOfLines={2}>
             {entry.name}
           </Text>
-          <Text variant="heading" color="brandText">
+          <Text variant={price.length > LONG_PRICE ? 'strong' : 'heading'} color="brandText">
             {price}
           </Text>
           {!footer && line !== '' && (

@@ -1,10 +1,9 @@
 import { distinctItems } from '@crm/domain/pricebook/entries';
 import { errorMessage } from '@/api/errors';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { countOf } from '@/components/count-of';
-import { confirm } from '@/components/dialog';
+import { choose } from '@/components/dialog';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
@@ -16,28 +15,34 @@ import { useCatalogue } from '../hooks/useCatalogue';
 import { usePriceChanges } from '../hooks/usePriceChanges';
 
 export function SamplePricesNotice({ onReprice }: { onReprice: () => void }) {
+  const styles = useStyles();
   const samples = useCatalogue().tiles.filter(({ samplePrice }) => samplePrice);
   const { confirmPrices } = useBulkEdits();
   const count = distinctItems(samples).filter(({ samplePrice }) => samplePrice).length;
 
-  async function confirmAll() {
-    const agreed = await confirm({
-      title: `Use ${countOf(count, 'sample price')} as your own?`,
-      message: 'They lose their mark, and estimates stop warning about them.',
-      confirmLabel: 'Confirm prices',
+  async function review() {
+    const answer = await choose({
+      title: countOf(count, 'sample price'),
+      message: 'Each is marked until you change it or confirm it as your own. Open a tile to change one.',
+      options: [
+        { value: 'change', label: 'Change prices in bulk' },
+        { value: 'confirm', label: 'Confirm them all', variant: 'secondary' },
+      ],
     });
-    if (agreed) await confirmPrices(samples);
+    if (answer === 'change') onReprice();
+    if (answer === 'confirm') await confirmPrices(samples);
   }
 
   return (
-    <Banner
-      tone="warning"
-      icon="tag-outline"
-      message={`${countOf(count, 'sample price')} to replace with your own.`}
-    >
-      <Button label="Change prices" variant="secondary" size="small" onPress={onReprice} />
-      <Button label="Confirm all" variant="secondary" size="small" onPress={confirmAll} />
-    </Banner>
+    <Card flush style={styles.samples} onPress={review}>
+      <Row>
+        <Icon name="tag-outline" color="warningText" />
+        <Text style={styles.words}>{countOf(count, 'sample price')} to replace</Text>
+        <Text variant="strong" color="brandText">
+          Review
+        </Text>
+      </Row>
+    </Card>
   );
 }
 
@@ -77,5 +82,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.brandSoft,
   },
+  samples: { padding: space.md },
   words: { flex: 1 },
 }));

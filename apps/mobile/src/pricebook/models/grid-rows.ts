@@ -1,4 +1,4 @@
-import { categoryLabel } from '@crm/domain/pricebook/categories';
+import { categoryLabel, splitCategory } from '@crm/domain/pricebook/categories';
 import type { Entry } from '@crm/domain/pricebook/entries';
 
 export interface Heading {
@@ -15,15 +15,16 @@ export const NO_CATEGORY = 'No category';
 export const underOneHeading = (title: string, entries: Entry[]): GridRow[] =>
   entries.length === 0 ? [] : [{ kind: 'heading' as const, id: 'heading', title, entries }, ...entries];
 
-/** Puts a heading before each run of entries that share a category. */
-export function underCategories(entries: Entry[]): GridRow[] {
+/** Puts a heading before each run of entries that share a main category, or at depth 2 a subcategory. */
+export function underCategories(entries: Entry[], depth: 1 | 2): GridRow[] {
   if (entries.every(({ category }) => category === null)) return underOneHeading('All items', entries);
   const rows: GridRow[] = [];
   let heading: Heading | undefined;
   for (const entry of entries) {
-    const id = `heading ${entry.category ?? ''}`;
+    const path = entry.category && depth === 1 ? splitCategory(entry.category)[0] : entry.category;
+    const id = `heading ${path ?? ''}`;
     if (heading?.id !== id) {
-      heading = { kind: 'heading', id, title: categoryLabel(entry.category ?? NO_CATEGORY), entries: [] };
+      heading = { kind: 'heading', id, title: categoryLabel(path ?? NO_CATEGORY), entries: [] };
       rows.push(heading);
     }
     heading.entries.push(entry);

@@ -33,7 +33,7 @@ const shelfTitles = new Map<string | null, string>([
 
 function rowsOf(entries: Entry[], query: string, filter: string | null) {
   const title = query.trim() ? 'Best matches first' : shelfTitles.get(filter);
-  return title ? underOneHeading(title, entries) : underCategories(entries);
+  return title ? underOneHeading(title, entries) : underCategories(entries, filter === null ? 1 : 2);
 }
 
 export function PricebookScreen() {
