@@ -20,7 +20,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, backTo, onBack = () => goBack(backTo), actions }: HeaderProps) {
+export function Header({ title, subtitle, backTo, onBack, actions }: HeaderProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { leading, trailing } = use(ChromeContext);
@@ -28,7 +28,11 @@ export function Header({ title, subtitle, backTo, onBack = () => goBack(backTo),
 
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
-      {leading === undefined ? <IconButton icon="chevron-left" label="Back" onPress={onBack} /> : leading}
+      {leading === undefined ? (
+        <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => goBack(backTo))} />
+      ) : (
+        leading
+      )}
       <View style={[styles.titles, leading === null && styles.alone]}>
         <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
           {title}

@@ -2,9 +2,12 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
+import { lightTheme } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ChromeContext } from './chrome';
 import { useRefreshControl } from './useRefreshControl';
+
+const USUAL_GAP = lightTheme.space.md;
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   /** Makes a grid with as many columns of at least this width as fit. */
@@ -22,7 +25,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refr
 /** FlashList with the page's gutters, pull to refresh, and room for the tab bar. */
 export function List<Item>(props: ListProps<Item>) {
   const { space } = useTheme();
-  const { minColumnWidth, gap = space.md, header, footer, empty, onRefresh, resetKey, ...rest } = props;
+  const { minColumnWidth, gap = USUAL_GAP, header, footer, empty, onRefresh, resetKey, ...rest } = props;
   const { renderItem, numColumns, ...flashList } = rest;
   const styles = useStyles();
   const list = useRef<FlashListRef<Item>>(null);
