@@ -1,4 +1,4 @@
-import { pickedCount } from '@crm/domain/estimates/editing/picks';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,7 +8,7 @@ import { StarterOffer } from '@/imports/components/StarterOffer';
 import { CategoryPills } from '@/pricebook/components/CategoryPills';
 import { TILE_WIDTH } from '@/pricebook/components/EntryTile';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
-import { PickerTile } from './PickerTile';
+import { PickedLines, PickerTile } from './PickerTile';
 import type { PickerProps } from './picking';
 import type { PickerSearch } from './usePickerSearch';
 
@@ -19,13 +19,24 @@ interface PickerGridProps extends Pick<PickerProps, 'dispatch' | 'to'> {
   tileWidth?: number;
 }
 
-export function PickerGrid({ search, dispatch, to, header, tileWidth = TILE_WIDTH }: PickerGridProps) {
-  const { query, isSearching, category, entries, picked, fillsOptions, pick } = search;
+/** The counts reach the tiles through a context, so that a tap redraws one tile and not the grid. */
+export function PickerGrid({ search: { picked, submit, ...search }, ...grid }: PickerGridProps) {
+  return (
+    <PickedLines value={picked}>
+      <Tiles {...search} {...grid} />
+    </PickedLines>
+  );
+}
+
+type TilesProps = Omit<PickerGridProps, 'search'> & Omit<PickerSearch, 'picked' | 'submit'>;
+
+const Tiles = memo(function Tiles(props: TilesProps) {
+  const { query, isSearching, category, entries, fillsOptions, pick, dispatch, to, header } = props;
   const isBookEmpty = useCatalogue().tiles.length === 0;
   const typeLine = {
     label: isSearching ? `Add “${query.trim()}” as a new line` : 'Type a line',
     icon: 'pencil-plus-outline',
-    onPress: search.typeLine,
+    onPress: props.typeLine,
   } as const;
 
   const empty =
@@ -47,23 +58,20 @@ export function PickerGrid({ search, dispatch, to, header, tileWidth = TILE_WIDT
   return (
     <List
       data={entries}
-      extraData={picked}
       keyExtractor={({ id }) => id}
-      minColumnWidth={tileWidth}
+      minColumnWidth={props.tileWidth ?? TILE_WIDTH}
       resetKey={`${category}/${query}`}
       header={
         <Stack gap="xs">
           {header}
-          {!isSearching && <CategoryPills value={category} onChange={search.setCategory} />}
+          {!isSearching && <CategoryPills value={category} onChange={props.setCategory} />}
         </Stack>
       }
       empty={empty}
       footer={isSearching && entries.length > 0 ? <Button variant="soft" {...typeLine} /> : null}
-      renderItem={({ item: entry }) => {
-        const line = picked.get(entry.id);
-        const count = line ? pickedCount(entry, line) : null;
-        return <PickerTile {...{ entry, count, to, dispatch, fillsOptions }} onPick={pick} />;
-      }}
+      renderItem={({ item: entry }) => (
+        <PickerTile {...{ entry, to, dispatch, fillsOptions }} onPick={pick} />
+      )}
     />
   );
-}
+});

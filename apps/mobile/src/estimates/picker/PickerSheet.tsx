@@ -65,10 +65,12 @@ export function PickerSheet({ onClose, children, ...picker }: PickerSheetProps) 
       <PickerGrid
         {...{ search, dispatch, to }}
         header={
-          <>
-            {!standsStill('destination') && destination}
-            {!standsStill('suggestions') && suggestions}
-          </>
+          !standsStill('destination') && (
+            <>
+              {destination}
+              {!standsStill('suggestions') && suggestions}
+            </>
+          )
         }
       />
       {children}

@@ -1,8 +1,9 @@
+import type { Line } from '@crm/domain/estimates/content';
 import type { Destination } from '@crm/domain/estimates/editing/line-edits';
-import { levelCount } from '@crm/domain/estimates/editing/picks';
+import { levelCount, pickedCount } from '@crm/domain/estimates/editing/picks';
 import type { Decimal } from '@crm/domain/money';
 import type { Entry } from '@crm/domain/pricebook/entries';
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { Stepper } from '@/components/Stepper';
 import { EntryTile } from '@/pricebook/components/EntryTile';
 import type { Dispatch } from '../editor/editing';
@@ -10,8 +11,6 @@ import { pickOneLevel } from './picking';
 
 interface PickerTileProps {
   entry: Entry;
-  /** Null until it has been added. */
-  count: Decimal | null;
   to: Destination;
   dispatch: Dispatch;
   onPick: (entry: Entry, isAdded: boolean) => void;
@@ -19,7 +18,15 @@ interface PickerTileProps {
   fillsOptions: boolean;
 }
 
-export const PickerTile = memo(function PickerTile(props: PickerTileProps) {
+/** By entry, the first line at the destination that came from it. */
+export const PickedLines = createContext<ReadonlyMap<string, Line>>(new Map());
+
+export function PickerTile(props: PickerTileProps) {
+  const line = use(PickedLines).get(props.entry.id);
+  return <CountedTile {...props} count={line ? pickedCount(props.entry, line) : null} />;
+}
+
+const CountedTile = memo(function CountedTile(props: PickerTileProps & { count: Decimal | null }) {
   const { entry, count, to, dispatch, onPick, fillsOptions } = props;
   const isAdded = count !== null;
   return (

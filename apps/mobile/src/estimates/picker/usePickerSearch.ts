@@ -26,10 +26,10 @@ export function usePickerSearch({ content, dispatch, to, tiers, onOpenLine }: Pi
     [asksLevel, dispatch, to],
   );
 
-  function typeLine() {
+  const typeLine = useCallback(() => {
     onOpenLine(addTypedLine(dispatch, query, to));
     setQuery('');
-  }
+  }, [dispatch, onOpenLine, query, to]);
 
   /** Enter takes the best match, or starts a line of that name when there is none. */
   function submit() {

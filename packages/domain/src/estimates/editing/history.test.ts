@@ -7,6 +7,7 @@ import type { History } from './history';
 import { findLine, linesOf } from './lines';
 import { measuredQuantity } from './measures';
 import { grouped } from './sections';
+import { tidyContent } from './tidy-content';
 
 const always = (check: (history: History) => void) =>
   fc.assert(fc.property(editingSession, check), { seed: 7, numRuns: 300 });
@@ -37,7 +38,7 @@ test('a shared line is the same in every option that holds it', () => {
 
 test('every draft is one that the server takes, with its sections together and its measures followed', () => {
   always(({ present }) => {
-    expect(estimateContent.safeParse(present).error).toBeUndefined();
+    expect(tidyContent(present)).toEqual(estimateContent.parse(present));
     for (const option of present.options) {
       expect(option.lines).toEqual(grouped(option.lines));
       for (const { qty, measured } of linesOf(option)) {

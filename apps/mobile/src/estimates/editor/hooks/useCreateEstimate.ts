@@ -4,6 +4,7 @@ import {
   contentFromTemplate,
   duplicateContent,
 } from '@crm/domain/estimates/editing/new-content';
+import { tidyContent } from '@crm/domain/estimates/editing/tidy-content';
 import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Estimate } from '@crm/domain/estimates/records';
 import { newId } from '@/offline/ids';
@@ -28,7 +29,7 @@ function startingContent({ template, duplicateOf }: NewEstimate): EstimateConten
 async function createEstimate(start: NewEstimate): Promise<string> {
   const id = newId();
   const now = new Date().toISOString();
-  const content = startingContent(start);
+  const content = tidyContent(startingContent(start));
   const whom = { leadId: start.leadId ?? null, clientId: start.clientId ?? null };
   const record: Estimate = {
     ...content,

@@ -1,6 +1,6 @@
-import { estimateContent } from '@crm/domain/estimates/content';
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import { templateContent } from '@crm/domain/estimates/editing/new-content';
+import { tidyContent } from '@crm/domain/estimates/editing/tidy-content';
 import type { Template } from '@crm/domain/estimates/records';
 import { useMemo } from 'react';
 import { newId } from '@/offline/ids';
@@ -16,7 +16,7 @@ export function useTemplates(): Template[] {
 export function saveTemplate(name: string, source: EstimateContent, over?: Template): Promise<void> {
   const now = new Date().toISOString();
   const { id, createdAt } = over ?? { id: newId(), createdAt: now };
-  const content = estimateContent.parse(templateContent(source));
+  const content = tidyContent(templateContent(source));
   const record = { id, createdAt, updatedAt: now, name, content };
   return enqueue(
     'putTemplate',

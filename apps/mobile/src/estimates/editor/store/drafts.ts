@@ -1,9 +1,10 @@
 // The estimates being edited on this device. An estimate that nobody has edited has no draft: it shows its record.
-import { blankContent, contentOf, estimateContent } from '@crm/domain/estimates/content';
+import { blankContent, contentOf } from '@crm/domain/estimates/content';
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import { startHistory } from '@crm/domain/estimates/editing/history';
 import type { History } from '@crm/domain/estimates/editing/history';
 import { sameContent } from '@crm/domain/estimates/editing/same-content';
+import { tidyContent } from '@crm/domain/estimates/editing/tidy-content';
 import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Estimate } from '@crm/domain/estimates/records';
 import { AppState, Platform } from 'react-native';
@@ -65,8 +66,7 @@ async function write(id: string): Promise<void> {
   if (!draft || !record || !isUnstored(draft)) return;
   const { present } = draft.history;
   try {
-    const { data: content, error } = estimateContent.safeParse(present);
-    if (!content) throw new Error(`${error.issues[0]?.message}. Undo the last change to go on saving.`);
+    const content = tidyContent(present);
     const patch = {
       ...content,
       total: estimateValue(content),
