@@ -6,7 +6,7 @@ import { Chip } from '@/components/Chip';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/theme/tokens';
-import { figure } from '../wording';
+import { figure } from '../figure';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;

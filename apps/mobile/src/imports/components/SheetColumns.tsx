@@ -6,11 +6,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import type { Choice } from '@/components/choice';
+import { countOf } from '@/components/count-of';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { counted } from '../wording';
 
 const UNUSED = 'unused';
 
@@ -55,7 +55,7 @@ export function SheetColumns({ sheet, optional, startOpen, onChange }: SheetColu
       {optional && (
         <SwitchRow
           label={`Import ${sheet.name}`}
-          hint={counted(sheet.rowCount, 'row')}
+          hint={countOf(sheet.rowCount, 'row')}
           value={included}
           onChange={(value) => onChange({ included: value, columns })}
         />

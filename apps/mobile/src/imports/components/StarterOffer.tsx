@@ -1,11 +1,11 @@
 import type { StarterSummary } from '@crm/domain/imports/records';
+import { tileLook } from '@crm/domain/pricebook/look';
 import { useState } from 'react';
 import { errorMessage } from '@/api/errors';
 import { useCan } from '@/authorization/useCan';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Loading } from '@/components/Loading';
 import { Stack } from '@/components/Stack';
@@ -71,7 +71,7 @@ function Offer({ quiet }: OfferProps) {
   );
 }
 
-const glyphOf = ({ icon }: StarterSummary) => icon as IconName;
+const glyphOf = ({ trade, icon }: StarterSummary) => tileLook({ name: trade, icon }).icon;
 
 interface TradesProps {
   starters: StarterSummary[];

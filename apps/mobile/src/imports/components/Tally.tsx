@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { figure } from '../wording';
+import { figure } from '../figure';
 
 export function Tally({ result }: { result: ImportResult }) {
   const counts = [

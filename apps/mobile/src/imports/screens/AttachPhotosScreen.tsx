@@ -1,5 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { countOf } from '@/components/count-of';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import type { PickedFile } from '@/media/pick-file';
@@ -8,7 +9,6 @@ import { ReasonRow } from '../components/Outcome';
 import { Progress } from '../components/Progress';
 import { RowsCard } from '../components/RowsCard';
 import { useAttachPhotos } from '../hooks/useAttachPhotos';
-import { counted } from '../wording';
 
 export function AttachPhotosScreen({ files, onClose }: { files: PickedFile[]; onClose: () => void }) {
   const { matches, total, handled, attach } = useAttachPhotos(files);
@@ -18,7 +18,7 @@ export function AttachPhotosScreen({ files, onClose }: { files: PickedFile[]; on
   ) : attach.isPending ? (
     <Progress label={`Attaching ${Math.min(handled + 1, total)} of ${total}…`} fraction={handled / total} />
   ) : total > 0 ? (
-    <Button label={`Attach ${counted(total, 'photo')}`} onPress={() => attach.mutate()} />
+    <Button label={`Attach ${countOf(total, 'photo')}`} onPress={() => attach.mutate()} />
   ) : (
     <Button label="Go back" variant="secondary" onPress={onClose} />
   );
@@ -26,7 +26,7 @@ export function AttachPhotosScreen({ files, onClose }: { files: PickedFile[]; on
   return (
     <Screen
       title="Attach photos"
-      subtitle={counted(files.length, 'file')}
+      subtitle={countOf(files.length, 'file')}
       width="form"
       onBack={onClose}
       footer={footer}
@@ -37,7 +37,7 @@ export function AttachPhotosScreen({ files, onClose }: { files: PickedFile[]; on
       {attach.data ? (
         <Banner
           tone={attach.data.attached > 0 ? 'success' : 'warning'}
-          message={`Attached ${counted(attach.data.attached, 'photo')}.`}
+          message={`Attached ${countOf(attach.data.attached, 'photo')}.`}
         />
       ) : (
         <RowsCard

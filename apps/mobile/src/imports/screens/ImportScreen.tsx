@@ -13,7 +13,7 @@ import { StarterOffer } from '../components/StarterOffer';
 import { TaskCard } from '../components/TaskCard';
 import { useExportPricebook } from '../hooks/useExportPricebook';
 import { priceListTypes } from '../hooks/usePriceListImport';
-import { figure } from '../wording';
+import { figure } from '../figure';
 import { AttachPhotosScreen } from './AttachPhotosScreen';
 import { PriceListScreen } from './PriceListScreen';
 

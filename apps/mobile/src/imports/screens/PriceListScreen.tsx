@@ -2,6 +2,7 @@ import { errorMessage, isUnreachable } from '@/api/errors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { countOf } from '@/components/count-of';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
@@ -13,7 +14,6 @@ import { PlannedItems, Problems } from '../components/Outcome';
 import { Progress } from '../components/Progress';
 import { Tally } from '../components/Tally';
 import { usePriceListImport } from '../hooks/usePriceListImport';
-import { counted } from '../wording';
 
 interface PriceListScreenProps {
   file: PickedFile;
@@ -24,7 +24,7 @@ interface PriceListScreenProps {
 /** Sending, saving and fetching each fill a third of the bar. */
 function commitProgress(sent: number, saved: boolean, count: number) {
   if (saved) return { label: 'Updating this device…', fraction: 2 / 3 };
-  return { label: sent < 1 ? 'Sending the file…' : `Saving ${counted(count, 'item')}…`, fraction: sent / 3 };
+  return { label: sent < 1 ? 'Sending the file…' : `Saving ${countOf(count, 'item')}…`, fraction: sent / 3 };
 }
 
 export function PriceListScreen({ file, onChooseAnother, onClose }: PriceListScreenProps) {
@@ -37,7 +37,7 @@ export function PriceListScreen({ file, onChooseAnother, onClose }: PriceListScr
       <Screen key="result" {...frame} title="Import finished" footer={<FinishButtons onMore={onClose} />}>
         <Banner
           tone="success"
-          message={`Added ${counted(created, 'item')} and updated ${counted(updated, 'item')}.`}
+          message={`Added ${countOf(created, 'item')} and updated ${countOf(updated, 'item')}.`}
         />
         <Tally result={commit.data} />
         <Problems problems={problems} />
@@ -74,7 +74,7 @@ export function PriceListScreen({ file, onChooseAnother, onClose }: PriceListScr
     <Stack>
       {commit.error && <Banner tone="danger" message={errorMessage(commit.error)} />}
       <Button
-        label={count > 0 ? `Import ${counted(count, 'item')}` : 'Nothing to import'}
+        label={count > 0 ? `Import ${countOf(count, 'item')}` : 'Nothing to import'}
         loading={preview.isFetching}
         disabled={count === 0}
         onPress={() => commit.mutate()}
