@@ -1,5 +1,5 @@
 import type { Entry } from '@crm/domain/pricebook/entries';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { countOf } from '@/components/count-of';
 import { List } from '@/components/List';
@@ -15,12 +15,15 @@ interface EntryGridProps {
   /** While this is given, tiles are checkboxes and a press toggles one. */
   ticked: ReadonlySet<string> | null;
   onToggle?: (entries: Entry[]) => void;
-  onOpen?: (id: string) => void;
+  onOpen: (id: string) => void;
   header?: ReactElement | null;
   empty: ReactElement;
   resetKey: string;
   onRefresh?: () => Promise<unknown>;
 }
+
+/** About one row past the screen. Each further row is more to redraw at every keystroke of a search. */
+const DRAW_AHEAD = 120;
 
 const idOf = (row: GridRow) => row.id;
 const typeOf = (row: GridRow) => (row.kind === 'heading' ? 'heading' : 'tile');
@@ -34,6 +37,7 @@ export function EntryGrid({ rows, ticked, onToggle, onOpen, ...list }: EntryGrid
     <List
       data={rows}
       minColumnWidth={useIsWide() ? WIDE_TILE_WIDTH : TILE_WIDTH}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={idOf}
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}
@@ -41,19 +45,33 @@ export function EntryGrid({ rows, ticked, onToggle, onOpen, ...list }: EntryGrid
         row.kind === 'heading' ? (
           <GridHeading heading={row} ticked={ticked} onToggle={onToggle} />
         ) : (
-          <EntryTile
-            entry={row}
-            checkable={ticked !== null}
-            selected={ticked?.has(row.id)}
-            onPress={() => (ticked ? onToggle?.([row]) : onOpen?.(row.id))}
-            onLongPress={onToggle && (() => onToggle([row]))}
-          />
+          <GridTile entry={row} isTicked={ticked?.has(row.id)} onToggle={onToggle} onOpen={onOpen} />
         )
       }
       {...list}
     />
   );
 }
+
+interface GridTileProps extends Pick<EntryGridProps, 'onToggle' | 'onOpen'> {
+  entry: Entry;
+  /** Undefined outside selection mode. */
+  isTicked: boolean | undefined;
+}
+
+// The list redraws every cell when its rows change, though a keystroke leaves most tiles as they were.
+const GridTile = memo(function GridTile({ entry, isTicked, onToggle, onOpen }: GridTileProps) {
+  const checkable = isTicked !== undefined;
+  return (
+    <EntryTile
+      entry={entry}
+      checkable={checkable}
+      selected={isTicked}
+      onPress={() => (checkable ? onToggle?.([entry]) : onOpen(entry.id))}
+      onLongPress={onToggle && (() => onToggle([entry]))}
+    />
+  );
+});
 
 function GridHeading({
   heading,
