@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { categoryTree, flattenCategories, joinCategory, orderAfterMove, renamedCategory } from './categories';
+import {
+  categoryTree,
+  flattenCategories,
+  joinCategory,
+  orderAfterMove,
+  orderAfterRename,
+  renamedCategory,
+} from './categories';
 
 const used = ['Panels > Upgrades', 'Panels > Breakers', 'Panels', 'Lighting', 'lighting kits', null];
 const paths = (order: string[]) => flattenCategories(categoryTree(used, order)).map(({ path }) => path);
@@ -35,4 +42,9 @@ test('renaming carries subcategories along, and spares names that only start ali
   expect(renamedCategory('Panels > Upgrades', 'Panels', 'Service')).toBe('Service > Upgrades');
   expect(renamedCategory('Panels > Upgrades', 'Panels', 'Power > Panels')).toBe('Power > Panels / Upgrades');
   expect(renamedCategory('Panels and more', 'Panels', 'Service')).toBe('Panels and more');
+});
+
+test('a renamed category keeps its place, and a merged one gives it up', () => {
+  expect(orderAfterRename(['A', 'A > x', 'B', 'C'], 'A', 'Z')).toEqual(['Z', 'Z > x', 'B', 'C']);
+  expect(orderAfterRename(['A', 'B', 'C'], 'A', 'C')).toEqual(['B', 'C']);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { copyName, itemChanges, partsProblem } from './edits';
-import { anItem } from './samples.test-support';
+import { anItem } from '../fixtures/pricebook';
 
 const before = anItem('A', '45.00', { photoKeys: ['one', 'two'], samplePrice: true });
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { catalogueOf, shelves } from './browse';
 import { expandEntry, kitMargin, openBook, priceLabel, suggestedAddOns } from './entries';
-import { aBundle, anItem } from './samples.test-support';
+import { aBundle, anItem } from '../fixtures/pricebook';
 
 const heaters = { category: 'Heaters', unit: 'each' };
 const items = [

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { compare } from '../money';
 import { changesOf, planRepricing, repricing, roundings, undoOf } from './reprice';
-import { anItem } from './samples.test-support';
+import { anItem } from '../fixtures/pricebook';
 
 test.each([
   ['165.00', 'raise', '7.5', 'none', '177.38'],

@@ -1,4 +1,5 @@
 import * as f from '@crm/domain/fields';
+import { readTypedDecimal } from '@crm/domain/money';
 import { isReachableMargin, MARGIN_TOO_HIGH, marginOf } from '@crm/domain/pricebook/margin';
 import { itemInput, type Item } from '@crm/domain/pricebook/records';
 import * as z from 'zod';
@@ -21,7 +22,7 @@ const {
   addOnIds,
 } = itemInput.required().shape;
 
-export const itemForm = z.object({
+const fields = z.object({
   name,
   category,
   description,
@@ -40,6 +41,16 @@ export const itemForm = z.object({
     .pipe(defaultQty),
   /** Only a way to reach the price or the cost. It is not saved. */
   margin: z.string(),
+});
+
+export const nameAndPrice = fields.pick({ name: true, price: true });
+
+// A wrong margin leaves the price at whatever its last good digits gave, so that price must not be saved.
+export const itemForm = fields.superRefine((item, context) => {
+  if (item.margin === '' || context.issues.length > 0 || item.margin === marginOf(item)) return;
+  const message = marginField.safeParse(readTypedDecimal(item.margin) ?? item.margin).error?.issues[0]
+    ?.message;
+  if (message) context.addIssue({ code: 'custom', path: ['margin'], message });
 });
 
 export type ItemFormValues = z.input<typeof itemForm>;

@@ -41,7 +41,7 @@ function EntryPage({ entry }: { entry: Entry }) {
 
   const actions = (
     <>
-      {canEdit && (
+      {canEdit && book.tiles.includes(entry) && (
         <IconButton
           role="checkbox"
           aria-checked={entry.favourite}

@@ -5,9 +5,7 @@ import { Card } from '@/components/Card';
 import { MoneyField } from '@/components/MoneyField';
 import { newId } from '@/offline/ids';
 import { useSaveItem } from '../../hooks/useSaveItem';
-import { itemForm } from '../../models/item-form';
-
-const nameAndPrice = itemForm.pick({ name: true, price: true });
+import { nameAndPrice } from '../../models/item-form';
 
 /** Adds an item that is missing without leaving the form that needs it. */
 export function QuickItem({ name, onSaved }: { name: string; onSaved: (id: string) => void }) {
