@@ -1,5 +1,5 @@
 import { contentOf } from '@crm/domain/estimates/content';
-import cases from '@crm/domain/fixtures/estimates.json' with { type: 'json' };
+import cases from '../packages/domain/src/fixtures/estimates.json' with { type: 'json' };
 import { formatMoney } from '@crm/domain/money';
 import { addEstimate, addLead, aLine, anOption, aPicture, newId } from '@crm/testkit/builders';
 import type { Page } from '@playwright/test';

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
+import { useIsWide } from '@/theme/useIsWide';
 import { SitePhotos } from '../../editor/components/EditedPhotos';
 import { SaveTemplateSheet } from '../../editor/components/SaveTemplateSheet';
 import { useEstimateDraft } from '../../editor/hooks/useEstimateDraft';
@@ -17,10 +18,13 @@ import { SendButton } from '../../sending/components/SendButton';
 import { openEditor } from '../../shared/open-editor';
 import { ComparisonTable } from '../components/ComparisonTable';
 
+const WIDE_ACTIONS = 380;
+
 export function CompareScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { estimate, content, dispatch, readOnly } = useEstimateDraft(id);
   const [costsHidden, setCostsHidden] = useCostsHidden();
+  const wide = useIsWide();
   const [savingTemplate, setSavingTemplate] = useState(false);
   if (!estimate) return <MissingRecord kind="Estimate" backTo="/estimates" />;
 
@@ -51,7 +55,7 @@ export function CompareScreen() {
         </>
       }
       footer={
-        <Row>
+        <Row style={wide && { alignSelf: 'flex-end', minWidth: WIDE_ACTIONS }}>
           <Button variant="secondary" label="Save as template" onPress={() => setSavingTemplate(true)} />
           <SendButton grow estimate={estimate} />
         </Row>

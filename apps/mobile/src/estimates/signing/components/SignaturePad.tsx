@@ -75,7 +75,13 @@ export function SignaturePad({ strokes, onChange, onDrawing }: SignaturePadProps
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  pad: { aspectRatio: PAD.width / PAD.height, borderRadius: radius.control, backgroundColor: colors.fill },
+  pad: {
+    width: '100%',
+    maxWidth: 480,
+    aspectRatio: PAD.width / PAD.height,
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
   baseline: {
     position: 'absolute',
     left: space.lg,
