@@ -56,6 +56,17 @@ function indexWords<Thing>(things: readonly Thing[], textsOf: (thing: Thing) => 
   return postings;
 }
 
+/** Scans words that stand between spaces in one text, which is several times quicker than testing each. */
+function wordsHolding(part: string, wordList: string): string[] {
+  const words: string[] = [];
+  for (let at = wordList.indexOf(part); at >= 0;) {
+    const end = wordList.indexOf(' ', at);
+    words.push(wordList.slice(wordList.lastIndexOf(' ', at) + 1, end));
+    at = wordList.indexOf(part, end);
+  }
+  return words;
+}
+
 function fitOf(word: string, term: string): number {
   const at = word.indexOf(term);
   if (at === 0) return word.length === term.length ? FIT.whole : FIT.start;
@@ -69,6 +80,7 @@ export function createSearch<Thing>(
 ): Search<Thing> {
   const postings = indexWords(things, textsOf);
   const vocabulary = [...postings.keys()];
+  const wordList = ` ${vocabulary.join(' ')} `;
   // A wrong digit is another size or part, never a typo to forgive.
   const spellable = vocabulary.filter((word) => word.length >= SHORTEST_TYPO - 1 && !hasDigit(word));
 
@@ -81,7 +93,7 @@ export function createSearch<Thing>(
       }
     };
     const stem = singular(term);
-    for (const word of vocabulary) {
+    for (const word of wordsHolding(stem, wordList)) {
       const fit = word === term ? FIT.whole : fitOf(word, stem);
       if (fit > 0) credit(word, fit);
     }
@@ -96,18 +108,21 @@ export function createSearch<Thing>(
   }
 
   function rank(terms: readonly string[], forgiving: boolean): Thing[] {
-    const scores = terms.map((term) => scoreTerm(term, forgiving));
-    // Scores are small integers, so buckets order the matches without a sort.
-    const buckets: Thing[][] = [];
-    things.forEach((thing, position) => {
-      let total = 0;
-      for (const termScores of scores) {
-        const score = termScores[position];
-        if (!score) return;
-        total += score;
+    const totals = new Uint16Array(things.length).fill(1);
+    for (const term of terms) {
+      const scores = scoreTerm(term, forgiving);
+      for (let position = 0; position < totals.length; position++) {
+        const total = totals[position];
+        const score = scores[position];
+        totals[position] = total && score ? total + score : 0;
       }
-      (buckets[total] ??= []).push(thing);
-    });
+    }
+    // Totals are small integers, so buckets order the matches without a sort.
+    const buckets: Thing[][] = [];
+    for (let position = 0; position < totals.length; position++) {
+      const total = totals[position];
+      if (total) (buckets[total] ??= []).push(things[position] as Thing);
+    }
     return ([] as Thing[]).concat(...buckets.filter(Boolean).reverse());
   }
 
