@@ -3,10 +3,12 @@ import { defineArea } from '../area';
 import { declineEstimate, markViewed, signEstimate } from '../estimates/client-actions';
 import { readDrawing } from '../estimates/read-drawing';
 import { portalData } from './portal-data';
+import { servePortal } from './serve-portal';
 
 const { getPortalPdf, ...served } = endpoints;
 
 export const area = defineArea(served, {
+  pages: servePortal,
   handlers: {
     getPortal: portalData,
     markPortalViewed: markViewed,

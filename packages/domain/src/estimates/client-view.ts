@@ -31,6 +31,8 @@ export interface ClientLine {
   /** For `tileLook`, when there is no photo. */
   icon: string;
   photos: ClientPhoto[];
+  /** Lines up the levels of one thing across options. Absent when there is one option. */
+  level?: { setId: string };
 }
 
 /** An add-on always shows its amount: the client has to decide on it. */
@@ -91,7 +93,7 @@ function photosOf(content: EstimateContent, keys: readonly string[] | null | und
   });
 }
 
-function clientLine(content: EstimateContent, line: Line): ClientLine {
+function clientLine(content: EstimateContent, line: Line, isTiered: boolean): ClientLine {
   return {
     id: line.id,
     name: line.name,
@@ -102,6 +104,7 @@ function clientLine(content: EstimateContent, line: Line): ClientLine {
     ...(content.priceDisplay === 'lines' && { unitPrice: line.unitPrice, amount: lineAmount(line) }),
     icon: tileLook(line).icon,
     photos: photosOf(content, line.photoKeys),
+    ...(isTiered && line.level && { level: { setId: slotOf(line) } }),
   };
 }
 
@@ -109,9 +112,8 @@ function clientLine(content: EstimateContent, line: Line): ClientLine {
 function featuredLine(option: Option, offered: readonly Option[]): Line | undefined {
   const holders = (line: Line) =>
     offered.filter(({ lines }) => lines.some(({ name }) => name === line.name)).length;
-  const isLevel = (line: Line) => Number(slotOf(line) !== line.id);
   return option.lines
-    .map((line) => ({ line, holders: holders(line), level: isLevel(line), amount: lineAmount(line) }))
+    .map((line) => ({ line, holders: holders(line), level: line.level ? 1 : 0, amount: lineAmount(line) }))
     .sort((a, b) => a.holders - b.holders || b.level - a.level || compare(b.amount, a.amount))[0]?.line;
 }
 
@@ -127,13 +129,13 @@ function clientOption(content: EstimateContent, option: Option, offered: readonl
     recommended: isTiered && option.id === content.recommendedOptionId,
     photos: photosOf(content, option.photoKeys),
     featuredLineId: featuredLine(option, offered)?.id ?? null,
-    lines: sections.flatMap(({ lines }) => lines.map((line) => clientLine(content, line))),
+    lines: sections.flatMap(({ lines }) => lines.map((line) => clientLine(content, line, isTiered))),
     sections: sections.map((section) => ({
       name: section.name,
       ...(content.priceDisplay !== 'total' && { total: sectionSubtotal(section) }),
     })),
     addOns: option.addOns.map((addOn) => ({
-      ...clientLine(content, addOn),
+      ...clientLine(content, addOn, isTiered),
       amount: lineAmount(addOn),
       taxNames: content.taxes.filter((candidate) => bearsTax(addOn, candidate)).map(({ name }) => name),
     })),
