@@ -1,7 +1,11 @@
 import { endpoints } from '@crm/contract/areas/estimates';
 import { defineArea } from '../area';
+import type { StaffContext } from '../context';
+import { staffLink } from '../http/staff-links';
 import { getRecord, getRow, presentRow, removeRows } from '../sync/source';
 import { acceptEstimate } from './accept-estimate';
+import { currentDocument } from './document';
+import { currentPdf, estimatePdf, PDF_ROUTE, PREVIEW_ROUTE, serveEstimatePdfs } from './estimate-pdf';
 import { expireEstimates } from './expire-estimates';
 import { listEstimates } from './list-estimates';
 import { listRevisions } from './revisions';
@@ -10,12 +14,18 @@ import { saveTemplate } from './save-template';
 import { sendEstimate } from './send-estimate';
 import { estimateSource, templateSource } from './sources';
 import { deleteDraft, extendEstimate, revokeLink, withdrawEstimate } from './staff-actions';
+import { SIGNED_COPY } from './wording';
 
-const { getEstimatePdf, getEstimatePdfUrl, getEstimatePreviewUrl, ...served } = endpoints;
+async function linkTo(ctx: StaffContext, route: string, id: string) {
+  await getRow(ctx, estimateSource, id);
+  return { url: staffLink(ctx, route, id) };
+}
 
-export const area = defineArea(served, {
+export const area = defineArea(endpoints, {
   sources: [estimateSource, templateSource],
   tasks: [expireEstimates],
+  pages: serveEstimatePdfs,
+  messageKinds: { [SIGNED_COPY]: { attachments: async (stages, id) => [await currentPdf(stages, id)] } },
   handlers: {
     listEstimates: (ctx, { query }) => listEstimates(ctx, query),
     getEstimate: (ctx, { params }) => getRecord(ctx, estimateSource, params.id),
@@ -38,6 +48,14 @@ export const area = defineArea(served, {
       await getRow(ctx, estimateSource, params.id);
       return { items: await listRevisions(ctx, params.id) };
     },
+    getEstimatePdf: {
+      staged: (stages, { params }) =>
+        estimatePdf(stages, async (ctx) =>
+          currentDocument(ctx, await getRow(ctx, estimateSource, params.id)),
+        ),
+    },
+    getEstimatePdfUrl: (ctx, { params }) => linkTo(ctx, PDF_ROUTE, params.id),
+    getEstimatePreviewUrl: (ctx, { params }) => linkTo(ctx, PREVIEW_ROUTE, params.id),
     putTemplate: (ctx, { params, body }) => saveTemplate(ctx, params.id, body),
     async deleteTemplate(ctx, { params }) {
       await getRow(ctx, templateSource, params.id);

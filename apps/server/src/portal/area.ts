@@ -1,16 +1,16 @@
 import { endpoints } from '@crm/contract/areas/portal';
 import { defineArea } from '../area';
 import { declineEstimate, markViewed, signEstimate } from '../estimates/client-actions';
+import { estimatePdf } from '../estimates/estimate-pdf';
 import { readDrawing } from '../estimates/read-drawing';
-import { portalData } from './portal-data';
+import { linkedDocument, portalData } from './portal-data';
 import { servePortal } from './serve-portal';
 
-const { getPortalPdf, ...served } = endpoints;
-
-export const area = defineArea(served, {
+export const area = defineArea(endpoints, {
   pages: servePortal,
   handlers: {
     getPortal: portalData,
+    getPortalPdf: { staged: (stages) => estimatePdf(stages, linkedDocument) },
     markPortalViewed: markViewed,
     signEstimate: {
       async staged({ read, write }, { body, request }) {

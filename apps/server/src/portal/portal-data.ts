@@ -4,7 +4,10 @@ import { sentDocument } from '../estimates/document';
 import { loadEstimate } from '../estimates/rows';
 import { pictureLinks } from './pictures';
 
+export const linkedDocument = async (ctx: PortalContext) =>
+  sentDocument(ctx, await loadEstimate(ctx, ctx.link.estimateId));
+
 export async function portalData(ctx: PortalContext): Promise<PortalData> {
-  const { document, pictures } = await sentDocument(ctx, await loadEstimate(ctx, ctx.link.estimateId));
+  const { document, pictures } = await linkedDocument(ctx);
   return { ...document, pictures: pictureLinks(ctx.services, pictures) };
 }

@@ -4,6 +4,7 @@ import type { ComponentProps } from 'preact';
 import { render } from 'preact-render-to-string';
 import { asClient, inCompany } from '../context';
 import { currentDocument } from '../estimates/document';
+import { PDF_ROUTE, PREVIEW_ROUTE } from '../estimates/estimate-pdf';
 import { loadEstimate } from '../estimates/rows';
 import { openStaffLink, staffLink } from '../http/staff-links';
 import { browserScript } from '../runtime/browser-script';
@@ -52,11 +53,11 @@ export function servePortal(app: FastifyInstance, services: Services): void {
     },
   );
 
-  app.get<{ Params: { grant: string } }>('/p/preview/:grant', async (request, reply) => {
-    const { companyId, id } = openStaffLink(services, '/p/preview', request.params.grant);
+  app.get<{ Params: { grant: string } }>(`${PREVIEW_ROUTE}/:grant`, async (request, reply) => {
+    const { companyId, id } = openStaffLink(services, PREVIEW_ROUTE, request.params.grant);
     const data = await inCompany(services, companyId, 'read', async (ctx) => {
       const { document, pictures } = await currentDocument(ctx, await loadEstimate(ctx, id));
-      const { pathname: pdfUrl } = new URL(staffLink(ctx, '/files/estimates', id));
+      const { pathname: pdfUrl } = new URL(staffLink(ctx, PDF_ROUTE, id));
       return offerData(
         { ...document, pictures: pictureLinks(services, pictures) },
         { isPreview: true, pdfUrl },

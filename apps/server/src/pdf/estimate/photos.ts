@@ -1,0 +1,76 @@
+import type { ClientLine, ClientPhoto } from '@crm/domain/estimates/client-view';
+import { marksSvg } from '@crm/domain/estimates/marks';
+import { tileLook } from '@crm/domain/pricebook/look';
+import type { Content } from 'pdfmake/interfaces';
+import { glyphPath } from '../../media/glyph-paths';
+import type { MediaRow } from '../../media/links';
+import type { MediaSize } from '../../ports/media-store';
+import { TEXT_FONT } from '../fonts';
+import { column, GAP, muted } from '../parts';
+
+/** Up to this width, a thumbnail prints at 170 dots an inch or more. */
+const THUMBNAIL_POINTS = 175;
+
+/** Lays out a document's photos, and notes which files that takes. */
+export function photoAlbum(pictures: Map<string, MediaRow>) {
+  const needed = new Map<string, { fileId: string; size: MediaSize }>();
+
+  function imageOf({ fileId }: MediaRow, points: number): string {
+    const size = points > THUMBNAIL_POINTS ? 'medium' : 'thumbnail';
+    needed.set(`${fileId}.${size}`, { fileId, size });
+    return `${fileId}.${size}`;
+  }
+
+  function figure(photo: ClientPhoto, picture: MediaRow, boxWidth: number): Content[] {
+    const aspect = (picture.width ?? 1) / (picture.height ?? 1);
+    const width = Math.min(boxWidth, boxWidth * 0.9 * aspect);
+    const height = width / aspect;
+    const svg = marksSvg(photo.marks, aspect, { fontFamily: TEXT_FONT });
+    return [
+      { image: imageOf(picture, Math.max(width, height)), width, height },
+      svg ? { svg, width, height, margin: [0, -height, 0, 0] } : [],
+      photo.caption ? muted(photo.caption, { fontSize: 8, margin: [0, 3, 0, 0] }) : [],
+    ];
+  }
+
+  /** Whole photos with their marks and captions, as rows that each stay on one page. */
+  function rows(photos: readonly ClientPhoto[], across: number, width: number): Content[] {
+    const boxWidth = (width - GAP * (across - 1)) / across;
+    const figures = photos.flatMap((photo) => {
+      const picture = pictures.get(photo.key);
+      return picture ? column(boxWidth, ...figure(photo, picture, boxWidth)) : [];
+    });
+    return figures.flatMap((_, at): Content[] =>
+      at % across === 0
+        ? [
+            {
+              columns: figures.slice(at, at + across),
+              columnGap: GAP,
+              margin: [0, 5, 0, 3],
+              unbreakable: true,
+            },
+          ]
+        : [],
+    );
+  }
+
+  /** A photo cropped to the box, or else the line's tinted icon. */
+  function cover(
+    photo: ClientPhoto | undefined,
+    line: ClientLine | undefined,
+    width: number,
+    height: number,
+  ): Content {
+    const picture = photo && pictures.get(photo.key);
+    if (picture) return { image: imageOf(picture, width), cover: { width, height } };
+    const { icon, tint } = tileLook(line ?? { name: '' });
+    const size = height * 0.55;
+    const place = `translate(${(width - size) / 2} ${(height - size) / 2}) scale(${size / 24})`;
+    const shapes = `<rect width="${width}" height="${height}" rx="6" fill="${tint.from}"/><path transform="${place}" d="${glyphPath(icon)}" fill="${tint.ink}"/>`;
+    return { svg: `<svg viewBox="0 0 ${width} ${height}">${shapes}</svg>`, width, height };
+  }
+
+  return { needed, rows, cover };
+}
+
+export type Album = ReturnType<typeof photoAlbum>;
