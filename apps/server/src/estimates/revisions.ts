@@ -1,12 +1,14 @@
 import { addDays } from '@crm/domain/calendar';
 import { sendBlockers } from '@crm/domain/estimates/blockers';
 import type { EstimateContent } from '@crm/domain/estimates/content';
+import { distinctLines } from '@crm/domain/estimates/editing/lines';
 import { sameContent } from '@crm/domain/estimates/editing/same-content';
 import { isOpen } from '@crm/domain/estimates/records';
 import { and, eq } from 'drizzle-orm';
 import type { CompanyContext, StaffContext } from '../context';
 import { onlyRow } from '../db/database';
 import { Refusal } from '../http/refusal';
+import { countUses } from '../pricebook/count-uses';
 import { sha256 } from '../runtime/seal';
 import { updateEstimate } from './rows';
 import { statusOf } from './sources';
@@ -59,6 +61,10 @@ export async function freezeRevision(ctx: StaffContext, row: EstimateRow, how: s
   await ctx.tx
     .insert(revisions)
     .values({ estimateId: row.id, revision, content: frozen, sha256: sha256(frozen) });
+  if (revision === 1) {
+    const itemIds = distinctLines(content).flatMap(({ pricebookItemId }) => pricebookItemId ?? []);
+    await countUses(ctx, [...new Set(itemIds)]);
+  }
   const changes = {
     content,
     expiresAt,
