@@ -58,6 +58,7 @@ const Tiles = memo(function Tiles(props: TilesProps) {
   return (
     <List
       data={entries}
+      drawDistance={120}
       keyExtractor={({ id }) => id}
       minColumnWidth={props.tileWidth ?? TILE_WIDTH}
       resetKey={`${category}/${query}`}
