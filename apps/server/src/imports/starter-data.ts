@@ -1,16 +1,16 @@
 // The starter pricebooks. Their parts name one another by key; ids are made when one is installed.
 import { fold } from '@crm/domain/pricebook/words';
 import * as z from 'zod';
-import cleaning from './starters/cleaning.json';
-import electrical from './starters/electrical.json';
-import general from './starters/general.json';
-import handyperson from './starters/handyperson.json';
-import hvac from './starters/hvac.json';
-import landscaping from './starters/landscaping.json';
-import painting from './starters/painting.json';
-import plumbing from './starters/plumbing.json';
-import remodeling from './starters/remodeling.json';
-import roofing from './starters/roofing.json';
+import cleaning from './starters/cleaning.json' with { type: 'json' };
+import electrical from './starters/electrical.json' with { type: 'json' };
+import general from './starters/general.json' with { type: 'json' };
+import handyperson from './starters/handyperson.json' with { type: 'json' };
+import hvac from './starters/hvac.json' with { type: 'json' };
+import landscaping from './starters/landscaping.json' with { type: 'json' };
+import painting from './starters/painting.json' with { type: 'json' };
+import plumbing from './starters/plumbing.json' with { type: 'json' };
+import remodeling from './starters/remodeling.json' with { type: 'json' };
+import roofing from './starters/roofing.json' with { type: 'json' };
 
 const text = z.string();
 const tile = z.object({ key: text, name: text, category: text, icon: text, description: text });
