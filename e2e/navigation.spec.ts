@@ -27,6 +27,8 @@ for (const { role, home, tabs, forbidden } of roles) {
 
 test('the menu closes on Escape and finds a setting by what it does', async ({ page, open, owner }) => {
   await page.setViewportSize({ width: 320, height: 568 });
+  // Sheets work before their animation library arrives, too.
+  await page.route('**/RisingPanel-*', (route) => route.abort());
   await open();
   await button(page, 'Menu').click();
   await expect(button(page, 'Clients')).toBeInViewport();
@@ -81,6 +83,7 @@ test('a sheet reaches the bottom edge, and dragging it down asks about typed tex
 }) => {
   const { id } = await addLead(owner.api);
   await open(`/leads/${id}`);
+  await page.waitForFunction(() => '_WORKLET' in globalThis);
   await button(page, 'Mark lost').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Moved away');
   const submit = button(page.getByRole('dialog'), 'Mark lost');
