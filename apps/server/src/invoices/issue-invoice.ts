@@ -8,6 +8,7 @@ import { jobContact } from '../jobs/rows';
 import type { JobRow } from '../jobs/tables';
 import type { MessageKind } from '../messages/content';
 import { nextNumber } from '../team/numbers';
+import { pdfOf } from './invoice-pdf';
 import { invoiceWording, sendInvoice } from './messages';
 import { loadInvoice } from './rows';
 import { invoices } from './tables';
@@ -36,6 +37,7 @@ export async function issueInvoice(ctx: CompanyContext, job: JobRow, milestone: 
 }
 
 export const invoiceKind: MessageKind = {
+  attachments: async (stages, id) => [await pdfOf(stages, id)],
   async recheck(ctx, { aboutId }) {
     const invoice = await loadInvoice(ctx, aboutId);
     return isUnpaid(invoice.status)

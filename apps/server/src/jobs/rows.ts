@@ -39,12 +39,12 @@ export async function jobContact(ctx: CompanyContext, jobId: string) {
       .innerJoin(clients, eq(clients.id, jobs.clientId))
       .where(eq(jobs.id, jobId)),
   );
-  const url = await portalUrlOf(ctx, job.estimateId);
+  const portalUrl = await portalUrlOf(ctx, job.estimateId);
   const action = (label: string, tab: PortalTab) => ({
     label,
-    url: portalTabUrl(url, tab),
+    url: portalTabUrl(portalUrl, tab),
   });
-  return { job, client, action };
+  return { job, client, portalUrl, action };
 }
 
 export type JobContact = Awaited<ReturnType<typeof jobContact>>;

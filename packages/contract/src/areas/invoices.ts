@@ -11,7 +11,7 @@ import {
 import { company } from '@crm/domain/company/records';
 import { notification } from '@crm/domain/messages/records';
 import * as z from 'zod';
-import { defineCollections, defineEndpoints, pageOf, pageQuery } from '../endpoint';
+import { defineCollections, defineEndpoints, link, pageOf, pageQuery } from '../endpoint';
 
 export const collections = defineCollections({ invoices: { permission: 'invoices', record: invoice } });
 
@@ -31,6 +31,20 @@ export const endpoints = defineEndpoints({
     output: pageOf(invoice),
   },
   getInvoice: { ...read, path: '/invoices/:id', summary: 'Read an invoice', output: invoice },
+  getInvoicePdf: { ...read, path: '/invoices/:id/pdf', summary: 'The PDF', output: 'file' },
+  getInvoicePdfUrl: {
+    ...read,
+    path: '/invoices/:id/pdf-url',
+    summary: 'A signed, short-lived link to the PDF',
+    output: link,
+  },
+  getPortalInvoicePdf: {
+    method: 'GET',
+    path: '/portal/:token/invoices/:id/pdf',
+    summary: 'The PDF of one of the job’s invoices',
+    access: 'portal',
+    output: 'file',
+  },
   remindInvoice: {
     ...action,
     path: '/invoices/:id/remind',

@@ -1,4 +1,5 @@
 // All that a client may see of a job. A field that is not copied here cannot reach the portal or an invoice's PDF.
+import { dayIn, formatDay } from '../calendar';
 import type { Day } from '../calendar';
 import { changeOrderName } from '../change-orders/records';
 import type { ChangeOrderStatus, PricedChangeOrder } from '../change-orders/records';
@@ -111,3 +112,6 @@ export interface JobView {
   waysToPay: WaysToPay;
   rating: { stars: number; reviewUrl: string | null } | null;
 }
+
+export const datedMovements = ({ movements }: ClientInvoice, zone: string): StatementRow[] =>
+  movements.map(({ label, amount, at }) => ({ label: `${label}, ${formatDay(dayIn(at, zone))}`, amount }));

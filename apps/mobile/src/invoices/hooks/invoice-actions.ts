@@ -2,6 +2,8 @@
 import type { CallInput } from '@crm/contract/client';
 import type { Invoice, VoidOutcome } from '@crm/domain/invoices/records';
 import { api } from '@/api/client';
+import { rebaseUrl } from '@/api/server';
+import { openInBrowser } from '@/components/open-in-browser';
 import { applyRecord, syncNow } from '@/offline/sync';
 
 const show = async (reply: Promise<Invoice>) => applyRecord('invoices', await reply);
@@ -23,3 +25,6 @@ export async function sendReminder(id: string): Promise<void> {
   void syncNow();
   if (status === 'failed') throw new Error(`The reminder did not go. ${reason ?? ''}`);
 }
+
+export const openInvoicePdf = (id: string): Promise<void> =>
+  openInBrowser(api.getInvoicePdfUrl({ params: { id } }).then(({ url }) => rebaseUrl(url)));

@@ -6,10 +6,13 @@ import { whyNotVoid } from '@crm/domain/invoices/standing';
 import { formatMoney } from '@crm/domain/money';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useOnline } from '@/api/connection';
+import { attempt } from '@/components/attempt';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Fact } from '@/components/Fact';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { MissingRecord } from '@/components/MissingRecord';
 import { Row } from '@/components/Row';
@@ -26,6 +29,7 @@ import { InvoiceStatusChip } from '../components/InvoiceStatusChip';
 import { PaymentsCard } from '../components/PaymentsCard';
 import { RecordPaymentSheet } from '../components/PaymentSheets';
 import { TestModeBanner } from '../components/TestModeBanner';
+import { openInvoicePdf } from '../hooks/invoice-actions';
 import { useInvoice } from '../hooks/useInvoices';
 
 const voidNotes: Record<VoidOutcome, string> = {
@@ -38,6 +42,7 @@ export function InvoiceScreen() {
   const invoice = useInvoice(id);
   const job = useJob(invoice?.jobId);
   const client = useClientOf(invoice);
+  const online = useOnline();
   const [recording, setRecording] = useState(false);
   if (!invoice) return <MissingRecord kind="Invoice" backTo="/invoices" />;
 
@@ -47,6 +52,14 @@ export function InvoiceScreen() {
       title={title}
       backTo="/invoices"
       onRefresh={syncNow}
+      actions={
+        <IconButton
+          icon="file-pdf-box"
+          label="Open PDF"
+          disabled={!online}
+          onPress={() => attempt(() => openInvoicePdf(id))}
+        />
+      }
       footer={
         isUnpaid(invoice.status) && <CollectButtons invoice={invoice} onRecord={() => setRecording(true)} />
       }

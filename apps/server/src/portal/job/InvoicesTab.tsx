@@ -1,8 +1,9 @@
-import { dayIn, formatDay } from '@crm/domain/calendar';
+import { formatDay } from '@crm/domain/calendar';
 import type { Letterhead } from '@crm/domain/estimates/client-document';
 import { TEST_MODE_NOTICE } from '@crm/domain/invoices/labels';
 import { isUnpaid } from '@crm/domain/invoices/records';
 import type { InvoiceStatus } from '@crm/domain/invoices/records';
+import { datedMovements } from '@crm/domain/jobs/client-view';
 import type { ClientInvoice, JobView, WaysToPay } from '@crm/domain/jobs/client-view';
 import { formatMoney, isPositive } from '@crm/domain/money';
 import { Amounts } from './Amounts';
@@ -25,10 +26,7 @@ interface InvoicesTabProps {
 function InvoiceCard({ invoice, job, company, token }: InvoicesTabProps & { invoice: ClientInvoice }) {
   const { id, number, status } = invoice;
   const { card } = job.waysToPay;
-  const movements = invoice.movements.map(({ label, amount, at }) => ({
-    label: `${label}, ${formatDay(dayIn(at, company.timezone))}`,
-    amount,
-  }));
+  const movements = datedMovements(invoice, company.timezone);
   return (
     <section class="card stack" aria-label={`Invoice ${number}`}>
       <div class="spread">
