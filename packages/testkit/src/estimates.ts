@@ -63,3 +63,10 @@ export function aSignature(estimate: Estimate, optionIndex = 0, addOnIndexes: nu
     consent,
   };
 }
+
+/** The text of each page, with its runs of white space as single spaces. */
+export async function pdfPages(bytes: ArrayBuffer | Buffer): Promise<string[]> {
+  const { extractText } = await import('unpdf');
+  const { text } = await extractText(new Uint8Array(bytes));
+  return text.map((page) => page.replace(/\s+/g, ' '));
+}

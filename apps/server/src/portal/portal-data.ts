@@ -2,6 +2,7 @@ import type { PortalData } from '@crm/contract/areas/portal';
 import type { PortalContext } from '../context';
 import { sentDocument } from '../estimates/document';
 import { loadEstimate } from '../estimates/rows';
+import { loadJobView } from './job/job-view';
 import { pictureLinks } from './pictures';
 
 export const linkedDocument = async (ctx: PortalContext) =>
@@ -9,5 +10,6 @@ export const linkedDocument = async (ctx: PortalContext) =>
 
 export async function portalData(ctx: PortalContext): Promise<PortalData> {
   const { document, pictures } = await linkedDocument(ctx);
-  return { ...document, pictures: pictureLinks(ctx.services, pictures) };
+  const job = document.signing && (await loadJobView(ctx));
+  return { ...document, job, pictures: pictureLinks(ctx.services, pictures) };
 }

@@ -10,6 +10,7 @@ import { openStaffLink, staffLink } from '../http/staff-links';
 import { browserScript } from '../runtime/browser-script';
 import { sha256 } from '../runtime/seal';
 import type { Services } from '../services';
+import { jobTabs } from './job/tabs';
 import { offerData } from './page/offer-data';
 import { PortalPage } from './page/PortalPage';
 import { pictureLinks } from './pictures';
@@ -34,6 +35,12 @@ async function sendPage(reply: FastifyReply, props: Omit<ComponentProps<typeof P
     .send(`<!doctype html>${page}`);
 }
 
+/** A card processor's form is the one thing that the page may load from elsewhere. */
+function allowFrame(reply: FastifyReply, url: string): void {
+  const policy = String(reply.getHeader('content-security-policy'));
+  reply.header('content-security-policy', policy.replace('frame-src', `frame-src ${new URL(url).origin}`));
+}
+
 export function servePortal(app: FastifyInstance, services: Services): void {
   app.get(SCRIPT_PATH, { compress: false }, async (request, reply) => {
     const { text, gzipped } = await loadScript();
@@ -49,7 +56,10 @@ export function servePortal(app: FastifyInstance, services: Services): void {
       const { token } = request.params;
       const portal = await asClient(services, token, 'read', portalData);
       const data = offerData(portal, { isPreview: false, pdfUrl: `/api/portal/${token}/pdf` });
-      return sendPage(reply, { data, jobTabs: [], openTabId: request.query.tab });
+      const card = portal.job?.waysToPay.card;
+      if (card?.mode === 'live') allowFrame(reply, card.formUrl);
+      const tabs = portal.job ? jobTabs(portal.job, portal.company, token) : [];
+      return sendPage(reply, { data, jobTabs: tabs, openTabId: request.query.tab });
     },
   );
 
@@ -59,7 +69,7 @@ export function servePortal(app: FastifyInstance, services: Services): void {
       const { document, pictures } = await currentDocument(ctx, await loadEstimate(ctx, id));
       const { pathname: pdfUrl } = new URL(staffLink(ctx, PDF_ROUTE, id));
       return offerData(
-        { ...document, pictures: pictureLinks(services, pictures) },
+        { ...document, job: null, pictures: pictureLinks(services, pictures) },
         { isPreview: true, pdfUrl },
       );
     });

@@ -1,6 +1,7 @@
 import type { ClientDocument } from '@crm/domain/estimates/client-document';
 import { choice, drawing, estimateStatuses } from '@crm/domain/estimates/records';
 import * as f from '@crm/domain/fields';
+import type { JobView } from '@crm/domain/jobs/client-view';
 import * as z from 'zod';
 import { defineEndpoints } from '../endpoint';
 
@@ -16,6 +17,8 @@ export interface PortalPicture {
 export interface PortalData extends ClientDocument {
   /** By media key. */
   pictures: Record<string, PortalPicture>;
+  /** Null until the estimate is signed. */
+  job: JobView | null;
 }
 
 const DRAWING_TEXT_LENGTH = 1_000_000;

@@ -18,6 +18,9 @@ export function workingText(line: ClientLine): string | null {
 export const signedMoney = (amount: Decimal): string =>
   `${isNegative(amount) ? '' : '+'}${formatMoney(amount)}`;
 
+/** Options often show the same glyph, so their place gives them their colour. */
+export const tierTints = ['slate', 'blue', 'amber'] as const;
+
 export const triggerLabels: Record<Milestone['trigger'], string> = {
   on_sign: 'On signing',
   manual: 'As work progresses',

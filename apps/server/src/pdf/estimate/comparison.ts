@@ -1,8 +1,9 @@
 import type { ClientLine, ClientOption } from '@crm/domain/estimates/client-view';
-import { cellText } from '@crm/domain/estimates/client-wording';
+import { cellText, tierTints } from '@crm/domain/estimates/client-wording';
 import { compareOptions } from '@crm/domain/estimates/compare';
 import type { ComparisonRow } from '@crm/domain/estimates/compare';
 import { formatMoney, isZero } from '@crm/domain/money';
+import { tints } from '@crm/domain/pricebook/look';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { colours, label, muted, WIDTH } from '../parts';
 import type { Album } from './photos';
@@ -18,11 +19,12 @@ const tick = () => ({ text: '✓', bold: true, color: colours.brand });
 const brief = (text: string) =>
   text.length > CELL_LENGTH ? `${[...text].slice(0, CELL_LENGTH).join('').replace(/\s+/g, ' ')}…` : text;
 
-function optionHead(option: ClientOption, album: Album, width: number): Content[] {
+function optionHead(option: ClientOption, index: number, album: Album, width: number): Content[] {
   const featured = option.lines.find(({ id }) => id === option.featuredLineId);
+  const glyph = { icon: featured?.icon ?? '', tint: tints[tierTints[index] ?? 'green'] };
   return [
     {
-      stack: [album.cover(option.photos[0] ?? featured?.photos[0], featured, width, COVER_HEIGHT)],
+      stack: [album.cover(option.photos[0] ?? featured?.photos[0], glyph, width, COVER_HEIGHT)],
       alignment: 'left',
     },
     { text: option.label ?? '', bold: true, fontSize: 12, margin: [0, 6, 0, 0] },
@@ -51,7 +53,7 @@ export function comparison(options: ClientOption[], album: Album): Content {
   ): TableCell[][] => {
     const band = { ...label(title), colSpan: options.length + 1, fillColor: colours.fill };
     const lines = rows.map((row) =>
-      across(row.name ?? 'Your choice of', (_, index) => {
+      across(row.name ?? 'Includes', (_, index) => {
         const line = row.cells[index];
         return line ? say(row, line) : muted('—');
       }),
@@ -70,8 +72,8 @@ export function comparison(options: ClientOption[], album: Album): Content {
       headerRows: 1,
       dontBreakRows: true,
       body: [
-        across({ text: 'Compare your options', bold: true, fontSize: 11 }, (option) =>
-          optionHead(option, album, width),
+        across({ text: 'Compare your options', bold: true, fontSize: 11 }, (option, index) =>
+          optionHead(option, index, album, width),
         ),
         ...group('What differs', different, included),
         ...group('In every option', shared, included),

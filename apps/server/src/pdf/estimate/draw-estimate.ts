@@ -13,9 +13,6 @@ import { photoAlbum } from './photos';
 import type { Album } from './photos';
 import { blankSignature, signatureRecord } from './signature';
 
-/** With more than this, site photos are drawn smaller. */
-const FEW_PHOTOS = 4;
-
 function factsOf({ issuedOn, expiresAt, revision, signing, company }: ClientDocument) {
   const facts: [string, string][] = [['Issued', formatDay(issuedOn)]];
   if (revision > 1) facts.push(['Revision', String(revision)]);
@@ -38,7 +35,7 @@ const optionTitle = (text: string, note: string): Content => ({
 
 function body(document: ClientDocument, album: Album): Content[] {
   const { options, photos, signing } = document;
-  const sitePhotos = headed('Photos', album.rows(photos, photos.length > FEW_PHOTOS ? 3 : 2, WIDTH));
+  const sitePhotos = headed('Photos', album.rows(photos, 3, WIDTH));
   const inFull = (option: ClientOption) => optionInFull(document, option, album);
   if (signing || options.length < 2) {
     const option = options.find(({ id }) => id === signing?.optionId) ?? options[0];

@@ -1,6 +1,6 @@
-import type { ClientLine, ClientPhoto } from '@crm/domain/estimates/client-view';
+import type { ClientPhoto } from '@crm/domain/estimates/client-view';
 import { marksSvg } from '@crm/domain/estimates/marks';
-import { tileLook } from '@crm/domain/pricebook/look';
+import type { Gradient } from '@crm/domain/pricebook/look';
 import type { Content } from 'pdfmake/interfaces';
 import { glyphPath } from '../../media/glyph-paths';
 import type { MediaRow } from '../../media/links';
@@ -23,7 +23,7 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
 
   function figure(photo: ClientPhoto, picture: MediaRow, boxWidth: number): Content[] {
     const aspect = (picture.width ?? 1) / (picture.height ?? 1);
-    const width = Math.min(boxWidth, boxWidth * 0.9 * aspect);
+    const width = Math.min(boxWidth, boxWidth * 0.8 * aspect);
     const height = width / aspect;
     const svg = marksSvg(photo.marks, aspect, { fontFamily: TEXT_FONT });
     return [
@@ -54,16 +54,16 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
     );
   }
 
-  /** A photo cropped to the box, or else the line's tinted icon. */
+  /** A photo cropped to the box, or else the tinted glyph. */
   function cover(
     photo: ClientPhoto | undefined,
-    line: ClientLine | undefined,
+    glyph: { icon: string; tint: Gradient },
     width: number,
     height: number,
   ): Content {
     const picture = photo && pictures.get(photo.key);
     if (picture) return { image: imageOf(picture, width), cover: { width, height } };
-    const { icon, tint } = tileLook(line ?? { name: '' });
+    const { icon, tint } = glyph;
     const size = height * 0.55;
     const place = `translate(${(width - size) / 2} ${(height - size) / 2}) scale(${size / 24})`;
     const shapes = `<rect width="${width}" height="${height}" rx="6" fill="${tint.from}"/><path transform="${place}" d="${glyphPath(icon)}" fill="${tint.ink}"/>`;

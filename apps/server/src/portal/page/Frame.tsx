@@ -33,13 +33,13 @@ export function Tabs({ tabs, openId }: { tabs: PortalTab[]; openId: unknown }) {
 
 function Foot({ company }: Pick<PortalData, 'company'>) {
   const { name, address, phone, email, licenceNumber, taxNumber } = company;
-  const numbers = [licenceNumber && `Licence ${licenceNumber}`, taxNumber && `Tax number ${taxNumber}`];
   return (
     <footer class="card spread">
       <div class="words">
         <b>{name}</b>
         {address && <span class="muted prose">{address}</span>}
-        <span class="muted">{numbers.filter(Boolean).join(' · ')}</span>
+        {licenceNumber && <span class="muted">Licence {licenceNumber}</span>}
+        {taxNumber && <span class="muted">Tax number {taxNumber}</span>}
       </div>
       <div class="row">
         {phone && (

@@ -1,4 +1,5 @@
 import type { ClientOption } from '@crm/domain/estimates/client-view';
+import { tierTints } from '@crm/domain/estimates/client-wording';
 import { formatMoney, isZero } from '@crm/domain/money';
 import type { OfferData } from './offer-data';
 import { Tile } from './Photos';
@@ -12,7 +13,7 @@ interface Props {
 export function OptionCards({ data, chosen, onChoose }: Props) {
   return (
     <div class="options" role="radiogroup" aria-label="Options">
-      {data.options.map((option) => {
+      {data.options.map((option, index) => {
         const featured = option.lines.find(({ id }) => id === option.featuredLineId);
         const blurb = option.description ?? featured?.description;
         return (
@@ -22,6 +23,7 @@ export function OptionCards({ data, chosen, onChoose }: Props) {
               line={featured}
               photo={option.photos[0] ?? featured?.photos[0]}
               sizes="(min-width: 48rem) 22rem, 5rem"
+              tint={tierTints[index]}
               isEager
             />
             <span class="words">

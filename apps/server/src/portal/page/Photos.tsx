@@ -64,10 +64,12 @@ interface TileProps extends Pick<PictureProps, 'sizes' | 'isEager'> {
   data: OfferData;
   line: ClientLine | undefined;
   photo?: ClientPhoto;
+  /** In place of the line's own. */
+  tint?: string;
 }
 
 /** A photo, or else the line's tinted icon as the pricebook draws it. */
-export function Tile({ data, line, photo, ...loading }: TileProps) {
+export function Tile({ data, line, photo, tint, ...loading }: TileProps) {
   const picture = photo && data.pictures[photo.key];
   if (picture) {
     return (
@@ -77,7 +79,7 @@ export function Tile({ data, line, photo, ...loading }: TileProps) {
     );
   }
   return (
-    <span class={`tile tint-${(line && data.tints[line.id]) ?? 'green'}`}>
+    <span class={`tile tint-${tint ?? (line && data.tints[line.id]) ?? 'green'}`}>
       <svg viewBox="0 0 24 24" aria-hidden="true">
         <path d={line && data.glyphs[line.icon]} />
       </svg>

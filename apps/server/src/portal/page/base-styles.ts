@@ -10,7 +10,7 @@ export const baseStyles = `
 --hero:linear-gradient(135deg,#000,#064e3b)}}
 *{box-sizing:border-box;margin:0}
 html{-webkit-text-size-adjust:100%;scroll-padding-bottom:7rem}
-body{background:var(--page);color:var(--text);font:.9375rem/1.4 system-ui,-apple-system,"Segoe UI",Roboto,sans-serif;
+body{background:var(--page);color:var(--text);font:.9375rem/1.4 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif;
 overflow-wrap:anywhere;padding-bottom:16px}
 body:has(.bar){padding-bottom:8rem}
 body:has(dialog[open]){overflow:hidden}

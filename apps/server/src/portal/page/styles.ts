@@ -1,5 +1,6 @@
 import { tints } from '@crm/domain/pricebook/look';
 import type { Gradient } from '@crm/domain/pricebook/look';
+import { jobStyles } from '../job/styles';
 import { baseStyles } from './base-styles';
 import { estimateStyles } from './estimate-styles';
 
@@ -12,4 +13,4 @@ const tintStyles = Object.values(tints).map(
 );
 
 /** They travel inside the page, so that its first paint waits for nothing else. */
-export const styles = [baseStyles, estimateStyles, ...tintStyles].join('').replaceAll('\n', '');
+export const styles = [baseStyles, estimateStyles, jobStyles, ...tintStyles].join('').replaceAll('\n', ' ');
