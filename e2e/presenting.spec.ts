@@ -115,7 +115,7 @@ test('offline it shows, and signing waits for a connection; a typed name can sta
   await expect(page.getByText('Thank you, Dana Whitfield')).toBeVisible();
 });
 
-test('Back, a reload, Escape and another address all stay in the presentation', async ({
+test('Back, a reload and another address all stay in the presentation', async ({
   page,
   owner,
   open,
@@ -136,7 +136,7 @@ test('Back, a reload, Escape and another address all stay in the presentation', 
   await expectNothingForStaff(page);
   await page.goto('/pricebook');
   await expectNothingForStaff(page);
-  await page.keyboard.press('Escape');
+  await button(page, 'Leave the presentation').click();
   await button(page, 'Stay here').click();
 
   await button(page, 'Leave the presentation').click();

@@ -1,14 +1,13 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent } from 'react';
-import { Modal } from 'react-native';
 import { confirm } from '@/components/dialog';
 import { MissingRecord } from '@/components/MissingRecord';
-import { Overlays } from '@/components/Overlays';
 import { usePageTitle } from '@/components/usePageTitle';
 import { useMember } from '@/session/company';
 import { useEstimateDraft } from '../../editor/hooks/useEstimateDraft';
 import { openEditor } from '../../shared/open-editor';
+import { FullScreen } from '../components/FullScreen';
 import { Presentation } from '../components/Presentation';
 import { setPresented, usePresented } from '../lock';
 
@@ -40,16 +39,9 @@ export function PresentScreen() {
 
   if (!focused || presented !== id) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Presentation"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={leave}
-    >
+    <FullScreen onBack={leave}>
       <StatusBar style="light" />
       <Presentation estimate={estimate} content={content} onLeave={leave} />
-      <Overlays />
-    </Modal>
+</FullScreen>
   );
 }
