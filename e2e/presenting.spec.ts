@@ -115,11 +115,7 @@ test('offline it shows, and signing waits for a connection; a typed name can sta
   await expect(page.getByText('Thank you, Dana Whitfield')).toBeVisible();
 });
 
-test('Back, a reload and another address all stay in the presentation', async ({
-  page,
-  owner,
-  open,
-}) => {
+test('Back, a reload and another address all stay in the presentation', async ({ page, owner, open }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   const { id } = await addOffer(owner);
   await open(`/estimates/${id}`);

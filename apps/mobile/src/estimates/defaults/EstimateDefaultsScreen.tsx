@@ -23,7 +23,7 @@ export function EstimateDefaultsScreen() {
 
   return (
     <SettingsForm title="Estimate defaults" form={form} onSave={save}>
-      <Text color="muted">New estimates start with these. Those you already have stay as they are.</Text>
+      <Text color="muted">New estimates start with these. What has been sent stays as it is.</Text>
       <Controller
         control={control}
         name="taxes"

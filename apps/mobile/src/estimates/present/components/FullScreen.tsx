@@ -11,7 +11,12 @@ export interface FullScreenProps {
 /** Covers the rail, the tabs and the navigator, so no swipe reaches the screen beneath. */
 export function FullScreen({ onBack, children }: FullScreenProps) {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} onRequestClose={onBack}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onBack}
+    >
       {children}
       <Overlays />
     </Modal>

@@ -42,6 +42,6 @@ export function PresentScreen() {
     <FullScreen onBack={leave}>
       <StatusBar style="light" />
       <Presentation estimate={estimate} content={content} onLeave={leave} />
-</FullScreen>
+    </FullScreen>
   );
 }

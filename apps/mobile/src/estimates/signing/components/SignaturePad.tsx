@@ -1,8 +1,9 @@
-import type { Drawing } from '@crm/domain/estimates/records';
+import { drawing, type Drawing } from '@crm/domain/estimates/records';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
 import { makeStyles } from '@/theme/makeStyles';
 import { useTheme } from '@/theme/useTheme';
 import { dragSurface, useDrag, type DragPoint } from '../../shared/useDrag';
@@ -20,7 +21,7 @@ interface SignaturePadProps {
   strokes: Strokes;
   onChange: (strokes: Strokes) => void;
   /** True while a finger is down, when whatever scrolls around the pad must hold still. */
-  onDrawing: (drawing: boolean) => void;
+  onDrawing: (isDrawing: boolean) => void;
 }
 
 export function SignaturePad({ strokes, onChange, onDrawing }: SignaturePadProps) {
@@ -41,7 +42,9 @@ export function SignaturePad({ strokes, onChange, onDrawing }: SignaturePadProps
     onDrop(points) {
       onDrawing(false);
       setWet([]);
-      onChange([...strokes, strokeOf(points)]);
+      const { data: drawn } = drawing.shape.strokes.safeParse([...strokes, strokeOf(points)]);
+      if (drawn) onChange(drawn);
+      else toast.error('That is more than a signature holds. Clear the pad and sign again.');
     },
   });
 
