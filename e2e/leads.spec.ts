@@ -94,7 +94,11 @@ test('an edit asks before it is dropped, and leaves a colleague’s change alone
   await expect(heading(page, 'Edit lead')).toBeHidden();
 });
 
-test('a long list keeps its place while a lead is open', async ({ page, open, owner }) => {
+test('a long list keeps its place while a lead is open, and follows fast typing', async ({
+  page,
+  open,
+  owner,
+}) => {
   for (let n = 0; n < 40; n++) await addLead(owner.api, { name: `Lead ${n} of many` });
   await open('/leads');
   await button(page, /Lead 39 of/).hover();
@@ -108,4 +112,11 @@ test('a long list keeps its place while a lead is open', async ({ page, open, ow
   await button(page, 'Back').click();
   await expect(farDown).toBeInViewport();
   await expect(farDown).toContainText('Contacted');
+
+  for (const query of ['39 of', 'zzz', 'many', '7 of many']) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').pressSequentially(query);
+  }
+  await expect(button(page, /of many/)).toHaveCount(4);
+  await expect(button(page, /Lead 37 of/)).toBeInViewport();
 });

@@ -5,6 +5,7 @@ import { makeStyles } from '@/theme/makeStyles';
 import { lightTheme } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ChromeContext } from './chrome';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 const USUAL_GAP = lightTheme.space.md;
@@ -47,6 +48,7 @@ export function List<Item>(props: ListProps<Item>) {
     >
       <FlashList
         ref={list}
+        CellRendererComponent={ListCell}
         numColumns={numColumns ?? fitting}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
