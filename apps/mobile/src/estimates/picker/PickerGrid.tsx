@@ -8,6 +8,7 @@ import { StarterOffer } from '@/imports/components/StarterOffer';
 import { CategoryPills } from '@/pricebook/components/CategoryPills';
 import { TILE_WIDTH } from '@/pricebook/components/EntryTile';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
+import { GridCell } from './GridCell';
 import { PickedLines, PickerTile } from './PickerTile';
 import type { PickerProps } from './picking';
 import type { PickerSearch } from './usePickerSearch';
@@ -58,6 +59,7 @@ const Tiles = memo(function Tiles(props: TilesProps) {
   return (
     <List
       data={entries}
+      CellRendererComponent={GridCell}
       drawDistance={120}
       keyExtractor={({ id }) => id}
       minColumnWidth={props.tileWidth ?? TILE_WIDTH}

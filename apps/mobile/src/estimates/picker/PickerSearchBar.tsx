@@ -4,12 +4,20 @@ import type { TextInput } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
-import { useIsWide } from '@/theme/useIsWide';
 import type { PickerSearch } from './usePickerSearch';
 
-export function PickerSearchBar({ search, inputRef }: { search: PickerSearch; inputRef?: Ref<TextInput> }) {
-  // On a phone the keyboard's search key only puts the keyboard away, to show the results.
-  const enterAdds = useIsWide() && { onSubmitEditing: search.submit, blurOnSubmit: false };
+interface PickerSearchBarProps {
+  search: PickerSearch;
+  inputRef?: Ref<TextInput>;
+  /** For a real keyboard. On a phone the search key only puts the keyboard away, to show the results. */
+  onEnter?: () => void;
+}
+
+export function PickerSearchBar({
+  search: { query, setQuery, typeLine },
+  inputRef,
+  onEnter,
+}: PickerSearchBarProps) {
   return (
     <Row>
       <SearchField
@@ -18,16 +26,12 @@ export function PickerSearchBar({ search, inputRef }: { search: PickerSearch; in
         label="Search the pricebook"
         placeholder="Search, or type a new item"
         maxLength={limits.nameLength}
-        value={search.query}
-        onChangeText={search.setQuery}
-        {...enterAdds}
+        value={query}
+        onChangeText={setQuery}
+        blurOnSubmit={!onEnter}
+        onSubmitEditing={onEnter}
       />
-      <IconButton
-        variant="secondary"
-        icon="pencil-plus-outline"
-        label="Type a new line"
-        onPress={search.typeLine}
-      />
+      <IconButton variant="secondary" icon="pencil-plus-outline" label="Type a new line" onPress={typeLine} />
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { levelCount, pickedCount } from '@crm/domain/estimates/editing/picks';
 import type { Decimal } from '@crm/domain/money';
 import type { Entry } from '@crm/domain/pricebook/entries';
 import { createContext, memo, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Stepper } from '@/components/Stepper';
 import { EntryTile } from '@/pricebook/components/EntryTile';
 import type { Dispatch } from '../editor/editing';
@@ -28,6 +29,8 @@ export function PickerTile(props: PickerTileProps) {
 
 const CountedTile = memo(function CountedTile(props: PickerTileProps & { count: Decimal | null }) {
   const { entry, count, to, dispatch, onPick, fillsOptions } = props;
+  // On the narrowest phones the stepper takes the tile's padding, to keep its three parts a thumb wide.
+  const isNarrow = useWindowDimensions().width < 350;
   const isAdded = count !== null;
   return (
     <EntryTile
@@ -42,6 +45,7 @@ const CountedTile = memo(function CountedTile(props: PickerTileProps & { count: 
             key={entry.id}
             label={`${entry.name} quantity`}
             value={count}
+            style={isNarrow && { marginHorizontal: -6 }}
             onChange={(next) =>
               dispatch({ type: 'setPickedCount', entry, to, count: next }, `count ${entry.id}`)
             }

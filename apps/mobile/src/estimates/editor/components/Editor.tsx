@@ -25,6 +25,7 @@ export function Editor(props: EstimateDraft & { estimate: Estimate }) {
   const option = optionInView(content, optionId);
   const picking = { content, dispatch, to, onChangeDestination: setDestination };
 
+  const close = useCallback(() => show(null), [show]);
   const openLine = useCallback((lineId: string) => show({ place: 'lines', lineId }), [show]);
 
   useRememberDraft(id);
@@ -55,7 +56,7 @@ export function Editor(props: EstimateDraft & { estimate: Estimate }) {
       {open && isFocused && (!readOnly || open.place === 'menu' || open.place === 'template') && (
         <OpenSheet
           {...{ ...picking, open, estimate, option, show }}
-          onClose={() => show(null)}
+          onClose={close}
           onRemoved={(name) => toast.info(`Removed ${name}`, { action: { label: 'Undo', onPress: undo } })}
         />
       )}
