@@ -12,3 +12,4 @@ module.exports = (config) =>
     );
     return gradle;
   });
+module.exports.ANDROID_STORAGE_MEGABYTES = MEGABYTES;

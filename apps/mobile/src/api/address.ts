@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:\/\S*)?$/;
-const ON_LOCAL_NETWORK = /^(localhost|127\.|10\.\d|192\.168\.|172\.(1[6-9]|2\d|3[01])\.)|\.local$/;
+const ON_LOCAL_NETWORK = /^(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+|.+\.local)$/;
 
 /** What someone types for a server, as an origin. Plain HTTP is assumed only on a local network. */
 export const serverAddress = z

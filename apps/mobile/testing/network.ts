@@ -1,0 +1,43 @@
+// The phone's side of the connection, with switches.
+import NetInfo from '@react-native-community/netinfo';
+import axios, { AxiosError } from 'axios';
+import type { InternalAxiosRequestConfig } from 'axios';
+
+type Fault = 'timeout' | 'lostReply' | { status: number; code?: string; message?: string };
+
+const http = axios.getAdapter('http');
+let isConnected = true;
+let faults: { pattern: RegExp; fault: Fault }[] = [];
+
+async function send(config: InternalAxiosRequestConfig) {
+  if (!isConnected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  const found = faults.find(({ pattern }) => pattern.test(`${config.method?.toUpperCase()} ${config.url}`));
+  faults = faults.filter((other) => other !== found);
+  const fault = found?.fault;
+  if (typeof fault === 'object') {
+    const { status, code = 'fault', message = 'The server failed' } = fault;
+    return { status, statusText: '', headers: {}, config, data: { code, message } };
+  }
+  if (fault === 'timeout') throw new AxiosError('timeout', AxiosError.ECONNABORTED);
+  const response = await http({ ...config, proxy: false });
+  if (fault === 'lostReply') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  return response;
+}
+
+axios.defaults.adapter = send;
+
+export const network = {
+  setConnected(connected: boolean) {
+    isConnected = connected;
+    const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall ?? [];
+    listener?.({ isConnected } as never);
+  },
+  /** Fails the next request that matches, such as /^PUT \/api\/leads/. */
+  failNext(pattern: RegExp, fault: Fault) {
+    faults.push({ pattern, fault });
+  },
+  reset() {
+    isConnected = true;
+    faults = [];
+  },
+};
