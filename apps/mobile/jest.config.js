@@ -21,6 +21,20 @@ const project = (platform) => {
       // Node's build, because the presets have no working XMLHttpRequest.
       '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
     },
+    // renderRouter turns fake timers on, but the server is on the real clock.
+    fakeTimers: {
+      doNotFake: [
+        ...[
+          'Date',
+          'performance',
+          'nextTick',
+          'queueMicrotask',
+          'requestAnimationFrame',
+          'cancelAnimationFrame',
+        ],
+        ...['setImmediate', 'clearImmediate', 'setInterval', 'clearInterval', 'setTimeout', 'clearTimeout'],
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   };
 };
@@ -29,5 +43,5 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/testing/start-server.js',
   globalTeardown: '<rootDir>/testing/stop-server.js',
-  testTimeout: 180_000,
+  testTimeout: 120_000,
 };

@@ -5,8 +5,8 @@
 const CACHE = `app-${RELEASE}`;
 const PAGE = '/';
 const PATIENCE_MS = 3000;
-/** The server's own paths: the API, the client portal, and any other top-level file. */
-const NOT_THE_APP = /^\/(api|p)(\/|$)|\.\w+$/;
+/** The server's own paths: the API, the client portal, signed links, and any other file. */
+const NOT_THE_APP = /^\/(api|p|files|stop|exports)(\/|$)|\.\w+$/;
 
 async function install() {
   const cache = await caches.open(CACHE);

@@ -24,12 +24,11 @@ export const newCompany = (details?: CompanyDetails) => newCompanyAt(serverUrl, 
 
 async function launch(initialUrl: string) {
   const app = renderRouter(join(__dirname, '../src/app'), { initialUrl });
-  // renderRouter fakes the clock, and the server is on the real one.
-  act(() => void jest.runOnlyPendingTimers());
   jest.useRealTimers();
   await waitFor(() => {
     const { status } = useSession.getState();
-    const isReady = status === 'signedIn' ? useWorkspace.getState().snapshot?.mirror.cursor : status !== 'loading';
+    const isReady =
+      status === 'signedIn' ? useWorkspace.getState().snapshot?.mirror.cursor : status !== 'loading';
     if (!isReady) throw new Error('The app has not started.');
   });
   return app;

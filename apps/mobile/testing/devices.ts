@@ -31,7 +31,11 @@ export function saveEstimate(device: Device, id: string, body: EstimateInput) {
 }
 
 export const sendEstimate = (device: Device, id: string) =>
-  device.enqueue('sendEstimate', { params: { id }, body: { channels: [] } }, { label: 'Send estimate', effects: [] });
+  device.enqueue(
+    'sendEstimate',
+    { params: { id }, body: { channels: [] } },
+    { label: 'Send estimate', effects: [] },
+  );
 
 export function saveLead(device: Device, id: string, body: LeadInput) {
   const isNew = !device.table('leads').byId.has(id);

@@ -5,6 +5,12 @@ import { PhoneFormData } from './fake-file-system';
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.FormData = PhoneFormData;
 
+// Syncing updates screens from real sockets and timers, at moments that no test can wrap in act().
+const printError = console.error;
+console.error = (message, ...rest) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(message))) printError(message, ...rest);
+};
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -18,7 +24,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system'));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) }));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();

@@ -16,13 +16,15 @@ export function androidStorage(capacity = Infinity, values = new Map<string, str
     async multiGet(keys) {
       return keys.map((key) => {
         const value = values.get(key) ?? null;
-        if (value && Buffer.byteLength(value) > 2 * MEGABYTE) throw new Error('Row too big to fit into CursorWindow');
+        if (value && Buffer.byteLength(value) > 2 * MEGABYTE)
+          throw new Error('Row too big to fit into CursorWindow');
         return [key, value] as const;
       });
     },
     async multiSet(entries) {
       const bytes = entries.reduce((sum, [, value]) => sum + Buffer.byteLength(value), 0);
-      if (storage.capacity < Infinity && storage.size() + bytes > storage.capacity) throw new Error('SQLITE_FULL');
+      if (storage.capacity < Infinity && storage.size() + bytes > storage.capacity)
+        throw new Error('SQLITE_FULL');
       storage.bytesWritten += bytes;
       // Through UTF-8, as on a phone, which mangles half a surrogate pair.
       for (const [key, value] of entries) values.set(key, Buffer.from(value).toString());

@@ -15,7 +15,8 @@ import { confirmSignOut } from '@/session/confirm-sign-out';
 import { signIn } from '@/session/session';
 
 const device = () => currentWorkspace().device;
-const addLead = (name, phone = '555 010 0199') => act(() => saveLead(device(), randomUUID(), { name, phone }));
+const addLead = (name, phone = '555 010 0199') =>
+  act(() => saveLead(device(), randomUUID(), { name, phone }));
 const leadsOn = async ({ api }) => (await api.listLeads()).items.map(({ name }) => name).sort();
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -79,7 +80,8 @@ test('a queued send can be cancelled, and a refused photo discarded, without los
   const { owner, estimate, params } = await companyWithDraft();
   await openApp('/sync', owner);
   await setConnected(false);
-  const queue = ({ assets: [{ uri }] }, name) => act(() => queueFile({ uri, name, mime: 'image/png' }, 'picture'));
+  const queue = ({ assets: [{ uri }] }, name) =>
+    act(() => queueFile({ uri, name, mime: 'image/png' }, 'picture'));
   const good = await queue(takePhoto(), 'site.png');
   const bad = await queue(takePhoto(Buffer.from('no picture')), 'broken.png');
   await act(() => saveEstimate(device(), estimate.id, { photoKeys: [good, bad] }));
@@ -109,7 +111,9 @@ test('signing out asks first, and unsent work waits for the same member', async 
   expect(await screen.findByText('1 change not sent yet')).toBeOnTheScreen();
   await press('Sign out anyway');
   await waitFor(() => expect(screen).toHavePathname('/sign-in'));
-  await expect(signIn({ email: owner.email, password: owner.password })).rejects.toThrow('Connect to sign in');
+  await expect(signIn({ email: owner.email, password: owner.password })).rejects.toThrow(
+    'Connect to sign in',
+  );
 
   await setConnected(true);
   await act(() => signIn({ email: manager.email, password: manager.password }));

@@ -5,7 +5,8 @@ import { browserStore } from '../../../testing/stores';
 import { nextToSend, problemsOf, requestOf } from './operations';
 
 const id = randomUUID();
-const bodies = (device) => device.stored.operations.filter((o) => o.state !== 'applied').map((o) => requestOf(o).body);
+const bodies = (device) =>
+  device.stored.operations.filter((o) => o.state !== 'applied').map((o) => requestOf(o).body);
 const next = (device) => nextToSend(device.stored, new Set());
 const shown = (device) => device.table('estimates').byId.get(id);
 
@@ -78,7 +79,10 @@ describe('saves of one estimate', () => {
   test('from two tabs are both kept, for the server to call a conflict', async () => {
     const store = browserStore();
     const [one, two] = [await withEstimate(store), await openDevice(store)];
-    const [first] = await Promise.all([saveEstimate(one, id, { title: 'One' }), saveEstimate(two, id, { title: 'Two' })]);
+    const [first] = await Promise.all([
+      saveEstimate(one, id, { title: 'One' }),
+      saveEstimate(two, id, { title: 'Two' }),
+    ]);
     await applied(one, first, 4);
     expect(bodies(one)).toEqual([{ title: 'Two', baseVersion: 3 }]);
   });
@@ -162,7 +166,10 @@ test('a send can be cancelled only until it is tried', async () => {
 test('a save waits for its photos, and goes on without one that is discarded', async () => {
   const device = await withEstimate();
   const [good, bad] = [randomUUID(), randomUUID()];
-  const added = (key) => ({ type: 'fileAdded', upload: { key, accept: 'picture', name: 'a.jpg', mime: 'image/jpeg' } });
+  const added = (key) => ({
+    type: 'fileAdded',
+    upload: { key, accept: 'picture', name: 'a.jpg', mime: 'image/jpeg' },
+  });
   const content = { photoKeys: [good, bad], photoNotes: [{ key: bad, caption: 'Rot' }] };
   await device.commit([added(good), added(bad)]);
   await saveEstimate(device, id, content);

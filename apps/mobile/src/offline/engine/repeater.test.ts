@@ -4,7 +4,9 @@ import { backoffMs, Repeater } from './repeater';
 afterEach(() => void vi.useRealTimers());
 
 test('pauses double up to a minute, half of each at random', () => {
-  expect([1, 2, 3, 7, 5000].map((failures) => backoffMs(failures, 1))).toEqual([1000, 2000, 4000, 60_000, 60_000]);
+  expect([1, 2, 3, 7, 5000].map((failures) => backoffMs(failures, 1))).toEqual([
+    1000, 2000, 4000, 60_000, 60_000,
+  ]);
   expect(backoffMs(3, 0)).toBe(2000);
 });
 

@@ -8,16 +8,32 @@ import { FORMAT, HEAD } from './ledger';
 
 const description = 'Supply and install, with all fixings, to the maker’s instructions. '.repeat(5);
 const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
-const item = (n) => ({ id: randomUUID(), name: `Item ${n}`, description, price: '45.00', photoKeys: [randomUUID()] });
-const line = (n) => ({ id: randomUUID(), name: `Line ${n}`, description, qty: '1', unitPrice: '45.00', taxable: true });
-const options = () => many(3, (n) => ({ id: randomUUID(), label: `Option ${n}`, lines: many(30, line), addOns: [] }));
-const onPhone = (storage, member = 'owner') => openDevice(createChunkedStore(storage, `https://crm.test/${member}`));
+const item = (n) => ({
+  id: randomUUID(),
+  name: `Item ${n}`,
+  description,
+  price: '45.00',
+  photoKeys: [randomUUID()],
+});
+const line = (n) => ({
+  id: randomUUID(),
+  name: `Line ${n}`,
+  description,
+  qty: '1',
+  unitPrice: '45.00',
+  taxable: true,
+});
+const options = () =>
+  many(3, (n) => ({ id: randomUUID(), label: `Option ${n}`, lines: many(30, line), addOns: [] }));
+const onPhone = (storage, member = 'owner') =>
+  openDevice(createChunkedStore(storage, `https://crm.test/${member}`));
 
 test('10,000 items and 200 unsent drafts fit on Android, and another member sees none of them', async () => {
   const storage = androidStorage();
   const device = await onPhone(storage);
   await mirror(device, { items: many(10_000, item) });
-  for (let n = 0; n < 200; n++) await saveEstimate(device, randomUUID(), { title: `Draft ${n}`, options: options() });
+  for (let n = 0; n < 200; n++)
+    await saveEstimate(device, randomUUID(), { title: `Draft ${n}`, options: options() });
 
   const reopened = await onPhone(storage);
   expect(reopened.table('items').list).toHaveLength(10_000);
@@ -27,7 +43,11 @@ test('10,000 items and 200 unsent drafts fit on Android, and another member sees
   expect(storage.size() * 2).toBeLessThan(ANDROID_STORAGE_MEGABYTES * MEGABYTE);
 
   const other = await onPhone(storage, 'sales');
-  expect([other.table('items').list, other.table('estimates').list, other.stored.operations]).toEqual([[], [], []]);
+  expect([other.table('items').list, other.table('estimates').list, other.stored.operations]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('a change rewrites and rebuilds only what it touches', async () => {
@@ -84,7 +104,10 @@ test('damaged rows ask for a full copy and keep unsent work', async () => {
   const device = await openDevice(browserStore(values));
   await mirror(device, { items: [item(1)] });
   await saveLead(device, randomUUID(), { name: 'Dana' });
-  values.set([...values.keys()].find((key) => key.startsWith('rows/')), '[{"id');
+  values.set(
+    [...values.keys()].find((key) => key.startsWith('rows/')),
+    '[{"id',
+  );
   const reopened = await openDevice(browserStore(values));
   expect(reopened.snapshot.mirror.cursor).toBeNull();
   expect(reopened.stored.operations).toHaveLength(1);
