@@ -1,14 +1,13 @@
 import { addLead, addPhoto, aLine, anOption } from '@crm/testkit/builders';
+import { pdfPages } from '@crm/testkit/estimates';
 import { addSignedJob, aMilestone } from '@crm/testkit/jobs';
 import { serverForSuite } from '@crm/testkit/vitest';
-import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 
 const server = serverForSuite();
 
-const textOf = async (bytes: ArrayBuffer | Buffer) =>
-  (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
-const download = async (url: string) => textOf(await (await fetch(url)).arrayBuffer());
+const download = async (url: string) =>
+  (await pdfPages(Buffer.from(await (await fetch(url)).arrayBuffer()))).join(' ');
 
 it('draws the lines, taxes, payments and instructions, for staff and for the client, and goes with the email', async () => {
   const { api } = await server.newCompany({ currency: 'CAD' });
