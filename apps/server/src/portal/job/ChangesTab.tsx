@@ -65,7 +65,7 @@ export function ChangesTab({ job, company }: { job: JobView; company: Letterhead
   const waiting = awaitingAnswer(job);
   const orders = [...waiting, ...job.changeOrders.filter((order) => !waiting.includes(order)).reverse()];
   return (
-    <div class="stack">
+    <div class="stack job">
       {orders.length === 0 && (
         <p class="card muted">
           No changes have been proposed. Any that are will appear here for your approval.

@@ -36,11 +36,11 @@ function InvoiceCard({ invoice, job, company, token }: InvoicesTabProps & { invo
       <div class="spread">
         <span class="muted">Due {formatDay(invoice.dueDate)}</span>
         <a
-          class="button plain"
+          class="pdf"
           href={`/api/portal/${token}/invoices/${id}/pdf`}
-          aria-label={`PDF of invoice ${number}`}
+          aria-label={`View PDF of invoice ${number}`}
         >
-          PDF
+          View PDF
         </a>
       </div>
       <Amounts
@@ -93,7 +93,7 @@ export function InvoicesTab(props: InvoicesTabProps) {
   const cards = (invoices: ClientInvoice[]) =>
     invoices.map((invoice) => <InvoiceCard key={invoice.id} invoice={invoice} {...props} />);
   return (
-    <div class="stack">
+    <div class="stack job">
       {job.waysToPay.card?.mode === 'test' && <p class="banner amber">{TEST_MODE_NOTICE}</p>}
       {isPositive(job.owedToClient) && (
         <p class="banner">

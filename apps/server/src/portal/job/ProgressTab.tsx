@@ -32,13 +32,13 @@ export function ProgressTab({ job, company }: { job: JobView; company: Letterhea
   const due = sum(job.invoices.map(({ balance }) => balance));
   const days = describeDays(job.daysAdded);
   return (
-    <div class="stack">
+    <div class="stack job">
       <section class="card stack">
         <div class="spread">
-          <h2>{job.title}</h2>
+          <h2>Status</h2>
           <span class={`chip ${tones[job.status]}`}>{jobStatusLabels[job.status]}</span>
         </div>
-        {job.address && <p class="muted prose">{job.address}</p>}
+
         <dl class="facts">
           <div>
             <dt>Contract value, before tax</dt>

@@ -28,7 +28,7 @@ export function RatingCard({ rating, company }: { rating: JobView['rating']; com
         {STARS.map((stars) => (
           <label key={stars}>
             <input type="radio" name="stars" value={stars} aria-label={`${stars} of 5 stars`} required />
-            <span aria-hidden="true">★</span>
+            <span aria-hidden="true" />
           </label>
         ))}
       </fieldset>

@@ -1,4 +1,8 @@
 export const jobStyles = `
+.job > section { margin-top: 0; }
+.job .chip { flex: none; }
+.job .pdf { padding: 11px 0 11px 16px; margin: -11px 0; color: var(--brand-text); font-weight: 700; }
+.pay { padding-top: 12px; border-top: 1px solid var(--border); }
 .prompt { align-items: center; flex-wrap: wrap; }
 .timeline, .change-lines { list-style: none; margin: 0; padding: 0; }
 .timeline li { position: relative; display: grid; margin-left: 5px; padding: 0 0 16px 20px; border-left: 2px solid var(--border); }
@@ -12,8 +16,9 @@ export const jobStyles = `
 .stars legend { padding: 0; }
 .stars label { position: relative; width: 48px; font-size: 36px; line-height: 52px; text-align: center; color: var(--muted); }
 .stars input { position: absolute; inset: 0; width: 100%; height: 100%; margin: 0; opacity: 0; cursor: pointer; }
-.stars label:has(:checked), .stars label:has(~ label :checked) { color: var(--warning); }
-.stars :checked + span { color: var(--warning); }
+.stars span::before { content: '☆'; }
+.stars :checked + span::before { content: '★'; color: var(--warning); }
+.stars label:has(~ label :checked) span::before { content: '★'; color: var(--warning); }
 .stars :focus-visible + span { outline: 2px solid var(--brand); }
 .card-form { width: 100%; height: 220px; border: 0; }
 `;

@@ -1,6 +1,6 @@
 import type { ClientChangeOrder, ClientInvoice, TimelineEntry } from '@crm/domain/jobs/client-view';
 import type { JobStatus } from '@crm/domain/jobs/records';
-import { formatMoney, isNegative, negate } from '@crm/domain/money';
+import { formatMoney } from '@crm/domain/money';
 import type { JobRow } from '../../jobs/tables';
 
 const statusWords: Record<JobStatus, string> = {
@@ -20,11 +20,9 @@ export const changeEntries = ({ name, status, decidedAt }: ClientChangeOrder): T
   decidedAt ? [{ at: decidedAt, text: `${name} ${status}` }] : [];
 
 export const paymentEntries = ({ number, movements }: ClientInvoice): TimelineEntry[] =>
-  movements.map(({ at, amount }) => ({
+  movements.map(({ at, label, amount }) => ({
     at,
-    text: isNegative(amount)
-      ? `${formatMoney(negate(amount))} refunded on invoice ${number}`
-      : `${formatMoney(amount)} paid on invoice ${number}`,
+    text: `${label}: ${formatMoney(amount)} on invoice ${number}`,
   }));
 
 export const timelineOf = (entries: TimelineEntry[]): TimelineEntry[] =>
