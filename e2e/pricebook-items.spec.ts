@@ -1,7 +1,7 @@
 import { addEstimate, anOption, aPicture } from '@crm/testkit/builders';
 import type { Owner } from '@crm/testkit/company';
 import { addBundle, addItem } from '@crm/testkit/pricebook';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { button, dialog, field, heading, radio } from './support/controls';
 import { done, picker, row, tapTiles } from './support/editor';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -18,6 +18,13 @@ import {
 test.use({ viewport: { width: 390, height: 1400 } });
 
 const pickerTotals = (page: Page) => picker(page).getByRole('status').getByText(/^\$/);
+
+/** A number field selects its text a moment after it takes focus, which only a script can outrun. */
+async function typeKeys(input: Locator, text: string) {
+  await input.click();
+  await input.evaluate(() => new Promise((selected) => setTimeout(selected)));
+  await input.pressSequentially(text);
+}
 
 /** Opens a new draft's picker once the server has what the screens saved. */
 async function openPicker(page: Page, { api }: Owner, bundleCount = 0) {
@@ -39,7 +46,7 @@ test('an item added to an empty pricebook is in the grid, and can be picked for 
   await expectAccessible(page);
 
   await field(page, 'Name').fill('Drywall patch');
-  await field(page, 'Price').pressSequentially('45.00');
+  await typeKeys(field(page, 'Price'), '45.00');
   await button(page, 'Save').click();
   await expect(button(page, 'Drywall patch, $45.00')).toBeVisible();
   await expectOnServer(owner, [{ name: 'Drywall patch', price: '45.00', cost: null }]);
@@ -56,8 +63,8 @@ test('an item keeps its photos, cover and details, and any two figures give the 
 }) => {
   await open('/pricebook/new');
   await field(page, 'Name').fill('Expansion tank');
-  await field(page, 'Cost').pressSequentially('60');
-  await field(page, 'Margin').pressSequentially('40');
+  await typeKeys(field(page, 'Cost'), '60');
+  await typeKeys(field(page, 'Margin'), '40');
   await expect(field(page, 'Price')).toHaveValue('100.00');
   await field(page, 'Price').fill('12o');
   await expect(page.getByText('Enter a number, like 45.00')).toBeVisible();

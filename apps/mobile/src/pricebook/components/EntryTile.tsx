@@ -58,7 +58,6 @@ export function EntryTile({
         <View style={styles.picture}>
           <EntryPicture entry={entry} glyphSize={56} />
           {tag && <PictureTag label={tag} />}
-          {entry.samplePrice && <PictureTag label="Sample price" corner="bottom" />}
           {checkable ? (
             <View style={[styles.badge, !selected && styles.unticked]}>
               {selected && <Icon name="check-bold" size={16} color="onBrand" />}
@@ -82,6 +81,11 @@ export function EntryTile({
           <Text variant={price.length > LONG_PRICE ? 'strong' : 'heading'} color="brandText">
             {price}
           </Text>
+          {entry.samplePrice && (
+            <Text variant="label" color="warningText">
+              Sample price
+            </Text>
+          )}
           {!footer && line !== '' && (
             <Text variant="caption" color="faint" numberOfLines={1}>
               {line}

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/theme/makeStyles';
 
-/** A label in a left corner of the picture that holds it. */
-export function PictureTag({ label, corner = 'top' }: { label: string; corner?: 'top' | 'bottom' }) {
+/** A label in the top left corner of the picture that holds it. */
+export function PictureTag({ label }: { label: string }) {
   const styles = useStyles();
   return (
-    <View style={[styles.tag, styles[corner]]}>
+    <View style={styles.tag}>
       <Text variant="label" color="white">
         {label}
       </Text>
@@ -17,12 +17,11 @@ export function PictureTag({ label, corner = 'top' }: { label: string; corner?: 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tag: {
     position: 'absolute',
+    top: space.sm,
     left: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderRadius: radius.small,
     backgroundColor: colors.tag,
   },
-  top: { top: space.sm },
-  bottom: { bottom: space.sm },
 }));
