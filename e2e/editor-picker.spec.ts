@@ -74,6 +74,10 @@ test('one level can be taken alone and swapped, and a room gets lines of its own
 }) => {
   await open(`/estimates/${await emptyDraft(owner, 'plumbing')}`);
   await (await tile(page, 'New toilet')).click({ delay: 800 });
+  await expect(page.getByText('Which level?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await page.getByRole('checkbox', { name: 'One option only' }).click();
+  await tapTiles(page, 'New toilet');
   await row(page, 'Comfort-height toilet').click();
   await button(page, 'Room or section').click();
   await field(page, 'Section').fill('Ensuite');

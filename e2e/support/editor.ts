@@ -8,7 +8,7 @@ import { expect } from './fixtures';
 
 const startingWith = (text: string) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
-export const picker = (page: Page) => dialog(page, 'Add from pricebook');
+export const picker = (page: Page) => dialog(page, /from pricebook$/);
 /** A line of the estimate, a tile of the pricebook or a row of the details. */
 export const row = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name: startingWith(name) });

@@ -28,6 +28,7 @@ export function DestinationBar({ content, to, onChangeDestination }: PickerProps
   const wraps = useIsWide();
   const Frame = wraps ? Wrapping : Strip;
   const isAddOn = to.list === 'addOns';
+  const names = choosingSection ? sectionNames(content) : [];
   const only = content.options.length === 1 ? content.options[0] : undefined;
   const targets = [
     { id: null, label: 'All options' },
@@ -89,7 +90,8 @@ export function DestinationBar({ content, to, onChangeDestination }: PickerProps
       </Frame>
       <Sheet visible={choosingSection} title="Add to a section" onClose={() => setChoosingSection(false)}>
         <SectionChooser
-          names={sectionNames(content)}
+          names={names}
+          autoFocus={names.length === 0}
           value={to.section}
           onChange={(section) => {
             onChangeDestination({ ...to, section });

@@ -4,11 +4,11 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { StarterOffer } from '@/imports/components/StarterOffer';
 import { CategoryPills } from '@/pricebook/components/CategoryPills';
 import { TILE_WIDTH } from '@/pricebook/components/EntryTile';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
-import { GridCell } from './GridCell';
 import { PickedLines, PickerTile } from './PickerTile';
 import type { PickerProps } from './picking';
 import type { PickerSearch } from './usePickerSearch';
@@ -44,13 +44,10 @@ const Tiles = memo(function Tiles(props: TilesProps) {
     isBookEmpty && !isSearching ? (
       <Stack>
         <StarterOffer />
-        <EmptyState
-          icon="book-open-blank-variant-outline"
-          title="Your pricebook is empty"
-          message="Type each line with its price, and the estimate adds them up."
-        >
-          <Button variant="secondary" {...typeLine} />
-        </EmptyState>
+        <Text color="muted" align="center">
+          Your pricebook is empty. You can also type each line with its price.
+        </Text>
+        <Button variant="secondary" {...typeLine} />
       </Stack>
     ) : (
       <EmptyState icon="magnify" title="Nothing in the pricebook matches" action={typeLine} />
@@ -59,7 +56,6 @@ const Tiles = memo(function Tiles(props: TilesProps) {
   return (
     <List
       data={entries}
-      CellRendererComponent={GridCell}
       drawDistance={120}
       keyExtractor={({ id }) => id}
       minColumnWidth={props.tileWidth ?? TILE_WIDTH}

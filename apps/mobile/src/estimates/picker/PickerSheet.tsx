@@ -39,6 +39,12 @@ interface FrameProps {
   children?: ReactNode;
 }
 
+/** The pills that say this may have scrolled out of sight. */
+function titleFor({ list, section }: PickerProps['to']): string {
+  if (list === 'addOns') return 'Offer add-ons from pricebook';
+  return section === null ? 'Add from pricebook' : `Add to ${section} from pricebook`;
+}
+
 /** The pricebook over the editor. It stays open while tiles are tapped, with every option's total in view. */
 export function PickerSheet({ onClose, children, ...picker }: PickerProps & FrameProps) {
   const search = usePickerSearch(picker);
@@ -52,16 +58,18 @@ export function PickerSheet({ onClose, children, ...picker }: PickerProps & Fram
 
   return (
     <PickingContext value={{ picker, search, places }}>
-      <Frame onClose={onClose}>{children}</Frame>
+      <Frame title={titleFor(picker.to)} onClose={onClose}>
+        {children}
+      </Frame>
     </PickingContext>
   );
 }
 
-const Frame = memo(function Frame({ onClose, children }: FrameProps) {
+const Frame = memo(function Frame({ title, onClose, children }: FrameProps & { title: string }) {
   return (
     <Sheet
       scroll={false}
-      title="Add from pricebook"
+      title={title}
       onClose={onClose}
       header={<Top />}
       footer={<Bottom onClose={onClose} />}

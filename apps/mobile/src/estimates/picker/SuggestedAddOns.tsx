@@ -1,6 +1,6 @@
 import type { Destination } from '@crm/domain/estimates/editing/line-edits';
 import { pickedLines } from '@crm/domain/estimates/editing/picks';
-import { formatMoney } from '@crm/domain/money';
+import { formatMoney, multiply } from '@crm/domain/money';
 import { itemEntry, suggestedAddOns } from '@crm/domain/pricebook/entries';
 import type { Item } from '@crm/domain/pricebook/records';
 import { memo } from 'react';
@@ -57,11 +57,14 @@ interface SuggestionProps {
 
 const Suggestion = memo(function Suggestion({ item, optionId, isOffered, dispatch }: SuggestionProps) {
   const styles = useStyles();
+  const amount = formatMoney(multiply(item.defaultQty, item.price));
+  const price =
+    item.defaultQty === '1' ? amount : `${amount} for ${item.defaultQty} ${item.unit ?? ''}`.trim();
   const pick = { entry: itemEntry(item), to: asAddOn(optionId) };
   return (
     <Touchable
       role="checkbox"
-      aria-label={`${item.name}, ${formatMoney(item.price)}`}
+      aria-label={`${item.name}, ${price}`}
       aria-checked={isOffered}
       style={[styles.suggestion, isOffered && styles.offered]}
       onPress={() =>
@@ -74,7 +77,7 @@ const Suggestion = memo(function Suggestion({ item, optionId, isOffered, dispatc
           {item.name}
         </Text>
         <Text variant="caption" color="muted">
-          {formatMoney(item.price)}
+          {price}
         </Text>
       </Stack>
       <Icon name={isOffered ? 'check-circle' : 'plus-circle-outline'} size={22} color="brandText" />

@@ -11,10 +11,11 @@ const NONE = '';
 interface SectionChooserProps {
   names: string[];
   value: string | null;
+  autoFocus?: boolean;
   onChange: (section: string | null) => void;
 }
 
-export function SectionChooser({ names, value, onChange }: SectionChooserProps) {
+export function SectionChooser({ names, value, autoFocus, onChange }: SectionChooserProps) {
   const [typed, setTyped] = useState('');
   const offered = value === null || names.includes(value) ? names : [...names, value];
 
@@ -31,6 +32,7 @@ export function SectionChooser({ names, value, onChange }: SectionChooserProps) 
         <Field
           grow
           label="Section"
+          autoFocus={autoFocus}
           placeholder="A new one, such as Kitchen"
           maxLength={limits.nameLength}
           value={typed}

@@ -54,7 +54,11 @@ export function LineMeasure({ line, content, dispatch }: LineFieldsProps) {
               grow
               label="Coverage"
               placeholder="1"
-              hint={`${measure.unit || 'Amount'} for each ${line.unit || 'unit'}`}
+              hint={
+                measure.unit === line.unit
+                  ? undefined
+                  : `${measure.unit || 'Amount'} for each ${line.unit || 'unit'}`
+              }
               schema={f.positiveQuantity}
               value={measured.coverage}
               onChange={(coverage) => follow({ ...measured, coverage }, 'coverage')}

@@ -106,6 +106,7 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
       />
       <LinePriceFields {...fields} startOnPrice={Boolean(first?.name && isZero(first.unitPrice))} />
       <SaveToPricebook {...fields} />
+      {tiers && <LineMeasure {...fields} />}
       <LineOptions {...fields} optionId={optionId} onReplace={onShow} />
       <Field
         multiline
@@ -120,7 +121,6 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
           )
         }
       />
-      {tiers && <LineMeasure {...fields} />}
       <Divider />
       {tiers && (
         <SwitchRow
