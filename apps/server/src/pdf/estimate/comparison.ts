@@ -10,7 +10,7 @@ import type { Album } from './photos';
 
 const NAME_WIDTH = 128;
 const PADDING = 6;
-const COVER_HEIGHT = 72;
+const COVER_HEIGHT = 60;
 const CELL_LENGTH = 160;
 
 const tick = () => ({ text: '✓', bold: true, color: colours.brand });
@@ -88,8 +88,8 @@ export function comparison(options: ClientOption[], album: Album): Content {
       hLineColor: () => colours.border,
       paddingLeft: () => PADDING,
       paddingRight: () => PADDING,
-      paddingTop: (row) => (row === 0 ? PADDING : 4),
-      paddingBottom: (row) => (row === 0 ? PADDING : 4),
+      paddingTop: (row) => (row === 0 ? PADDING : 3),
+      paddingBottom: (row) => (row === 0 ? PADDING : 3),
     },
   };
 }

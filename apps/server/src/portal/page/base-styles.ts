@@ -22,6 +22,7 @@ h1{font-size:1.5rem;line-height:1.2;font-weight:800;letter-spacing:-.01em}
 h2{font-size:1rem}
 h3{font-size:.875rem}
 section{margin-top:20px}
+.stack>section{margin-top:0}
 section>h2{margin-bottom:10px}
 main,footer.card,.hero>div,.bar>div{width:calc(100% - 32px);max-width:var(--width);margin-inline:auto}
 footer.card{margin-top:24px;flex-wrap:wrap;align-items:center}
@@ -75,10 +76,10 @@ main>.banner{margin-top:16px}
 .facts .total dt{color:var(--text);font-weight:700}
 .facts .total dd{color:var(--brand-text);font-size:1.25rem;font-weight:800}
 summary{padding:12px 0;min-height:44px;color:var(--brand-text);font-weight:700;cursor:pointer}
-.tabs{display:flex;flex-wrap:wrap;gap:6px;margin:16px 0}
-.tabs a{display:flex;align-items:center;gap:6px;min-height:44px;padding:0 13px;border:1px solid var(--border);border-radius:22px;
-background:var(--card);color:var(--muted);font-size:.875rem;font-weight:700;text-decoration:none}
-.tabs [aria-current]{border-color:var(--brand);background:var(--brand);color:var(--on-brand)}
+.tabs{display:flex;flex-wrap:wrap;max-width:30rem;margin:16px 0;padding:3px;border:1px solid var(--border);border-radius:16px;background:var(--card)}
+.tabs a{flex:auto;display:flex;align-items:center;justify-content:center;gap:4px;min-height:44px;padding:0 5px;border-radius:12px;
+color:var(--muted);font-size:.8125rem;font-weight:700;text-decoration:none}
+.tabs [aria-current]{background:var(--brand);color:var(--on-brand)}
 .badge{min-width:1.25rem;border-radius:1rem;background:#dc2626;color:#fff;font-size:.75rem;line-height:1.25rem;text-align:center}
 .gallery{display:grid;grid-template-columns:repeat(auto-fill,minmax(min(8rem,100%),1fr));gap:10px}
 .gallery.small{grid-template-columns:repeat(auto-fill,minmax(min(6rem,100%),1fr));gap:8px;margin-top:6px}
