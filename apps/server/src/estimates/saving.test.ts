@@ -70,6 +70,7 @@ it('lists by status and by search, valued at the recommended option', async () =
   const { estimate } = await addSentEstimate(api);
   const found = async (query) => (await api.listEstimates({ query })).items;
   expect(await found({ status: 'sent' })).toMatchObject([{ id: estimate.id, total: '2869.71' }]);
+  expect(estimate).toMatchObject((await found({}))[0]);
   for (const q of ['%', 'hallway', '1001']) expect(await found({ q })).toMatchObject([{ id: draft.id }]);
 });
 

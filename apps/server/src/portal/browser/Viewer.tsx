@@ -14,7 +14,7 @@ interface Props {
 function Viewer({ links, first, onClose }: Props) {
   const [index, setIndex] = useState(first);
   const dialog = useRef<HTMLDialogElement>(null);
-  const touchedAt = useRef<number>(null);
+  const touchStartRef = useRef<number>(null);
   useLayoutEffect(() => dialog.current?.showModal(), []);
 
   const link = links[index];
@@ -29,10 +29,10 @@ function Viewer({ links, first, onClose }: Props) {
   // Two fingers zoom, and a zoomed photo is panned rather than turned.
   const startTouch = ({ touches }: TouchEvent) => {
     const isSwipe = touches.length === 1 && (visualViewport?.scale ?? 1) <= 1;
-    touchedAt.current = isSwipe ? (touches[0]?.clientX ?? null) : null;
+    touchStartRef.current = isSwipe ? (touches[0]?.clientX ?? null) : null;
   };
   const endTouch = ({ changedTouches: [touch] }: TouchEvent) => {
-    const moved = touch && touchedAt.current !== null ? touchedAt.current - touch.clientX : 0;
+    const moved = touch && touchStartRef.current !== null ? touchStartRef.current - touch.clientX : 0;
     if (Math.abs(moved) > SWIPE_PX) step(Math.sign(moved));
   };
 

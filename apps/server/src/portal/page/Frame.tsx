@@ -33,6 +33,7 @@ export function Tabs({ tabs, openId }: { tabs: PortalTab[]; openId: unknown }) {
 
 function Foot({ company }: Pick<PortalData, 'company'>) {
   const { name, address, phone, email, licenceNumber, taxNumber } = company;
+  if (!(address || phone || email || licenceNumber || taxNumber)) return null;
   return (
     <footer class="card spread">
       <div class="words">

@@ -34,7 +34,7 @@ export function Offer({ data, canAnswer, picked }: OfferProps) {
     setTickedIds([...tickedIds.filter((id) => id !== addOnId), ...(isTicked ? [addOnId] : [])]);
   const isTiered = data.options.length > 1;
   const hasAddOns = option.addOns.length > 0;
-  const step = (number: number, title: string) => (isTiered ? `${number} · ${title}` : title);
+  const step = (number: number, title: string) => (isTiered && canAnswer ? `${number} · ${title}` : title);
   const small = [
     !isZero(priced.tax) && 'with tax',
     !isZero(priced.dueOnSigning) && `${formatMoney(priced.dueOnSigning)} due on signing`,
@@ -42,7 +42,7 @@ export function Offer({ data, canAnswer, picked }: OfferProps) {
   const close = () => setSheet(null);
 
   const extras = hasAddOns && (
-    <Part title={step(2, 'Add extras')}>
+    <Part title={step(2, canAnswer ? 'Add extras' : 'Extras')}>
       <AddOns data={data} option={option} tickedIds={tickedIds} onTick={tick} />
     </Part>
   );
@@ -50,7 +50,7 @@ export function Offer({ data, canAnswer, picked }: OfferProps) {
   return (
     <>
       {isTiered && (
-        <Part title={step(1, 'Choose your option')}>
+        <Part title={step(1, canAnswer ? 'Choose your option' : 'Options')}>
           <OptionCards data={data} chosen={option} onChoose={setOptionId} />
           <Comparison options={data.options} chosen={option} />
         </Part>

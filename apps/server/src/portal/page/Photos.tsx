@@ -19,6 +19,7 @@ function Picture({ photo, picture, alt, sizes, isEager }: PictureProps) {
     <span class={marks ? 'picture whole' : 'picture'}>
       <img
         loading={isEager ? 'eager' : 'lazy'}
+        fetchpriority={isEager ? 'high' : 'low'}
         sizes={sizes}
         srcset={sizes && `${picture.thumbnail} 420w, ${picture.medium} 900w`}
         src={picture.thumbnail}

@@ -38,10 +38,10 @@ transition:background .15s,box-shadow .15s}
 .bar{position:fixed;z-index:1;inset:auto 0 0;padding:10px 0 max(12px,env(safe-area-inset-bottom));
 border-top:1px solid var(--border);background:var(--card)}
 .bar .spread{flex-wrap:wrap;align-items:center;gap:6px 10px}
-.bar .words{flex:1 1 7.5rem;gap:0}
+.bar .words{flex:999 1 7.5rem;gap:0}
 .bar b{font-size:1.375rem;line-height:1.2;font-weight:800;font-variant-numeric:tabular-nums}
 .bar .muted{font-size:.75rem}
-.bar .button{padding-inline:14px}
+.bar .button{flex-grow:1;padding-inline:14px}
 .recap{padding:12px 16px;border-radius:16px;background:var(--fill)}
 .recap summary{margin-bottom:-8px}
 .recap details[open] summary{margin:0}
