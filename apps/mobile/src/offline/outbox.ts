@@ -15,6 +15,7 @@ export type { Effect } from './engine/operations';
  *
  * An editor that holds an estimate's content passes the `version` it read that content at as
  * `body.baseVersion`, and may pass the same one for all its saves. Left out, it is the version now shown.
+ * Such an editor saves its whole content, because the server accepts a save that changes nothing at any version.
  */
 export async function enqueue<Name extends QueuedName>(
   name: Name,

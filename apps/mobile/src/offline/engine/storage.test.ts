@@ -4,7 +4,9 @@ import { draft, mirror, openDevice, saveEstimate, saveLead } from '../../../test
 import { androidStorage, browserStore, MEGABYTE } from '../../../testing/stores';
 import { ANDROID_STORAGE_MEGABYTES } from '../../../plugins/with-storage-size';
 import { createChunkedStore } from './chunked-store';
+import formatOne from './fixtures/store-format-1.json';
 import { FORMAT, HEAD } from './ledger';
+import { nextToSend, requestOf } from './operations';
 
 const description = 'Supply and install, with all fixings, to the maker’s instructions. '.repeat(5);
 const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -116,4 +118,24 @@ test('damaged rows ask for a full copy and keep unsent work', async () => {
 test('data from a newer release is refused, not overwritten', async () => {
   const values = new Map([[HEAD, JSON.stringify({ format: FORMAT + 1 })]]);
   await expect(openDevice(browserStore(values))).rejects.toThrow(/Update the app/);
+});
+
+// Never regenerate this fixture: it stands for phones that have not been updated yet.
+test('a store written in format 1 opens, with its unsent work ready to go', async () => {
+  const storage = androidStorage(Infinity, new Map(Object.entries(formatOne)));
+  const device = await openDevice(createChunkedStore(storage, 'member'));
+  expect(device.table('items').list).toMatchObject([{ name: 'Drywall patch', price: '45.00' }]);
+  expect(device.table('estimates').list).toMatchObject([{ title: 'Cedar deck' }]);
+  expect(device.stored.operations.map(({ name, state }) => `${name} ${state}`)).toEqual([
+    'putLead parked',
+    'putEstimate waiting',
+    'sendEstimate waiting',
+  ]);
+  const [{ key }] = device.stored.uploads;
+  await device.commit([{ type: 'fileUploaded', key }]);
+  expect(requestOf(nextToSend(device.stored, new Set())).body).toEqual({
+    title: 'Cedar deck',
+    photoKeys: [key],
+    baseVersion: 3,
+  });
 });
