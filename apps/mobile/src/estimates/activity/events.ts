@@ -1,3 +1,4 @@
+import { signingMethodLabels } from '@crm/domain/estimates/client-document';
 import type { Estimate, EstimateEvent } from '@crm/domain/estimates/records';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/theme/tokens';
@@ -19,16 +20,9 @@ const looks: Record<EstimateEvent['kind'], EventLook> = {
   expired: { title: 'Expired', icon: 'timer-sand-complete', tone: 'warning' },
 };
 
-const signedHow = {
-  portal: 'Signed online',
-  in_person: 'Signed in person',
-  paper: 'Accepted on paper',
-  phone: 'Accepted by phone',
-};
-
 export function eventLook({ kind, revision }: EstimateEvent, { signature }: Estimate): EventLook {
   const look = looks[kind];
   if (kind === 'signed' && signature)
-    return { ...look, title: `${signedHow[signature.method]} by ${signature.name}` };
+    return { ...look, title: `${signingMethodLabels[signature.method]} by ${signature.name}` };
   return kind === 'sent' && revision > 1 ? { ...look, title: `Revision ${revision} sent` } : look;
 }

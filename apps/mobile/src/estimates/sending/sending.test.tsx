@@ -1,13 +1,8 @@
 import { addEstimate, addLead, addPhoto, aLine, anOption, newId } from '@crm/testkit/builders';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
-import { openURL } from 'expo-linking';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openURL: jest.fn(async () => true),
-}));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
@@ -67,6 +62,7 @@ test('a send queued offline outlives a restart, and its link opens the phone’s
   await sees('Will send when online');
   await setConnected(true);
   await press('Activity: Sent');
+  const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
   await press('Text the link');
   const { portalUrl, revision } = await onServer();
   expect(revision).toBe(1);

@@ -1,3 +1,4 @@
+import { quantityText } from '@crm/domain/estimates/client-wording';
 import { clientView } from '@crm/domain/estimates/client-view';
 import { compareOptions, type ComparisonRow } from '@crm/domain/estimates/compare';
 import type { EstimateContent, Line, Option } from '@crm/domain/estimates/content';
@@ -17,7 +18,7 @@ import { useMargin } from '../../editor/hooks/useMargin';
 import { pricingOf } from '../../editor/option-pricing';
 import { optionPicture } from '../../shared/option-picture';
 import { Band } from './Band';
-import { LineCell, quantityOf } from './LineCell';
+import { LineCell } from './LineCell';
 import { OptionHead } from './OptionHead';
 
 interface ComparisonTableProps {
@@ -29,7 +30,10 @@ interface ComparisonTableProps {
 
 function rowTitle({ name, differs, cells: [first] }: ComparisonRow<Line>): string {
   if (name === null) return 'What differs';
-  const quantity = first && !differs && first.qty !== '1' ? ` · ${quantityOf(first)}` : '';
+  const quantity =
+    first && !differs && first.qty !== '1'
+      ? ` · ${quantityText({ qty: first.qty, unit: first.unit ?? null })}`
+      : '';
   return lineName({ name }) + quantity;
 }
 

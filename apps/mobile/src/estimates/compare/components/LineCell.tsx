@@ -1,14 +1,13 @@
+import { quantityText, signedMoney } from '@crm/domain/estimates/client-wording';
 import type { ComparisonRow } from '@crm/domain/estimates/compare';
 import type { Line } from '@crm/domain/estimates/content';
 import { lineAmount } from '@crm/domain/estimates/pricing';
-import { formatMoney, isNegative } from '@crm/domain/money';
+import { formatMoney } from '@crm/domain/money';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { makeStyles } from '@/theme/makeStyles';
-
-export const quantityOf = ({ qty, unit }: Pick<Line, 'qty' | 'unit'>) => `${qty} ${unit ?? ''}`.trim();
 
 interface LineCellProps {
   row: ComparisonRow<Line>;
@@ -33,7 +32,7 @@ export function LineCell({ row, column, optionName, isAddOn, onOpen }: LineCellP
   const amount = lineAmount(line);
   const varies = (field: 'description' | 'qty') =>
     row.cells.some((other) => other && other[field] !== line[field]);
-  const price = `${isAddOn && !isNegative(amount) ? '+' : ''}${formatMoney(amount)}`;
+  const price = (isAddOn ? signedMoney : formatMoney)(amount);
   return (
     <Touchable
       accessibilityHint={`Edits this line of ${optionName}`}
@@ -53,7 +52,9 @@ export function LineCell({ row, column, optionName, isAddOn, onOpen }: LineCellP
         </Text>
       ) : null}
       <Text variant="label" color="muted" align="center" style={styles.price}>
-        {line.qty !== '1' || varies('qty') ? `${quantityOf(line)} · ${price}` : price}
+        {line.qty !== '1' || varies('qty')
+          ? `${quantityText({ qty: line.qty, unit: line.unit ?? null })} · ${price}`
+          : price}
       </Text>
     </Touchable>
   );

@@ -1,4 +1,5 @@
-import { formatMoney, isNegative, isZero } from '@crm/domain/money';
+import { signedMoney } from '@crm/domain/estimates/client-wording';
+import { formatMoney, isZero } from '@crm/domain/money';
 import type { Decimal } from '@crm/domain/money';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
@@ -22,8 +23,7 @@ interface OptionHeadProps {
 export function OptionHead({ name, picture, total, step, taxed, recommended, onRecommend }: OptionHeadProps) {
   const styles = useStyles();
   const wide = useIsWide();
-  const difference =
-    step && (isZero(step) ? 'same price' : `${isNegative(step) ? '' : '+'}${formatMoney(step)}`);
+  const difference = step && (isZero(step) ? 'same price' : signedMoney(step));
   return (
     <Touchable
       role="checkbox"

@@ -1,4 +1,5 @@
 import type { ClientLine, ClientOption } from '@crm/domain/estimates/client-view';
+import { headedSections, workingText } from '@crm/domain/estimates/client-wording';
 import { formatMoney } from '@crm/domain/money';
 import { Fragment } from 'react';
 import { Card } from '@/components/Card';
@@ -11,19 +12,16 @@ import { AmountRow } from './PriceSummary';
 import { PhotoStrip } from './PhotoStrip';
 
 export function IncludedWork({ option }: { option: ClientOption }) {
-  const hasSections = option.sections.some(({ name }) => name !== null);
   return (
     <Card>
       {option.description ? <Text>{option.description}</Text> : null}
       <PhotoStrip photos={option.photos} />
-      {option.sections.map(({ name, total }) => (
-        <Fragment key={name ?? ''}>
-          {hasSections && <AmountRow strong label={name ?? 'General'} amount={total} />}
-          {option.lines
-            .filter(({ section }) => section === name)
-            .map((line) => (
-              <IncludedLine key={line.id} line={line} />
-            ))}
+      {headedSections(option).map(({ heading, total, lines }, index) => (
+        <Fragment key={index}>
+          {heading !== null && <AmountRow strong label={heading} amount={total && formatMoney(total)} />}
+          {lines.map((line) => (
+            <IncludedLine key={line.id} line={line} />
+          ))}
         </Fragment>
       ))}
     </Card>
@@ -31,18 +29,18 @@ export function IncludedWork({ option }: { option: ClientOption }) {
 }
 
 function IncludedLine({ line }: { line: ClientLine }) {
-  const { name, description, qty, unit, unitPrice, amount, photos } = line;
-  const quantity = [qty, unit, unitPrice && `× ${formatMoney(unitPrice)}`].filter(Boolean).join(' ');
+  const { name, description, amount, photos } = line;
+  const working = workingText(line);
   // The first photo is already the line's picture, unless its marks need room.
   const hasMore = photos.length > 1 || photos.some(({ marks, caption }) => marks.length > 0 || caption);
   return (
     <Row gap="md" align="flex-start">
       <ItemPicture thing={linePicture(line)} size={44} />
       <Stack grow gap="xs">
-        <AmountRow strong label={name} amount={amount} />
-        {qty !== '1' && (
+        <AmountRow strong label={name} amount={amount && formatMoney(amount)} />
+        {working !== null && (
           <Text variant="caption" color="muted">
-            {quantity}
+            {working}
           </Text>
         )}
         {description ? <Text color="muted">{description}</Text> : null}

@@ -1,5 +1,5 @@
 import type { ClientView } from '@crm/domain/estimates/client-view';
-import { formatMoney, isNegative } from '@crm/domain/money';
+import { signedMoney } from '@crm/domain/estimates/client-wording';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -15,8 +15,7 @@ import { PriceSummary } from './PriceSummary';
 
 /** Drawn from the client's view alone, which holds no cost, margin or hidden price. */
 export function Offer({ view, choice }: { view: ClientView; choice: Choice }) {
-  const { option, addOnIds, pricing } = choice;
-  const beforeTax = view.taxes.length > 0 ? ' before tax' : '';
+  const { option, addOnIds } = choice;
   return (
     <>
       {view.options.length > 1 && (
@@ -28,7 +27,7 @@ export function Offer({ view, choice }: { view: ClientView; choice: Choice }) {
         <Section title="Add extras">
           {option.addOns.map((addOn) => {
             const ticked = addOnIds.includes(addOn.id);
-            const price = `${isNegative(addOn.amount) ? '' : '+'}${formatMoney(addOn.amount)}${beforeTax}`;
+            const price = `${signedMoney(addOn.amount)}${addOn.taxNames.length > 0 ? ' before tax' : ''}`;
             return (
               <Card key={addOn.id} flush selected={ticked}>
                 <ListRow
@@ -61,7 +60,7 @@ export function Offer({ view, choice }: { view: ClientView; choice: Choice }) {
         </Section>
       )}
       <Section title="Price and payments">
-        <PriceSummary pricing={pricing} />
+        <PriceSummary choice={choice} />
       </Section>
       {view.terms ? (
         <Section title="Terms">

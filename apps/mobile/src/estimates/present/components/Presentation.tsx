@@ -55,8 +55,7 @@ export function Presentation({ estimate, content, onLeave }: PresentationProps) 
               action={{ label: 'Finish', onPress: onLeave }}
             />
           )}
-          {choice &&
-            (signature ? <PriceSummary pricing={choice.pricing} /> : <Offer view={view} choice={choice} />)}
+          {choice && (signature ? <PriceSummary choice={choice} /> : <Offer view={view} choice={choice} />)}
         </Stack>
       </ScrollView>
       {!signature && (

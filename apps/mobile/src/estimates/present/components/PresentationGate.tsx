@@ -4,8 +4,7 @@ import { Platform, View } from 'react-native';
 import { usePresented } from '../lock';
 
 // On a phone, a view that is not displayed would take the presentation's modal with it.
-const concealed =
-  Platform.OS === 'web' ? ({ display: 'none' } as const) : ({ opacity: 0, pointerEvents: 'none' } as const);
+const concealed = Platform.OS === 'web' ? ({ display: 'none' } as const) : ({ opacity: 0 } as const);
 
 /** While a client holds the device, the rest of the app is out of sight and every way out leads back. */
 export function PresentationGate({ children }: { children: ReactNode }) {
