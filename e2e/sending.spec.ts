@@ -57,7 +57,8 @@ test('the check leads to each fix, takes the tax rate, and keeps the typed messa
   await open(`/estimates/${id}`);
   await button(page, 'Send').click();
   await field(page, 'Message').fill('See you Monday');
-  await field(page, 'Tax rate').pressSequentially('8.25');
+  await field(page, 'Tax rate').fill('8');
+  await field(page, 'Tax rate').fill('8.25');
   await expect(topSheet(page).getByText('$1,082.50')).toBeVisible();
   await button(page, 'Confirm: Drywall patch still has a sample price').click();
   await expect(topSheet(page).getByText('sample price')).toBeHidden();

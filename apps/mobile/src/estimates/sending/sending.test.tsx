@@ -5,7 +5,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const layOut = (element, width, height) =>
