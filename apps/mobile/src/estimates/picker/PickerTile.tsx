@@ -1,6 +1,6 @@
 import type { Line } from '@crm/domain/estimates/content';
 import type { Destination } from '@crm/domain/estimates/editing/line-edits';
-import { levelCount, pickedCount } from '@crm/domain/estimates/editing/picks';
+import { asCounted, levelCount, pickedCount } from '@crm/domain/estimates/editing/picks';
 import type { Decimal } from '@crm/domain/money';
 import type { Entry } from '@crm/domain/pricebook/entries';
 import { createContext, memo, use } from 'react';
@@ -24,7 +24,7 @@ export const PickedLines = createContext<ReadonlyMap<string, Line>>(new Map());
 
 export function PickerTile(props: PickerTileProps) {
   const line = use(PickedLines).get(props.entry.id);
-  return <CountedTile {...props} count={line ? pickedCount(props.entry, line) : null} />;
+  return <CountedTile {...props} count={line ? pickedCount(asCounted(props.entry), line) : null} />;
 }
 
 const CountedTile = memo(function CountedTile(props: PickerTileProps & { count: Decimal | null }) {
@@ -47,7 +47,10 @@ const CountedTile = memo(function CountedTile(props: PickerTileProps & { count: 
             value={count}
             style={isNarrow && { marginHorizontal: -6 }}
             onChange={(next) =>
-              dispatch({ type: 'setPickedCount', entry, to, count: next }, `count ${entry.id}`)
+              dispatch(
+                { type: 'setPickedCount', entry: asCounted(entry), to, count: next },
+                `count ${entry.id}`,
+              )
             }
           />
         )

@@ -14,6 +14,7 @@ import {
 import type { Edit } from './edits';
 import type { Destination } from './line-edits';
 import { distinctLines } from './lines';
+import { asCounted, pickedCount } from './picks';
 
 const step = (name: string, count: string, to: Partial<Destination> = {}): Edit => ({
   type: 'setPickedCount',
@@ -54,6 +55,16 @@ test('the higher of two levels fills the second and third options, and each leve
     '3 Ball valve',
     '3 Ball valve',
   ]);
+});
+
+test('levels of one quantity are counted in their unit', () => {
+  const heaters = entryNamed('Water heater');
+  if (heaters.kind !== 'levels') throw new Error('Expected a level set');
+  const entry = { ...heaters, levels: heaters.levels.map(({ item }) => ({ item, qty: '400' })) };
+  const draft = edit(draftOf(), { type: 'pick', entry, to: everywhere });
+  expect(pickedCount(asCounted(entry), lineNamed(draft, 'Tankless'))).toBe('400');
+  const typed: Edit = { type: 'setPickedCount', entry: asCounted(entry), to: everywhere, count: '424' };
+  expect(rows(edit(draft, typed, { type: 'pick', entry, to: everywhere }))[2]).toBe('425 Tankless');
 });
 
 test('one level can be taken alone, and swapped for another', () => {

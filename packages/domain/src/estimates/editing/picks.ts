@@ -52,6 +52,12 @@ export function pickedLines(content: EstimateContent, to: Destination): Map<stri
   return picked;
 }
 
+/** The entry as a tile counts it: a level set in its own unit (400 sq ft), unless its levels' quantities differ. */
+export function asCounted(entry: Entry): Entry {
+  if (entry.kind !== 'levels' || new Set(entry.levels.map(({ qty }) => qty)).size > 1) return entry;
+  return { ...entry, levels: entry.levels.map(({ item }) => ({ item, qty: '1' })) };
+}
+
 /** How much of this line one more of its entry means. */
 function qtyPerCount(entry: Entry, line: Line): Decimal {
   if (line.kit) return line.kit.qtyPerKit;
@@ -112,8 +118,9 @@ export function pick(
   const lacks = (option: Option) => isAt(option, to) && !option[to.list].some(isPicked);
   const current = pickedLines(content, to).get(entry.id);
   if (current && !content.options.some(lacks)) {
-    const count = checkedQuantity(new Big(pickedCount(entry, current)).plus(1));
-    return setPickedCount(content, { entry, to }, count, newId);
+    const counted = asCounted(entry);
+    const count = checkedQuantity(new Big(pickedCount(counted, current)).plus(1));
+    return setPickedCount(content, { entry: counted, to }, count, newId);
   }
 
   const fillsOptions = to.optionId === null && to.list === 'lines' && level === undefined && !current;

@@ -50,7 +50,7 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
 
   function close() {
     if (isUntouched(line)) dispatch({ type: 'removeLine', lineId });
-    else if (tiers && !isAddOn && content.title === '')
+    else if (tiers && !isAddOn && first?.name === '' && content.title === '')
       dispatch({ type: 'setDetails', patch: { title: line.name.trim() } });
     onShow(null);
   }
