@@ -44,6 +44,9 @@ test('the owner sets an hourly cost and a role, deactivates, and cannot leave th
   await expectAccessible(page);
 
   await button(page, /^Ana Reyes/).click();
+  await field(page, 'Hourly cost').click();
+  await page.keyboard.type('40');
+  await expect(field(page, 'Hourly cost')).toHaveValue('40');
   await button(page, 'Deactivate').click();
   await button(dialog(page, 'Deactivate Ana Reyes?'), 'Deactivate').click();
   await expect(button(page, /^Ana Reyes.*Deactivated/s)).toBeVisible();

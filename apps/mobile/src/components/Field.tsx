@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/useTheme';
 import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { selectOnWeb, selectsItself } from './select-on-focus';
 import { Text } from './Text';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -29,7 +30,7 @@ export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style
 
 export function Field(props: FieldProps) {
   const { label, hideLabel, required, hint, error, grow, style, ...rest } = props;
-  const { kind = 'text', prefix, suffix, trailing, onFocus, onBlur, ...input } = rest;
+  const { kind = 'text', prefix, suffix, trailing, selectTextOnFocus, onFocus, onBlur, ...input } = rest;
   const theme = useTheme();
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
@@ -56,7 +57,9 @@ export function Field(props: FieldProps) {
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           secureTextEntry={kind === 'password' && !revealed}
           style={[styles.input, input.multiline && styles.multiline]}
+          selectTextOnFocus={selectTextOnFocus && selectsItself}
           onFocus={(event) => {
+            if (selectTextOnFocus) selectOnWeb(event);
             setFocused(true);
             onFocus?.(event);
           }}

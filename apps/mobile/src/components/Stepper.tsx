@@ -5,6 +5,7 @@ import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { selectOnWeb, selectsItself } from './select-on-focus';
 import { useTypedNumber } from './useTypedNumber';
 
 interface StepperProps {
@@ -48,7 +49,8 @@ export function Stepper({ label, value, onChange, min = '0', step = '1', style }
         <TextInput
           aria-label={label}
           keyboardType="decimal-pad"
-          selectTextOnFocus
+          selectTextOnFocus={selectsItself}
+          onFocus={selectOnWeb}
           value={typed.text}
           style={[field.input, styles.number]}
           onChangeText={typed.onChangeText}

@@ -1,0 +1,9 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const fill = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const see = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
