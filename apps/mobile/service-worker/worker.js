@@ -1,4 +1,4 @@
-/* global RELEASE, FILES, caches, self */
+/* global RELEASE, FILES */
 // Lets the web app start with no connection. `write.mjs` puts RELEASE and FILES above this.
 // A release's files are cached whole or not at all, so the cached page never names a file that is missing.
 
