@@ -2,6 +2,7 @@
 import type { CallInput } from '@crm/contract/client';
 import type { CollectionName, QueuedName } from '@crm/contract/table';
 import { useShallow } from 'zustand/react/shallow';
+import { countOf } from '@/components/count-of';
 import type { Description } from './engine/device';
 import { isUnsent, problemsOf, touches } from './engine/operations';
 import type { Outbox } from './engine/operations';
@@ -96,4 +97,4 @@ export function unsentCount(): number {
   return waiting + attention;
 }
 
-export const countChanges = (count: number): string => `${count} ${count === 1 ? 'change' : 'changes'}`;
+export const countChanges = (count: number): string => countOf(count, 'change');
