@@ -7,7 +7,7 @@ export const browserBuild = {
   bundle: true,
   minify: true,
   format: 'iife',
-  target: ['es2020', 'safari14'],
+  target: ['es2020', 'safari15'],
   jsx: 'automatic',
   jsxImportSource: 'preact',
 } satisfies BuildOptions;
