@@ -7,7 +7,7 @@ import { currentDocument } from '../estimates/document';
 import { PDF_ROUTE, PREVIEW_ROUTE } from '../estimates/estimate-pdf';
 import { loadEstimate } from '../estimates/rows';
 import { openStaffLink, staffLink } from '../http/staff-links';
-import { bundleScript } from './bundle-script';
+import { browserScript } from '../runtime/browser-script';
 import { sha256 } from '../runtime/seal';
 import type { Services } from '../services';
 import { jobTabs } from './job/tabs';
@@ -21,7 +21,7 @@ const SCRIPT_PATH = '/p/assets/portal.js';
 let script: Promise<{ text: string; gzipped: Buffer; url: string }> | undefined;
 
 const loadScript = () =>
-  (script ??= bundleScript().then((text) => ({
+  (script ??= browserScript('portal/portal').then((text) => ({
     text,
     gzipped: gzipSync(text, { level: 9 }),
     url: `${SCRIPT_PATH}?v=${sha256(text).slice(0, 12)}`,
