@@ -9,6 +9,10 @@ async function installChromium(): Promise<void> {
 const commands: Record<string, (args: string[]) => Promise<string[] | undefined>> = {
   build: async () => undefined,
   start: async (args) => (args.length > 0 ? args : ['start']),
+  async demo() {
+    await (await import('./demo')).prepareDemo();
+    return ['start'];
+  },
   async phone() {
     (await import('./phone')).serveToPhones();
     return ['start'];

@@ -1,9 +1,7 @@
-import { area as accounting } from './accounting/area';
 import { area as accounts } from './accounts/area';
 import { area as changeOrders } from './change-orders/area';
 import { area as dashboard } from './dashboard/area';
 import { area as estimates } from './estimates/area';
-import { area as field } from './field/area';
 import { area as imports } from './imports/area';
 import { area as invoices } from './invoices/area';
 import { area as jobs } from './jobs/area';
@@ -31,9 +29,7 @@ export const areas = [
   invoices,
   changeOrders,
   ratings,
-  field,
   dashboard,
-  accounting,
   operations,
   sync,
 ];

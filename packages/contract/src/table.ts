@@ -1,10 +1,8 @@
 // The one table of endpoints and of mirrored collections. Each area declares its own part.
-import * as accounting from './areas/accounting';
 import * as accounts from './areas/accounts';
 import * as changeOrders from './areas/change-orders';
 import * as dashboard from './areas/dashboard';
 import * as estimates from './areas/estimates';
-import * as field from './areas/field';
 import * as imports from './areas/imports';
 import * as invoices from './areas/invoices';
 import * as jobs from './areas/jobs';
@@ -33,9 +31,7 @@ export const endpoints = {
   ...invoices.endpoints,
   ...changeOrders.endpoints,
   ...ratings.endpoints,
-  ...field.endpoints,
   ...dashboard.endpoints,
-  ...accounting.endpoints,
   ...operations.endpoints,
   ...sync.endpoints,
 };
@@ -56,7 +52,6 @@ export const collections = {
   ...jobs.collections,
   ...invoices.collections,
   ...changeOrders.collections,
-  ...field.collections,
 };
 
 export type Collections = typeof collections;

@@ -11,7 +11,11 @@ const DAY = 'YYYY-MM-DD';
 
 export const isTimeZone = (name: string): boolean => moment.tz.zone(name) !== null;
 export const timeZoneNames = (): string[] => moment.tz.names();
-export const deviceTimeZone = (): string => moment.tz.guess();
+
+export function deviceTimeZone(): string {
+  const named = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return isTimeZone(named) ? named : moment.tz.guess();
+}
 
 /** Formats a moment as the zone's wall clock shows it, with moment's format tokens. */
 export const formatIn = (at: Instant, zone: string, pattern: string): string =>

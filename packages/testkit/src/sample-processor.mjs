@@ -8,7 +8,9 @@ const resultOf = (key) => readLedger().find(({ idempotencyKey }) => idempotencyK
 
 // Every call is written down, a repeated one too, so that a test can tell that none was made.
 function answer({ idempotencyKey, amount }, reason) {
-  const result = resultOf(idempotencyKey) ?? (reason ? { status: 'failed', reason } : { status: 'succeeded', reference: randomUUID() });
+  const result =
+    resultOf(idempotencyKey) ??
+    (reason ? { status: 'failed', reason } : { status: 'succeeded', reference: randomUUID() });
   writeFileSync(ledgerFile, JSON.stringify([...readLedger(), { idempotencyKey, amount, result }]));
   return result;
 }

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useMirrorReady } from '@/offline/records';
 import { Coverable } from './Coverable';
-import { mayOpen } from './destinations';
+import { homeOf, mayOpen } from './destinations';
 import { FirstSync } from './FirstSync';
 import { openDestination } from './open-destination';
 import { routePath } from './route-path';
@@ -39,7 +39,7 @@ function ScreenGuard({ route, children }: GuardProps) {
       </Screen>
     );
   }
-  if (pathname === '/') return <Redirect href="/today" />;
+  if (pathname === '/') return <Redirect href={homeOf(role)} />;
 
   return (
     <Screen title="Restricted">
@@ -48,7 +48,7 @@ function ScreenGuard({ route, children }: GuardProps) {
         tone="neutral"
         title={NOT_FOR_ROLE}
         message="The company’s owner can change your role."
-        action={{ label: 'Go to Today', onPress: () => openDestination('/today') }}
+        action={{ label: 'Go to the start', onPress: () => openDestination(homeOf(role)) }}
       />
     </Screen>
   );

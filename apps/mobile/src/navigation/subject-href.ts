@@ -15,7 +15,7 @@ export function subjectHref({
     job: `/jobs/${aboutId}`,
     invoice: `/invoices/${aboutId}`,
     change_order: `/change-orders/${aboutId}`,
-    visit: '/today',
+    visit: '/jobs',
     account: null,
   };
   return screens[aboutKind];

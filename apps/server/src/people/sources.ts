@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { isClientOfTheirJobs } from '../jobs/access';
 import { defineSource, within } from '../sync/source';
 import { clients, leads } from './tables';
 
@@ -12,6 +13,6 @@ export const leadSource = defineSource('leads', {
 export const clientSource = defineSource('clients', {
   noun: 'client',
   table: clients,
-  visible: (ctx) => within(ctx, 'clients.read', sql`false`),
+  visible: (ctx) => within(ctx, 'clients.read', isClientOfTheirJobs(ctx, clients.id)),
   present: (_ctx, rows) => rows,
 });

@@ -10,13 +10,13 @@ import { LRUCache } from 'lru-cache';
 import type { CompanyContext } from '../context';
 import { invalid } from '../http/refusal';
 import type { Services } from '../services';
+import { DEFAULT_LIMIT } from '../sync/list-page';
 import { itemOf } from './sources';
 import { items } from './tables';
 import type { ItemRow } from './tables';
 
 /** Over all companies. The one that searched longest ago is dropped first. */
 const MOST_CACHED_ITEMS = 150_000;
-const DEFAULT_LIMIT = 50;
 const CURSOR_PURPOSE = 'search items';
 const SEARCHED = ['name', 'code', 'category', 'description', 'archived'] as const;
 

@@ -7,7 +7,7 @@ import { invalid } from '../http/refusal';
 import { visibleRows } from './source';
 import type { Source, SyncedTable } from './source';
 
-const DEFAULT_LIMIT = 50;
+export const DEFAULT_LIMIT = 50;
 
 type ListedTable = PgTable & { id: AnyPgColumn; createdAt: AnyPgColumn; rev?: AnyPgColumn };
 

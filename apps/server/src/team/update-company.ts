@@ -5,6 +5,8 @@ import { sql } from 'drizzle-orm';
 import { companyOf, demand } from '../context';
 import type { CompanyContext, StaffContext } from '../context';
 import { onlyRow } from '../db/database';
+import { hasOpenEstimates } from '../estimates/status';
+import { hasInvoices } from '../invoices/figures';
 import { invalid } from '../http/refusal';
 import { companies } from './tables';
 
@@ -26,12 +28,19 @@ export async function saveSettings(
   );
 }
 
+async function assertCurrencyUnlocked(ctx: CompanyContext): Promise<void> {
+  if (await hasInvoices(ctx)) throw invalid('The currency is locked after the first invoice', 'currency');
+  if (await hasOpenEstimates(ctx))
+    throw invalid('The currency cannot change while a sent estimate is open', 'currency');
+}
+
 export async function updateCompany(ctx: StaffContext, input: CompanyInput): Promise<Company> {
   const { name, trade, currency, timezone, ...settings } = input;
   const ownersAlone = [...billingSettings.keyof().options, 'currency'] as const;
   if (ownersAlone.some((key) => input[key] !== undefined && input[key] !== ctx.company[key]))
     demand(ctx, 'billing');
 
+  if (currency && currency !== ctx.company.currency) await assertCurrencyUnlocked(ctx);
   const problem = settings.paymentSchedule && scheduleShapeProblem(settings.paymentSchedule);
   if (problem) throw invalid(problem.message, 'paymentSchedule');
   return saveSettings(ctx, settings, { name, trade, currency, timezone });

@@ -1,3 +1,0 @@
-import { defineEndpoints } from '../endpoint';
-
-export const endpoints = defineEndpoints({});
