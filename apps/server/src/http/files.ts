@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { inMegabytes, limits } from '@crm/domain/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FileOutput, Upload } from '../area';
@@ -13,15 +14,31 @@ const tooLarge = () =>
     'file',
   );
 
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
+/** A sender that is cut off sees a broken connection instead of our message, so a plausible body is heard out. */
+async function discardRest({ raw, headers }: FastifyRequest): Promise<void> {
+  if (!(Number(headers['content-length']) <= 5 * limits.uploadBytes)) return;
+  await finished(raw.unpipe().resume()).catch(() => undefined);
+}
+
+async function readFilePart(request: FastifyRequest): Promise<Upload> {
   if (Number(request.headers['content-length']) > limits.uploadBytes + MULTIPART_OVERHEAD) throw tooLarge();
-  try {
-    const part = await request.file({ limits: { fileSize: limits.uploadBytes, files: 1, fields: 20 } });
-    if (part) return { name: part.filename, bytes: await part.toBuffer() };
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
-  }
+  const upload = await request
+    .file({ throwFileSizeLimit: false, limits: { fileSize: limits.uploadBytes + 1, files: 1, fields: 20 } })
+    .then(async (part) => part && { name: part.filename, bytes: await part.toBuffer() })
+    .catch(() => undefined);
+  // The parser can cut a file at its limit without an error, so it reads one byte more than is allowed.
+  if (upload && upload.bytes.length > limits.uploadBytes) throw tooLarge();
+  if (upload) return upload;
   throw invalid('Send one whole file as multipart form data, in a part named "file"', 'file');
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  try {
+    return await readFilePart(request);
+  } catch (refusal) {
+    await discardRest(request);
+    throw refusal;
+  }
 }
 
 export function sendFile(reply: FastifyReply, { name, mime, bytes, download }: FileOutput): FastifyReply {
