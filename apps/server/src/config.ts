@@ -28,7 +28,6 @@ const environment = z.object({
   OPEN_SIGNUP: flag,
   TRUST_PROXY: flag,
   PAYMENT_GATEWAY: z.string().optional(),
-  ACCOUNTING_SYNC: z.string().optional(),
   MESSENGER: z.string().optional(),
 });
 
@@ -53,7 +52,6 @@ export function readConfig(env: Record<string, string | undefined>) {
     openSignUp: data.OPEN_SIGNUP,
     trustProxy: data.TRUST_PROXY,
     paymentGatewayModule: data.PAYMENT_GATEWAY,
-    accountingSyncModule: data.ACCOUNTING_SYNC,
     messengerModule: data.MESSENGER,
   };
 }

@@ -7,6 +7,7 @@ import { acceptEstimate } from './accept-estimate';
 import { currentDocument } from './document';
 import { currentPdf, estimatePdf, PDF_ROUTE, PREVIEW_ROUTE, serveEstimatePdfs } from './estimate-pdf';
 import { expireEstimates } from './expire-estimates';
+import { FOLLOW_UP, followUpEstimates, followUpKind } from './follow-ups';
 import { listEstimates } from './list-estimates';
 import { listRevisions } from './revisions';
 import { saveEstimate } from './save-estimate';
@@ -23,9 +24,12 @@ async function linkTo(ctx: StaffContext, route: string, id: string) {
 
 export const area = defineArea(endpoints, {
   sources: [estimateSource, templateSource],
-  tasks: [expireEstimates],
+  tasks: [expireEstimates, followUpEstimates],
   pages: serveEstimatePdfs,
-  messageKinds: { [SIGNED_COPY]: { attachments: async (stages, id) => [await currentPdf(stages, id)] } },
+  messageKinds: {
+    [FOLLOW_UP]: followUpKind,
+    [SIGNED_COPY]: { attachments: async (stages, id) => [await currentPdf(stages, id)] },
+  },
   handlers: {
     listEstimates: (ctx, { query }) => listEstimates(ctx, query),
     getEstimate: (ctx, { params }) => getRecord(ctx, estimateSource, params.id),

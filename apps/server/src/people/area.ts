@@ -4,6 +4,7 @@ import { defineArea } from '../area';
 import { listPage } from '../sync/list-page';
 import { getRecord } from '../sync/source';
 import { deleteClient } from './delete-client';
+import { remindLeadOwners } from './remind-lead-owners';
 import { saveClient } from './save-client';
 import { saveLead } from './save-lead';
 import { clientSource, leadSource } from './sources';
@@ -11,6 +12,7 @@ import { clients, leads } from './tables';
 
 export const area = defineArea(endpoints, {
   sources: [leadSource, clientSource],
+  tasks: [remindLeadOwners],
   handlers: {
     listLeads: (ctx, { query }) =>
       listPage(ctx, leadSource, query, { where: query.stage && eq(leads.stage, query.stage) }),
