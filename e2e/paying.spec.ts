@@ -115,6 +115,7 @@ test('a processor’s card form pays once, though the server is killed during th
       route.fulfill({ contentType: 'text/html', body }),
     );
     await page.goto(`${job.portalUrl}?tab=invoices`);
+    await expect(page.frameLocator('iframe').getByText('Card')).toBeVisible();
     await button(page, 'Pay by card').click();
     await expect(page.getByRole('alert')).not.toBeEmpty();
 

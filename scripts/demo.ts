@@ -18,7 +18,7 @@ const KEPT_SETTINGS = ['PORT', 'HOST', 'PUBLIC_URL'];
 async function fill({ api }: Owner): Promise<string> {
   const taxes = [{ name: 'Sales tax', ratePercent: '8.25' }];
   const terms = 'Prices include labor, materials and clean-up. Our work is guaranteed for one year.';
-  await api.updateCompany({
+  const { paymentSchedule } = await api.updateCompany({
     body: { taxes, terms, phone: '312 555 0100', address: '40 Mill Road, Chicago' },
   });
   await seedPricebook(api);
@@ -27,7 +27,7 @@ async function fill({ api }: Owner): Promise<string> {
   const estimateFor = async (name: string, address: string) => {
     const email = `${name.toLowerCase().replace(' ', '.')}@example.com`;
     const lead = await addLead(api, { name, address, email });
-    return { ...template?.content, leadId: lead.id, taxes, terms, photoKeys };
+    return { ...template?.content, leadId: lead.id, taxes, terms, photoKeys, paymentSchedule };
   };
 
   const { deposit } = await wonDeal(api, await estimateFor('Dana Whitfield', '18 Alder Street'));
