@@ -1,0 +1,5 @@
+import { defineCollections, defineEndpoints } from '../endpoint';
+
+export const collections = defineCollections({});
+
+export const endpoints = defineEndpoints({});
