@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-export const press = async (name: string | RegExp, role = 'button') =>
+/** Does not wait for the handler, which may itself be waiting for a dialog's answer. */
+export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 
 export const fill = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
