@@ -13,12 +13,16 @@ interface StaffNotice {
   body: string;
 }
 
-const screens: Partial<Record<SubjectKind, string>> = {
-  estimate: 'estimates',
-  lead: 'leads',
-  job: 'jobs',
-  invoice: 'invoices',
-  change_order: 'change-orders',
+const screenOf = ({ kind, id }: StaffNotice['about']): string => {
+  const screens: Partial<Record<SubjectKind, string>> = {
+    estimate: `/estimates/${id}`,
+    lead: `/leads/${id}`,
+    job: `/jobs/${id}`,
+    invoice: `/invoices/${id}`,
+    change_order: `/change-orders/${id}`,
+    time_entry: '/timesheet',
+  };
+  return screens[kind] ?? '/';
 };
 
 const activeAmong = (ctx: CompanyContext, ids: readonly string[]) =>
@@ -36,11 +40,7 @@ export async function notifyStaff(
   const { template, about, title, body } = notice;
   const named = await activeAmong(ctx, memberIds);
   const recipients = named.length > 0 ? named : await activeAmong(ctx, await ownerIds(ctx));
-  const screen = screens[about.kind];
-  const action = {
-    label: 'Open in the app',
-    url: `${ctx.services.publicUrl()}/${screen ? `${screen}/${about.id}` : ''}`,
-  };
+  const action = { label: 'Open in the app', url: ctx.services.publicUrl() + screenOf(about) };
 
   for (const { id: memberId, email } of recipients) {
     await ctx.tx.insert(notices).values({ memberId, title, body, aboutKind: about.kind, aboutId: about.id });

@@ -7,6 +7,7 @@ import type { StaffContext } from '../context';
 import { onlyRow } from '../db/database';
 import { conflict } from '../http/refusal';
 import { getRow } from '../sync/source';
+import { endOpenEntry, fillUnknownCosts } from '../time/member-changes';
 import { accessChanged, ownerIds } from './members';
 import { memberSource } from './sources';
 import { members } from './tables';
@@ -24,12 +25,16 @@ export async function updateMember(ctx: StaffContext, id: string, input: z.outpu
       .where(eq(members.id, id))
       .returning(),
   );
+  if (before.hourlyCost === null && member.hourlyCost) await fillUnknownCosts(ctx, id, member.hourlyCost);
   if (changesAccess) {
     if ((await ownerIds(ctx)).length === 0) {
       throw conflict('last_owner', 'A company needs an owner. Make someone else an owner first.');
     }
     await accessChanged(ctx, [id]);
-    if (!active) await ctx.tx.delete(sessions).where(eq(sessions.userId, member.userId));
+    if (!active) {
+      await ctx.tx.delete(sessions).where(eq(sessions.userId, member.userId));
+      await endOpenEntry(ctx, id);
+    }
   }
   return member;
 }

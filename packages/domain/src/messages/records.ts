@@ -10,6 +10,7 @@ export const subjectKinds = [
   'invoice',
   'change_order',
   'visit',
+  'time_entry',
   'account',
 ] as const;
 export type SubjectKind = (typeof subjectKinds)[number];

@@ -20,6 +20,7 @@ const icons: Record<SubjectKind, IconName> = {
   invoice: 'receipt-text-outline',
   change_order: 'file-edit-outline',
   visit: 'calendar-outline',
+  time_entry: 'clock-alert-outline',
   account: 'account-cog-outline',
 };
 

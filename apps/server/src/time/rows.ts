@@ -1,0 +1,34 @@
+import { and, eq, gte, ne, or } from 'drizzle-orm';
+import type { CompanyContext } from '../context';
+import { onlyRow } from '../db/database';
+import { invalid } from '../http/refusal';
+import { members } from '../team/tables';
+import { isOpenRow, timeEntries } from './tables';
+import type { TimeEntryRow } from './tables';
+
+/** The member's other entries that an entry starting at `clockIn` could run into. */
+export const neighborsOf = (
+  ctx: CompanyContext,
+  { id, memberId, clockIn }: Pick<TimeEntryRow, 'id' | 'memberId' | 'clockIn'>,
+) =>
+  ctx.tx
+    .select()
+    .from(timeEntries)
+    .where(
+      and(
+        eq(timeEntries.memberId, memberId),
+        ne(timeEntries.id, id),
+        or(isOpenRow, gte(timeEntries.clockOut, clockIn)),
+      ),
+    );
+
+/** The entry keeps the member's present hourly cost. */
+export async function addEntry(ctx: CompanyContext, entry: typeof timeEntries.$inferInsert) {
+  const [member] = await ctx.tx.select().from(members).where(eq(members.id, entry.memberId));
+  if (!member) throw invalid('Choose someone on your team', 'memberId');
+  const values = { ...entry, hourlyCost: member.hourlyCost };
+  return onlyRow(await ctx.tx.insert(timeEntries).values(values).returning());
+}
+
+export const saveEntry = async (ctx: CompanyContext, id: string, changes: Partial<TimeEntryRow>) =>
+  onlyRow(await ctx.tx.update(timeEntries).set(changes).where(eq(timeEntries.id, id)).returning());
