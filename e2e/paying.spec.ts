@@ -5,7 +5,7 @@ import { newCompany } from '@crm/testkit/company';
 import { addSignedJob, connectCards, DECLINED_CARD, GOOD_CARD } from '@crm/testkit/jobs';
 import { startServerProcess } from '@crm/testkit/process';
 import { sampleProcessor } from '@crm/testkit/processor';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button, field, radio } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -102,7 +102,7 @@ test('two stars show no review link and alert the owner; five show it', async ({
   await expect(page.getByText(/gave \d of 5 stars/)).toHaveText(['Dana Whitfield gave 2 of 5 stars']);
 });
 
-test('a processor’s card form pays once, though the server is killed during the charge', async ({ page }) => {
+test('a processor’s card form pays once, though it loads late and the server is killed', async ({ page }) => {
   const processor = sampleProcessor();
   const env = { PAYMENT_GATEWAY: processor.file, DATA_DIR: await mkdtemp(path.join(tmpdir(), 'crm-crash-')) };
   let server = await startServerProcess(env);
@@ -111,18 +111,20 @@ test('a processor’s card form pays once, though the server is killed during th
     await connectCards(api, 'live');
     const job = await addSignedJob(api);
     const body = `<script>onmessage = (e) => e.source.postMessage({ cardToken: 'server_crashes' }, e.origin)</script>Card`;
-    await page.route('https://cards.example/**', (route) =>
-      route.fulfill({ contentType: 'text/html', body }),
+    const frameRequest = new Promise<Route>(
+      (resolve) => void page.route('https://cards.example/**', resolve),
     );
-    await page.goto(`${job.portalUrl}?tab=invoices`);
-    await expect(page.frameLocator('iframe').getByText('Card')).toBeVisible();
-    await button(page, 'Pay by card').click();
+    // By keyboard: just after a scroll, Chromium can hand a click to the frame that was there before.
+    const pay = () => button(page, 'Pay by card').press('Enter');
+    await page.goto(`${job.portalUrl}?tab=invoices`, { waitUntil: 'domcontentloaded' });
+    await pay();
+    await (await frameRequest).fulfill({ contentType: 'text/html', body });
     await expect(page.getByRole('alert')).not.toBeEmpty();
 
     await server.stop();
     server = await startServerProcess({ ...env, PORT: new URL(server.url).port });
     expect(await job.invoice()).toMatchObject({ balance: '500.00', payments: [{ status: 'pending' }] });
-    await button(page, 'Pay by card').click();
+    await pay();
     await expect(page.getByText('You have nothing to pay right now.')).toBeVisible();
     expect(processor.callsFor(companyId)).toHaveLength(1);
   } finally {

@@ -21,7 +21,10 @@ function askFrame(frame: HTMLIFrameElement): Promise<string> {
       if (event.source === frame.contentWindow && event.origin === origin) finish(event.data ?? {});
     }
     addEventListener('message', listen);
-    frame.contentWindow?.postMessage({ type: 'tokenize' }, origin);
+    // A frame that is still loading would miss the message. The page's own load waits for its frames.
+    const ask = () => frame.contentWindow?.postMessage({ type: 'tokenize' }, origin);
+    if (document.readyState === 'complete') ask();
+    else addEventListener('load', ask, { once: true });
   });
 }
 
