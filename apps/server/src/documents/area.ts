@@ -1,4 +1,32 @@
 import { endpoints } from '@crm/contract/areas/documents';
+import { eq } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { confineUpload } from '../media/links';
+import { listPage } from '../sync/list-page';
+import { getRow, removeRows } from '../sync/source';
+import { clientDocumentFile } from './portal-documents';
+import { saveDocument } from './save-document';
+import { documentSource as source } from './source';
+import { documents } from './tables';
 
-export const area = defineArea(endpoints, { handlers: {} });
+export const area = defineArea(endpoints, {
+  sources: [source],
+  handlers: {
+    listDocuments: (ctx, { query }) =>
+      listPage(ctx, source, query, { where: query.jobId ? eq(documents.jobId, query.jobId) : undefined }),
+    getDocument: (ctx, { params }) => getRow(ctx, source, params.id),
+    putDocument: (ctx, { params, body }) => saveDocument(ctx, params.id, body),
+    async deleteDocument(ctx, { params }) {
+      await getRow(ctx, source, params.id);
+      await removeRows(ctx, source, [params.id]);
+      return { ok: true };
+    },
+    getPortalDocument: {
+      async staged(stages, { params, reply }) {
+        const file = await clientDocumentFile(stages, params.id);
+        confineUpload(reply);
+        return file;
+      },
+    },
+  },
+});

@@ -1,4 +1,4 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, companyColumns, companyKey } from '../db/columns';
 import { members } from '../team/tables';
 
@@ -13,6 +13,10 @@ export const media = pgTable(
     width: integer(),
     height: integer(),
     uploadedBy: uuid().notNull(),
+    /** A PDF that this product drew. */
+    priced: boolean().notNull().default(false),
+    /** Set once a job's photo or document, or an expense, takes the file. From then on that record alone decides who sees it. */
+    filedAs: text().$type<'job' | 'receipt'>(),
   },
   (table) => [companyKey(table), belongsTo('media_uploader', table, table.uploadedBy, members)],
 );

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Stages, Upload } from '../area';
 import type { StaffContext } from '../context';
 import { conflict, Refusal } from '../http/refusal';
+import { isOurPdf } from '../pdf/creator';
 import { mediaLinks } from './links';
 import { media } from './tables';
 import { visibleMedia } from './visibility';
 
 async function prepare(bytes: Buffer, acceptsPdf: boolean) {
   if (acceptsPdf && bytes.subarray(0, 5).toString() === '%PDF-') {
-    return { mime: 'application/pdf' as const, files: { full: bytes } };
+    return { mime: 'application/pdf' as const, priced: isOurPdf(bytes), files: { full: bytes } };
   }
   // sharp is loaded at the first upload, which keeps start-up quick.
   const { preparePicture } = await import('./prepare-picture');

@@ -6,12 +6,13 @@ import { visibleRows } from '../sync/source';
 import { loadMedia } from './links';
 import type { MediaRow } from './links';
 
-/** The office sees every file. Others see what they uploaded, and what a record of theirs shows. */
+/** The office sees every file. Others see what a record of theirs shows, and their uploads until those are filed. */
 export async function visibleMedia(ctx: StaffContext, keys: readonly string[]): Promise<MediaRow[]> {
   const rows = [...(await loadMedia(ctx, keys)).values()];
   if (audienceOf(ctx.member.role) === 'office') return rows;
 
-  const unproven = new Set(rows.filter(({ uploadedBy }) => uploadedBy !== ctx.member.id).map(({ id }) => id));
+  const isOwnUpload = ({ uploadedBy, filedAs }: MediaRow) => uploadedBy === ctx.member.id && !filedAs;
+  const unproven = new Set(rows.filter((row) => !isOwnUpload(row)).map(({ id }) => id));
   for (const source of ctx.services.areas.flatMap((area) => area.sources ?? [])) {
     if (!source.mediaKeys || unproven.size === 0) continue;
     const shown = await ctx.tx

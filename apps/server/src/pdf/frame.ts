@@ -4,6 +4,7 @@ import type { Letterhead } from '@crm/domain/estimates/client-document';
 import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import type { FileOutput } from '../area';
+import { PDF_CREATOR } from './creator';
 import { fonts, TEXT_FONT, withFallbackFont } from './fonts';
 import { colours, column, GAP, label, MARGIN, muted, WIDTH } from './parts';
 
@@ -86,7 +87,7 @@ export async function drawPdf(sheet: Sheet): Promise<FileOutput> {
     pageSize: 'LETTER',
     pageMargins: [MARGIN, 54, MARGIN, 54],
     language: 'en',
-    info: { title: `${name}: ${title}`, author: company.name, creator: 'Contractor CRM' },
+    info: { title: `${name}: ${title}`, author: company.name, creator: PDF_CREATOR },
     defaultStyle: { font: TEXT_FONT, fontSize: 9.5, lineHeight: 1.1, color: colours.text },
     images: Object.fromEntries(
       jpegs.map(([key, bytes]) => [key, `data:image/jpeg;base64,${bytes.toString('base64')}`]),

@@ -3,6 +3,7 @@ import { dayIn, formatDay } from '../calendar';
 import type { Day } from '../calendar';
 import { changeOrderName } from '../change-orders/records';
 import type { ChangeOrderStatus, PricedChangeOrder } from '../change-orders/records';
+import type { JobDocument } from '../documents/records';
 import type { PriceDisplay } from '../estimates/content';
 import { lineAmount } from '../estimates/pricing';
 import { invoiceStatusLabel, paymentLabel, statementOf } from '../invoices/labels';
@@ -11,6 +12,7 @@ import type { Invoice, Payment } from '../invoices/records';
 import { hasPendingPayment, isReceived, statusOn } from '../invoices/standing';
 import { negate } from '../money';
 import type { Decimal } from '../money';
+import type { JobPhoto } from '../photos/records';
 import type { JobStatus } from './records';
 
 export interface ClientInvoice extends Pick<
@@ -89,6 +91,16 @@ export interface TimelineEntry {
   text: string;
 }
 
+/** Its addresses are paths on the server, which answer only while the photo is visible. */
+export interface ClientJobPhoto extends Pick<JobPhoto, 'id' | 'phase' | 'takenAt'> {
+  url: string;
+  thumbnailUrl: string;
+}
+
+export interface ClientJobDocument extends Pick<JobDocument, 'id' | 'name' | 'mime' | 'createdAt'> {
+  url: string;
+}
+
 export interface WaysToPay {
   /** `formUrl` is the processor's page that takes the card. */
   card: { mode: 'test' } | { mode: 'live'; formUrl: string } | null;
@@ -106,6 +118,10 @@ export interface JobView {
   owedToClient: Decimal;
   /** Newest first. */
   timeline: TimelineEntry[];
+  /** Only those marked visible, in the order they were taken. */
+  photos: ClientJobPhoto[];
+  /** Only those marked visible, newest first. */
+  documents: ClientJobDocument[];
   changeOrders: ClientChangeOrder[];
   invoices: ClientInvoice[];
   stillToBill: StatementRow[];

@@ -8,12 +8,14 @@ import { reviewLinkFor } from '@crm/domain/ratings/records';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { changeOrders } from '../../change-orders/tables';
 import type { PortalContext } from '../../context';
+import { clientDocuments } from '../../documents/portal-documents';
 import { estimates } from '../../estimates/tables';
 import { loadInvoices } from '../../invoices/rows';
 import { invoices } from '../../invoices/tables';
 import { findJobOfEstimate } from '../../jobs/rows';
 import type { JobRow } from '../../jobs/tables';
 import { cardMode, processorOf } from '../../payments/gateways';
+import { clientPhotos } from '../../photos/portal-photos';
 import { ratings } from '../../ratings/tables';
 import { changeEntries, paymentEntries, statusEntries, timelineOf } from './timeline';
 
@@ -63,6 +65,8 @@ export async function loadJobView(ctx: PortalContext): Promise<JobView | null> {
       ...orders.flatMap(changeEntries),
       ...issued.flatMap(paymentEntries),
     ]),
+    photos: await clientPhotos(ctx, job.id),
+    documents: await clientDocuments(ctx, job.id),
     changeOrders: orders,
     invoices: issued,
     stillToBill: stillToBill(job),
