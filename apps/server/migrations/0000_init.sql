@@ -53,6 +53,21 @@ CREATE TABLE "change_orders" (
 	CONSTRAINT "change_orders_companyId_jobId_number_unique" UNIQUE("company_id","job_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"job_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key" text NOT NULL,
+	"mime" text NOT NULL,
+	"priced" boolean NOT NULL,
+	"client_visible" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "documents_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "estimates" (
 	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -126,6 +141,23 @@ CREATE TABLE "templates" (
 	"content" json NOT NULL,
 	"media_keys" text[] NOT NULL,
 	CONSTRAINT "templates_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"job_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"date" date NOT NULL,
+	"vendor" text,
+	"receipt_key" text,
+	"accounting_id" text,
+	CONSTRAINT "expenses_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "invoices" (
@@ -227,6 +259,8 @@ CREATE TABLE "media" (
 	"width" integer,
 	"height" integer,
 	"uploaded_by" uuid NOT NULL,
+	"priced" boolean DEFAULT false NOT NULL,
+	"filed_as" text,
 	CONSTRAINT "media_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -307,6 +341,21 @@ CREATE TABLE "leads" (
 	"next_follow_up_at" timestamp(3) with time zone,
 	"follow_ups_sent" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "leads_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"job_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"phase" text NOT NULL,
+	"client_visible" boolean DEFAULT false NOT NULL,
+	"taken_at" timestamp(3) with time zone NOT NULL,
+	"by_member_id" uuid NOT NULL,
+	CONSTRAINT "photos_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "portal_links" (
@@ -474,11 +523,14 @@ CREATE TABLE "time_entries" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_author" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_lead" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_client" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_author" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimate_revisions" ADD CONSTRAINT "estimate_revisions_estimate" FOREIGN KEY ("company_id","estimate_id") REFERENCES "public"."estimates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_estimate" FOREIGN KEY ("company_id","estimate_id") REFERENCES "public"."estimates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -490,6 +542,8 @@ ALTER TABLE "media" ADD CONSTRAINT "media_uploader" FOREIGN KEY ("company_id","u
 ALTER TABLE "notices" ADD CONSTRAINT "notices_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leads" ADD CONSTRAINT "leads_client" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leads" ADD CONSTRAINT "leads_owner" FOREIGN KEY ("company_id","owner_member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_member" FOREIGN KEY ("company_id","by_member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -498,12 +552,18 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_editor" FOREIGN KEY ("co
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "change_orders_company_id_rev_id_index" ON "change_orders" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "documents_company_id_rev_id_index" ON "documents" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "documents_company_id_job_id_index" ON "documents" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "documents_company_id_created_at_id_index" ON "documents" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_rev_id_index" ON "estimates" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_created_at_id_index" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_lead_id_index" ON "estimates" USING btree ("company_id","lead_id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_client_id_index" ON "estimates" USING btree ("company_id","client_id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_valid_through_index" ON "estimates" USING btree ("company_id","valid_through") WHERE status in ('sent', 'viewed');--> statement-breakpoint
 CREATE INDEX "templates_company_id_rev_id_index" ON "templates" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_rev_id_index" ON "expenses" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_job_id_index" ON "expenses" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_date_id_index" ON "expenses" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "invoices_company_id_rev_id_index" ON "invoices" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_per_milestone" ON "invoices" USING btree ("company_id","job_id","milestone_id") WHERE status <> 'void';--> statement-breakpoint
 CREATE INDEX "invoices_company_id_job_id_index" ON "invoices" USING btree ("company_id","job_id");--> statement-breakpoint
@@ -525,6 +585,9 @@ CREATE INDEX "clients_company_id_rev_id_index" ON "clients" USING btree ("compan
 CREATE INDEX "clients_company_id_name_id_index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "leads_company_id_rev_id_index" ON "leads" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "leads_company_id_created_at_id_index" ON "leads" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_company_id_rev_id_index" ON "photos" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "photos_company_id_job_id_index" ON "photos" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "photos_company_id_created_at_id_index" ON "photos" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bundles_company_id_rev_id_index" ON "bundles" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "items_company_id_rev_id_index" ON "items" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "items_company_id_name_id_index" ON "items" USING btree ("company_id","name","id");--> statement-breakpoint
