@@ -2,25 +2,15 @@
 import type { RecordOf } from '@crm/contract/table';
 import { addDays } from '@crm/domain/calendar';
 import { MIRRORED_DAYS } from '@crm/domain/jobs/records';
-import { limits } from '@crm/domain/limits';
 import { can } from '@crm/domain/permissions';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/api/client';
+import { everyPage } from '@/api/every-page';
 import { useRecords } from '@/offline/records';
 import { useCompany, useMember, useToday } from '@/session/company';
 
 type Historic = 'jobs' | 'invoices' | 'changeOrders';
 type History = { [Name in Historic]: RecordOf<Name>[] };
-
-async function everyPage<Item>(
-  list: (input: {
-    query: { limit: number; cursor?: string };
-  }) => Promise<{ items: Item[]; cursor: string | null }>,
-  cursor?: string,
-): Promise<Item[]> {
-  const page = await list({ query: { limit: limits.pageSize, cursor } });
-  return page.cursor ? [...page.items, ...(await everyPage(list, page.cursor))] : page.items;
-}
 
 export function useHistory() {
   const { role } = useMember();

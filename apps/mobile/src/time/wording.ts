@@ -1,0 +1,13 @@
+import { dayIn, formatClock, formatIn } from '@crm/domain/calendar';
+import type { Shift } from '@crm/domain/time/records';
+
+export const NO_JOB = 'No job';
+
+export const dayAndClock = (at: string, zone: string): string => formatIn(at, zone, 'ddd, MMM D, h:mm a');
+
+/** "Mon, Jun 9, 8:00 am – 4:30 pm". The end names its day when that is another. */
+export function describeTimes({ clockIn, clockOut }: Shift, zone: string): string {
+  if (!clockOut) return `Since ${dayAndClock(clockIn, zone)}`;
+  const isSameDay = dayIn(clockIn, zone) === dayIn(clockOut, zone);
+  return `${dayAndClock(clockIn, zone)} – ${(isSameDay ? formatClock : dayAndClock)(clockOut, zone)}`;
+}
