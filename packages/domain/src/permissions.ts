@@ -23,6 +23,7 @@ const table = {
   'tasks.edit': row('all', 'all', 'assigned', 'none'),
   'tasks.tick': row('all', 'all', 'assigned', 'assigned'),
   'photos.edit': row('all', 'all', 'assigned', 'assigned'),
+  'photos.change': row('all', 'all', 'assigned', 'own'),
   'photos.visibility': row('all', 'all', 'none', 'assigned'),
   'documents.edit': row('all', 'all', 'assigned', 'none'),
   'documents.visibility': row('all', 'all', 'none', 'none'),

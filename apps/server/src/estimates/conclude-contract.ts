@@ -16,6 +16,7 @@ import { openJob } from '../jobs/open-job';
 import { messageClient } from '../messages/queue';
 import { clients, leads } from '../people/tables';
 import { portalUrlOf } from '../portal/links';
+import { moveVisitsToJob } from '../visits/follow-changes';
 import { partiesOf } from './document';
 import { recipientOf } from './recipient';
 import type { Recipient } from './recipient';
@@ -111,6 +112,7 @@ export async function concludeContract(
     pricing,
     paymentSchedule: content.paymentSchedule,
   });
+  if (before.leadId) await moveVisitsToJob(ctx, before.leadId, jobId);
 
   const detail = [
     `${signingMethodLabels[method]}, ${name}: ${summary}.`,

@@ -13,6 +13,8 @@ export interface Message {
   memberId?: string;
   /** Marks an automatic message to a client: queued once a step, sent in the daytime, with an opt-out. */
   step?: string;
+  /** Holds it back until then. */
+  notBefore?: Date;
 }
 
 export interface Contact {
@@ -31,7 +33,7 @@ export const notificationOf = (row: typeof notifications.$inferSelect): Notifica
  */
 export async function queueMessage(
   ctx: CompanyContext,
-  { about, ...message }: Message & { channel: Channel; to: string },
+  { about, notBefore = ctx.now, ...message }: Message & { channel: Channel; to: string },
 ): Promise<Notification | null> {
   const { messenger, courier } = ctx.services;
   const failsAtOnce = !message.step && !messenger.supports(message.channel);
@@ -43,7 +45,7 @@ export async function queueMessage(
       aboutId: about.id,
       status: failsAtOnce ? 'failed' : 'queued',
       reason: failsAtOnce ? noTransportReason[message.channel] : null,
-      dueAt: ctx.now.toISOString(),
+      dueAt: notBefore.toISOString(),
     })
     .onConflictDoNothing()
     .returning();

@@ -7,6 +7,7 @@ import { onlyRow } from '../db/database';
 import { forbidden, parseInput } from '../http/refusal';
 import { findForPut, getRow } from '../sync/source';
 import { accessChanged, assertMembers } from '../team/members';
+import { cancelVisitsOfLead, resendVisitsOfLead } from '../visits/follow-changes';
 import { clientSource, leadSource } from './sources';
 import { leads } from './tables';
 
@@ -31,5 +32,7 @@ export async function saveLead(ctx: StaffContext, id: string, input: LeadInput):
         .insert(leads)
         .values({ ...values, id })
         .returning();
+  if (before) await resendVisitsOfLead(ctx, id);
+  if (before && isLost) await cancelVisitsOfLead(ctx, id);
   return onlyRow(saved);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { invalid } from '../http/refusal';
 import { members } from './tables';
@@ -20,6 +20,21 @@ export async function assertMembers(
   if (ids.length === 0) return;
   const found = await ctx.tx.$count(members, inArray(members.id, ids));
   if (found !== new Set(ids).size) throw invalid('Choose someone on your team', field);
+}
+
+/** For work that is being handed out. */
+export async function assertActiveMembers(
+  ctx: CompanyContext,
+  ids: readonly string[],
+  field: string,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await assertMembers(ctx, ids, field);
+  const [former] = await ctx.tx
+    .select({ name: members.name })
+    .from(members)
+    .where(and(inArray(members.id, ids), not(members.active)));
+  if (former) throw invalid(`${former.name} has been deactivated`, field);
 }
 
 export async function ownerIds(ctx: CompanyContext): Promise<string[]> {
