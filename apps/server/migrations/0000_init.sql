@@ -450,6 +450,19 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "tasks" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"job_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"done" boolean NOT NULL,
+	"assignee_id" uuid,
+	CONSTRAINT "tasks_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -520,6 +533,21 @@ CREATE TABLE "time_entries" (
 	CONSTRAINT "time_entries_in_order" CHECK (clock_out >= clock_in)
 );
 --> statement-breakpoint
+CREATE TABLE "visits" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"job_id" uuid,
+	"lead_id" uuid,
+	"kind" text NOT NULL,
+	"start" timestamp(3) with time zone NOT NULL,
+	"end" timestamp(3) with time zone NOT NULL,
+	"member_ids" uuid[] NOT NULL,
+	CONSTRAINT "visits_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_author" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -545,11 +573,15 @@ ALTER TABLE "leads" ADD CONSTRAINT "leads_owner" FOREIGN KEY ("company_id","owne
 ALTER TABLE "photos" ADD CONSTRAINT "photos_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_member" FOREIGN KEY ("company_id","by_member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee" FOREIGN KEY ("company_id","assignee_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_editor" FOREIGN KEY ("company_id","edited_by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_lead" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "change_orders_company_id_rev_id_index" ON "change_orders" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "documents_company_id_rev_id_index" ON "documents" USING btree ("company_id","rev","id");--> statement-breakpoint
@@ -592,10 +624,17 @@ CREATE INDEX "bundles_company_id_rev_id_index" ON "bundles" USING btree ("compan
 CREATE INDEX "items_company_id_rev_id_index" ON "items" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "items_company_id_name_id_index" ON "items" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "tombstones_company_id_rev_id_index" ON "tombstones" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "tasks_company_id_rev_id_index" ON "tasks" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "tasks_company_id_created_at_id_index" ON "tasks" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_company_id_job_id_index" ON "tasks" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "members_company_id_rev_id_index" ON "members" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "time_entries_company_id_rev_id_index" ON "time_entries" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("company_id","member_id") WHERE (clock_out is null and not removed);--> statement-breakpoint
 CREATE INDEX "time_entries_unsettled" ON "time_entries" USING btree ("company_id") WHERE ((clock_out is null or flagged) and not removed);--> statement-breakpoint
 CREATE INDEX "time_entries_company_id_clock_in_id_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_company_id_member_id_clock_out_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
-CREATE INDEX "time_entries_company_id_job_id_index" ON "time_entries" USING btree ("company_id","job_id");
+CREATE INDEX "time_entries_company_id_job_id_index" ON "time_entries" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "visits_company_id_rev_id_index" ON "visits" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "visits_company_id_start_id_index" ON "visits" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "visits_company_id_job_id_index" ON "visits" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "visits_company_id_lead_id_index" ON "visits" USING btree ("company_id","lead_id");
