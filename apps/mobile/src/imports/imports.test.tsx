@@ -1,15 +1,15 @@
 import { newId } from '@crm/testkit/builders';
 import { newCompany, openApp, setConnected, synced } from '@testing/app';
+import { press } from '@testing/controls';
 import { disk } from '@testing/fake-file-system';
 import { takePhoto } from '@testing/photos';
 import { getDocumentAsync } from 'expo-document-picker';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { getRecords } from '@/offline/records';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const willPick = (asset) => getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [asset] });
 
 test('a file on the phone is imported, and the export goes to the share sheet', async () => {

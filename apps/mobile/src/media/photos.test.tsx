@@ -1,14 +1,12 @@
 import { addPhoto } from '@crm/testkit/builders';
 import { addItem } from '@crm/testkit/pricebook';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
+import { press } from '@testing/controls';
 import { disk } from '@testing/fake-file-system';
 import { network } from '@testing/network';
 import * as ImagePicker from 'expo-image-picker';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-
-// A handler that opens a dialog resolves only once it is answered, so its result is not awaited.
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openItem() {
   const owner = await newCompany();

@@ -1,11 +1,9 @@
 import { addItem } from '@crm/testkit/pricebook';
 import { newCompany, openApp, setConnected, synced } from '@testing/app';
+import { fill, press } from '@testing/controls';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 const find = (role, name) => screen.findByRole(role, { name });
-// A press returns its handler's promise, which may be waiting for a dialog's answer.
-const press = async (name, role = 'button') => void fireEvent.press(await find(role, name));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const itemsOn = async ({ api }) => (await api.listItems()).items;
 
 test('an item with a camera photo is added offline, shows in the grid, and reaches the server', async () => {
@@ -16,9 +14,9 @@ test('an item with a camera photo is added offline, shows in the grid, and reach
   await press('Save');
   expect(await screen.findByText('Enter a price')).toBeOnTheScreen();
 
-  await type('Name', 'Drywall patch');
-  await type('Cost', '27');
-  await type('Margin', '40');
+  await fill('Name', 'Drywall patch');
+  await fill('Cost', '27');
+  await fill('Margin', '40');
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('45.00');
   await press('Add photos');
   await press('Take a photo');
@@ -38,7 +36,7 @@ test('search forgives a typo, and the switch hides costs', async () => {
   await addItem(owner.api, 'Copper pipe', '18.50', { cost: '7.40' });
   await addItem(owner.api, 'Leak sensor', '249');
   await openApp('/pricebook', owner);
-  await type('Search the pricebook', 'pipe coper');
+  await fill('Search the pricebook', 'pipe coper');
   await waitFor(() => expect(screen.queryByText('Leak sensor')).toBeNull());
   expect(screen.getByText('Cost $7.40 · 60%')).toBeOnTheScreen();
 
@@ -56,13 +54,13 @@ test('held tiles become a level set, whose prices change in bulk and back', asyn
   await press('Tank, $1,000.00', 'checkbox');
   await press('More for the selection');
   await press('Make a level set');
-  await type('Name', 'Water heater');
+  await fill('Name', 'Water heater');
   await press('Save');
   expect(await find('button', 'Water heater, 2 levels, $1,000 – $3,000')).toBeOnTheScreen();
 
   await press('Pricebook tools');
   await press(/^Change prices/);
-  await type('Raise by', '10');
+  await fill('Raise by', '10');
   await press('Change 2 prices');
   expect(await screen.findByText('$1,100 – $3,300')).toBeOnTheScreen();
   await synced();

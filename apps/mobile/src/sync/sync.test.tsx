@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addEstimate } from '@crm/testkit/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
+import { press } from '@testing/controls';
 import { saveEstimate, saveLead, sendEstimate } from '@testing/devices';
 import { disk } from '@testing/fake-file-system';
 import { network } from '@testing/network';
 import { takePhoto } from '@testing/photos';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { queueFile } from '@/media/uploads';
 import { getRecords } from '@/offline/records';
 import { syncNow } from '@/offline/sync';
@@ -18,7 +19,6 @@ const device = () => currentWorkspace().device;
 const addLead = (name, phone = '555 010 0199') =>
   act(() => saveLead(device(), randomUUID(), { name, phone }));
 const leadsOn = async ({ api }) => (await api.listLeads()).items.map(({ name }) => name).sort();
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function companyWithDraft() {
   const owner = await newCompany();

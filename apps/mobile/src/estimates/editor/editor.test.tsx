@@ -1,9 +1,9 @@
 import { addEstimate, aLine, anOption } from '@crm/testkit/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
+import { press } from '@testing/controls';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const type = (label, text) => {
   for (let length = 1; length <= text.length; length++) {
     fireEvent.changeText(screen.getByLabelText(label), text.slice(0, length));

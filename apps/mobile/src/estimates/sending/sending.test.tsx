@@ -1,13 +1,11 @@
 import { addEstimate, addLead, addPhoto, aLine, anOption, newId } from '@crm/testkit/builders';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
+import { fill, press, see } from '@testing/controls';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
-const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const layOut = (element, width, height) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
 
@@ -59,7 +57,7 @@ test('a send queued offline outlives a restart, and its link opens the phone’s
   await screen.findAllByText('Will send when online');
 
   await restartApp(`/estimates/${id}`);
-  await sees('Will send when online');
+  await see('Will send when online');
   await setConnected(true);
   await press('Activity: Sent');
   const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
@@ -68,7 +66,7 @@ test('a send queued offline outlives a restart, and its link opens the phone’s
   expect(revision).toBe(1);
   expect(openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^sms:3125550142\?&body=/));
   expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining(encodeURIComponent(portalUrl)));
-  await sees('The first version');
+  await see('The first version');
 });
 
 test('Preview opens the server’s PDF in the in-app browser', async () => {
@@ -99,20 +97,20 @@ test('a drag on a photo becomes an arrow in fractions of it', async () => {
 test('the presentation comes back after a restart, and takes a drawn signature', async () => {
   const { owner, id, onServer } = await companyWithOffer();
   await openApp(`/estimates/${id}/compare`, owner);
-  await sees('Margin (staff only)');
+  await see('Margin (staff only)');
   await press('Present');
-  await sees('Choose your option');
+  await see('Choose your option');
 
   await restartApp('/');
   await press(/Better/, 'radio');
   await press(/Leak sensor/, 'checkbox');
   expect(screen.queryByText(/margin/i)).toBeNull();
   await press('Review and sign');
-  await type('Your full name', 'Dana Whitfield');
+  await fill('Your full name', 'Dana Whitfield');
   drag(screen.getByLabelText('Signature pad'), [20, 100], [300, 40]);
   await press(/^I accept/, 'checkbox');
   await press('Sign for $2,249.00');
-  await sees('Thank you, Dana Whitfield');
+  await see('Thank you, Dana Whitfield');
   expect(await onServer()).toMatchObject({ total: '2249.00', signature: { method: 'in_person' } });
 
   await press('Finish');
@@ -124,9 +122,9 @@ test('the list starts an estimate with the defaults from Settings', async () => 
   const owner = await newCompany();
   await addLead(owner.api);
   await openApp('/settings/estimates', owner);
-  await type('Terms', 'One year on labor.');
+  await fill('Terms', 'One year on labor.');
   await press('Save');
-  await sees('Estimate defaults saved');
+  await see('Estimate defaults saved');
 
   await restartApp('/estimates');
   await press('Create your first estimate');
@@ -142,9 +140,9 @@ test('the company profile saves offline, and only what was changed', async () =>
   await openApp('/settings/company', owner);
   await setConnected(false);
   await owner.api.updateCompany({ body: { taxNumber: '12-3456789' } });
-  await type('Licence number', 'PL-20417');
+  await fill('Licence number', 'PL-20417');
   await press('Save');
-  await sees('Company profile saved');
+  await see('Company profile saved');
   await setConnected(true);
   await synced();
   expect(await owner.api.getCompany()).toMatchObject({ licenceNumber: 'PL-20417', taxNumber: '12-3456789' });
