@@ -29,6 +29,7 @@ const environment = z.object({
   TRUST_PROXY: flag,
   PAYMENT_GATEWAY: z.string().optional(),
   MESSENGER: z.string().optional(),
+  ACCOUNTING_SYNC: z.string().optional(),
 });
 
 export const settingNames = environment.keyof().options;
@@ -53,6 +54,7 @@ export function readConfig(env: Record<string, string | undefined>) {
     trustProxy: data.TRUST_PROXY,
     paymentGatewayModule: data.PAYMENT_GATEWAY,
     messengerModule: data.MESSENGER,
+    accountingModule: data.ACCOUNTING_SYNC,
   };
 }
 

@@ -5,14 +5,12 @@ import { importLimits, roleLabels } from '@crm/domain/imports/records';
 import type { ImportChoices, ImportPreview, ImportResult, PreviewRow } from '@crm/domain/imports/records';
 import type { Stages, Upload } from '../area';
 import type { StaffContext } from '../context';
+import { inBatches, UPKEEP_ROWS } from '../db/bulk';
 import { runInWorker } from '../runtime/worker';
 import { unreadable } from '../spreadsheets/unreadable';
-import { inBatches, itemsChangedSince, readItems, writePlan } from './item-rows';
+import { itemsChangedSince, readItems, writePlan } from './item-rows';
 import type { Read } from './item-rows';
 import type { PriceList, PriceListFile } from './read-price-list';
-
-/** Past this many written rows, the database's statistics no longer describe the table. */
-const UPKEEP_ROWS = 1000;
 
 const readInWorker = ({ bytes }: Upload, choices: ImportChoices) =>
   runInWorker<PriceList>('imports/read-price-list', { bytes, choices } satisfies PriceListFile);

@@ -1,23 +1,14 @@
-// Reads and writes the pricebook in batches. The embedded database runs on the server's own thread, so
-// other requests get their turn only between statements.
+// Reads and writes the pricebook in batches.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ImportPlan, KnownItem, PlannedItem } from '@crm/domain/imports/plan';
 import { importedFields } from '@crm/domain/imports/rows';
 import { getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Stages } from '../area';
 import type { StaffContext } from '../context';
+import { BATCH_SIZE, insertMany, updateMany } from '../db/bulk';
 import { items } from '../pricebook/tables';
 
-const BATCH_SIZE = 1000;
-
 export type Read = Stages<StaffContext>['read'];
-
-export async function* inBatches<Row>(rows: readonly Row[]): AsyncGenerator<Row[]> {
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    yield rows.slice(start, start + BATCH_SIZE);
-    await letOthersRun();
-  }
-}
 
 const fields = ['id', ...importedFields] as const;
 type Field = (typeof fields)[number];
@@ -47,32 +38,11 @@ export async function itemsChangedSince({ tx }: StaffContext, revision: number):
   return changed.length > 0;
 }
 
-const nameOf = (field: Field) =>
-  sql.identifier(field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));
-const listOf = (each: (field: Field) => ReturnType<typeof sql>, list: readonly Field[] = fields) =>
-  sql.join(list.map(each), sql`, `);
-
-/** One JSON parameter for a whole batch is many times quicker than a parameter for each cell. */
-function recordsOf(batch: readonly PlannedItem[]) {
-  const json = JSON.stringify(batch.map(({ id, values }) => ({ ...values, id })));
-  const shape = listOf((field) => sql`${sql.identifier(field)} ${sql.raw(columns[field].getSQLType())}`);
-  return sql`json_to_recordset(${json}::text::json) as given(${shape})`;
-}
+const rowsOf = (planned: readonly PlannedItem[]) => planned.map(({ id, values }) => ({ ...values, id }));
 
 export async function writePlan({ tx }: StaffContext, { created, updated }: ImportPlan): Promise<void> {
-  for await (const batch of inBatches(created)) {
-    await tx.execute(
-      sql`insert into ${items} (${listOf((field) => sql`${nameOf(field)}`)}) select * from ${recordsOf(batch)}`,
-    );
-  }
-  const given = Object.fromEntries(
-    importedFields.map((field) => [field, sql`given.${sql.identifier(field)}`]),
-  );
-  for await (const batch of inBatches(updated)) {
-    await tx
-      .update(items)
-      .set({ ...given, samplePrice: sql`${items.samplePrice} and ${items.price} = given.price` })
-      .from(recordsOf(batch))
-      .where(sql`${items.id} = given.id`);
-  }
+  await insertMany(tx, items, fields, rowsOf(created));
+  await updateMany(tx, items, importedFields, rowsOf(updated), {
+    samplePrice: sql`${items.samplePrice} and ${items.price} = given.price`,
+  });
 }

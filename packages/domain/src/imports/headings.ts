@@ -43,16 +43,16 @@ const headingsByRole: [ColumnRole, string][] = [
 ];
 
 /** "*Item Code" and "item_code" are one heading, and so are "Price" and "Price (USD)". */
-const keyOf = (heading: string): string =>
+export const headingKey = (heading: string): string =>
   fold(heading.slice(0, 100))
     .replace(/\(.*?\)|\b(usd|cad)\b/g, '')
     .replace('#', 'no')
     .replace(/[^a-z0-9]/g, '');
 
-const keysByRole = headingsByRole.map(([role, list]) => ({ role, keys: list.split(', ').map(keyOf) }));
+const keysByRole = headingsByRole.map(([role, list]) => ({ role, keys: list.split(', ').map(headingKey) }));
 const knownKeys = new Set(keysByRole.flatMap(({ keys }) => keys));
 
-export const isKnownHeading = (heading: string): boolean => knownKeys.has(keyOf(heading));
+export const isKnownHeading = (heading: string): boolean => knownKeys.has(headingKey(heading));
 
 /** For headings that are not listed, such as "2027 price". */
 const looseKeys: [ColumnRole, RegExp][] = [
@@ -61,7 +61,7 @@ const looseKeys: [ColumnRole, RegExp][] = [
 ];
 
 export function matchHeadings(headings: readonly string[]): ColumnMatch {
-  const free = new Map(headings.map((heading, column) => [column, keyOf(heading)]));
+  const free = new Map(headings.map((heading, column) => [column, headingKey(heading)]));
   const match: ColumnMatch = {};
   const claim = (role: ColumnRole, fits: (key: string) => boolean) => {
     const [column] = [...free].find(([, key]) => fits(key)) ?? [];

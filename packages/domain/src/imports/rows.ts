@@ -11,7 +11,7 @@ import type { Layout, SheetLayout } from './layout';
 import { splitPrefix } from './name-prefix';
 import { roleLabels } from './records';
 import type { ColumnRole, ImportProblem } from './records';
-import { isBlank, quoted, textOf } from './table';
+import { isBlank, overflowOf, quoted, textOf } from './table';
 import type { TableRow } from './table';
 
 export const importedFields = [
@@ -89,15 +89,9 @@ function cellReader(
   };
 }
 
-function shapeFault({ cells }: TableRow, { table, columns }: SheetLayout): string | null {
-  const extra = cells.slice(table.headings.length).find((cell) => !isBlank(cell));
-  if (extra !== undefined) {
-    const advice = table.separator === null ? '' : ` Put quotes around text that holds “${table.separator}”.`;
-    return `${quoted(extra)} stands past the last heading.${advice}`;
-  }
-  return cells.length <= (columns.price ?? columns.priceOrCost ?? -1)
-    ? 'The row ends before its price.'
-    : null;
+function shapeFault(row: TableRow, { table, columns }: SheetLayout): string | null {
+  const endsEarly = row.cells.length <= (columns.price ?? columns.priceOrCost ?? -1);
+  return overflowOf(row, table) ?? (endsEarly ? 'The row ends before its price.' : null);
 }
 
 function readValues(row: TableRow, sheet: SheetLayout, settings: Settings, report: Report) {

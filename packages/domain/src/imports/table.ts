@@ -39,3 +39,11 @@ export function quoted(cell: Cell | undefined): string {
   const text = textOf(cell).replace(/\s+/g, ' ');
   return `“${text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text}”`;
 }
+
+/** Values past the last heading mean that the row's cells have slipped, so none can be trusted. */
+export function overflowOf({ cells }: TableRow, { headings, separator }: Table): string | null {
+  const extra = cells.slice(headings.length).find((cell) => !isBlank(cell));
+  if (extra === undefined) return null;
+  const advice = separator === null ? '' : ` Put quotes around text that holds “${separator}”.`;
+  return `${quoted(extra)} stands past the last heading.${advice}`;
+}

@@ -1,0 +1,4 @@
+import { serveInWorker } from '../runtime/worker';
+import { readAccountingFile } from './read-file';
+
+await serveInWorker(readAccountingFile);
