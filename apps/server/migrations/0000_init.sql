@@ -1,3 +1,33 @@
+CREATE TABLE "accounting_links" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"rev" bigint DEFAULT current_setting('app.rev')::bigint NOT NULL,
+	"entity" text NOT NULL,
+	"local_id" uuid NOT NULL,
+	"accounting_id" text,
+	"agreed" jsonb NOT NULL,
+	"held" jsonb NOT NULL,
+	CONSTRAINT "accounting_links_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_logs" (
+	"company_id" uuid DEFAULT current_setting('app.company')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()) NOT NULL,
+	"position" bigint NOT NULL,
+	"entity" text NOT NULL,
+	"direction" text NOT NULL,
+	"local_id" uuid,
+	"subject" text,
+	"row" integer,
+	"result" text NOT NULL,
+	"message" text NOT NULL,
+	CONSTRAINT "sync_logs_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "server_secrets" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"signing_key" text NOT NULL,
@@ -582,6 +612,9 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_editor" FOREIGN KEY ("co
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_job" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_lead" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "accounting_links_company_id_entity_local_id_index" ON "accounting_links" USING btree ("company_id","entity","local_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "accounting_links_company_id_entity_accounting_id_index" ON "accounting_links" USING btree ("company_id","entity","accounting_id") WHERE accounting_id is not null;--> statement-breakpoint
+CREATE INDEX "sync_logs_company_id_position_id_index" ON "sync_logs" USING btree ("company_id","position","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "change_orders_company_id_rev_id_index" ON "change_orders" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "documents_company_id_rev_id_index" ON "documents" USING btree ("company_id","rev","id");--> statement-breakpoint
