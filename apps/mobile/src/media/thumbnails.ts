@@ -1,7 +1,9 @@
-// Keeps the thumbnails that estimating needs on the device, and lets go of files that have been uploaded.
+// Keeps the thumbnails that estimating and open jobs need on the device, and lets go of files that have been uploaded.
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import { isOpen } from '@crm/domain/estimates/records';
+import { isActive } from '@crm/domain/jobs/records';
 import { isOnline, useOnline } from '@/api/connection';
+import { newestFirst } from '@/components/newest-first';
 import { Repeater } from '@/offline/engine/repeater';
 import { getRecords } from '@/offline/records';
 import { useWorkspace } from '@/offline/workspace';
@@ -14,6 +16,7 @@ const AT_ONCE = 4;
 const KEYS_PER_ROUND = 100;
 /** Thumbnails that nothing in use names any more are dropped once there are this many. */
 const SPARE_THUMBNAILS = 500;
+const JOB_THUMBNAILS = 1000;
 
 const photosOf = ({ photoKeys, options }: EstimateContent) => [
   ...photoKeys,
@@ -21,6 +24,12 @@ const photosOf = ({ photoKeys, options }: EstimateContent) => [
     [option, ...option.lines, ...option.addOns].flatMap((part) => part.photoKeys ?? []),
   ),
 ];
+
+function latestJobPhotos(): string[] {
+  const openJobIds = new Set(getRecords('jobs').flatMap(({ id, status }) => (isActive(status) ? id : [])));
+  const photos = newestFirst(getRecords('photos').filter(({ jobId }) => openJobIds.has(jobId)));
+  return photos.slice(0, JOB_THUMBNAILS).map(({ key }) => key);
+}
 
 function wantedKeys(): Set<string> {
   const estimates = getRecords('estimates').filter(({ status }) => status === 'draft' || isOpen(status));
@@ -30,6 +39,7 @@ function wantedKeys(): Set<string> {
     ...estimates.flatMap(photosOf),
     ...items.flatMap(({ photoKeys }) => photoKeys),
     ...getRecords('templates').flatMap(({ content }) => photosOf(content)),
+    ...latestJobPhotos(),
   ]);
 }
 
@@ -52,7 +62,8 @@ async function refill(workspace: Workspace): Promise<void> {
       for (let next = round.shift(); next && isCurrent(); next = round.shift()) {
         const { key, links } = next;
         if (!links) continue;
-        await files.put('cached', key, { uri: links.thumbnail });
+        // A PDF has no thumbnail, and is not kept.
+        if (links.thumbnail !== links.full) await files.put('cached', key, { uri: links.thumbnail });
         if (!isCurrent()) await files.remove('cached', key);
         if (!queued.has(key)) continue;
         await files.remove('queued', key);

@@ -216,9 +216,14 @@ function withoutFiles(operation: Operation, keys: readonly string[]): Operation 
 
 function discardFile(outbox: Outbox, key: string): Outbox {
   if (!outbox.uploads.some((upload) => upload.key === key)) return outbox;
+  // A job's photo or document is nothing without its file.
+  const holders = outbox.operations.filter(
+    ({ input }) => (input.body as { key?: unknown } | undefined)?.key === key,
+  );
+  const rest = holders.reduce((left, { id }) => reduce(left, { type: 'discarded', id }), outbox);
   return {
     ...outbox,
-    operations: outbox.operations.map((o) => (o.needs.includes(key) ? withoutFiles(o, [key]) : o)),
+    operations: rest.operations.map((o) => (o.needs.includes(key) ? withoutFiles(o, [key]) : o)),
     uploads: outbox.uploads.filter((upload) => upload.key !== key),
     discardedKeys: [...outbox.discardedKeys, key].slice(-REMEMBERED_DISCARDS),
   };

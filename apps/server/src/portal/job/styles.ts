@@ -4,7 +4,12 @@ export const jobStyles = `
 .job .pdf { padding: 11px 0 11px 16px; margin: -11px 0; color: var(--brand-text); font-weight: 700; }
 .pay { padding-top: 12px; border-top: 1px solid var(--border); }
 .prompt { align-items: center; flex-wrap: wrap; }
-.timeline, .change-lines { list-style: none; margin: 0; padding: 0; }
+.tabs:has(a:nth-child(6)) { max-width: 40rem; }
+@media (max-width: 34rem) { .tabs:has(a:nth-child(6)) a { flex-basis: 30%; } }
+.documents a { display: grid; padding: 10px 0; border-top: 1px solid var(--border); color: var(--brand-text); text-decoration: none; overflow-wrap: anywhere; }
+.documents a:active { opacity: .75; }
+.documents li:last-child a { padding-bottom: 2px; }
+.timeline, .change-lines, .documents { list-style: none; margin: 0; padding: 0; }
 .timeline li { position: relative; display: grid; margin-left: 5px; padding: 0 0 16px 20px; border-left: 2px solid var(--border); }
 .timeline li:last-child { padding-bottom: 0; border-color: transparent; }
 .timeline li::before { content: ''; position: absolute; top: 0; left: -7px; width: 12px; height: 12px; border-radius: 50%; background: var(--brand); }

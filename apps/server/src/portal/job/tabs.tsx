@@ -3,12 +3,25 @@ import { isUnpaid } from '@crm/domain/invoices/records';
 import type { JobView } from '@crm/domain/jobs/client-view';
 import type { PortalTab } from '../page/Frame';
 import { awaitingAnswer, ChangesTab } from './ChangesTab';
+import { DocumentsTab } from './DocumentsTab';
 import { InvoicesTab } from './InvoicesTab';
+import { PhotosTab } from './PhotosTab';
 import { ProgressTab } from './ProgressTab';
 
 export function jobTabs(job: JobView, company: Letterhead, token: string): PortalTab[] {
-  return [
+  const { photos, documents } = job;
+  const tabs = [
     { id: 'progress', label: 'Progress', content: <ProgressTab job={job} company={company} /> },
+    photos.length > 0 && {
+      id: 'photos',
+      label: 'Photos',
+      content: <PhotosTab photos={photos} timezone={company.timezone} />,
+    },
+    documents.length > 0 && {
+      id: 'documents',
+      label: 'Documents',
+      content: <DocumentsTab documents={documents} timezone={company.timezone} />,
+    },
     {
       id: 'changes',
       label: 'Changes',
@@ -22,4 +35,5 @@ export function jobTabs(job: JobView, company: Letterhead, token: string): Porta
       content: <InvoicesTab job={job} company={company} token={token} />,
     },
   ];
+  return tabs.filter((tab) => tab !== false);
 }
