@@ -29,7 +29,7 @@ interface ExpenseSheetProps {
 /** Open jobs first, since most spending is on those. */
 function useJobChoices() {
   const clientNames = useClientNames();
-  return useJobs()
+  return [...useJobs()]
     .sort((a, b) => Number(isActive(b.status)) - Number(isActive(a.status)))
     .map(({ id, title, clientId, status }) => ({
       value: id,

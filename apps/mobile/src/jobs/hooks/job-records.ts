@@ -10,6 +10,7 @@ import { everyPage } from '@/api/every-page';
 import { queryClient } from '@/api/query-client';
 import { discardUpload } from '@/media/uploads';
 import { enqueue } from '@/offline/outbox';
+import type { Effect } from '@/offline/outbox';
 import { getRecord, useRecords } from '@/offline/records';
 import { dropRefusedChanges } from '@/offline/removal';
 import { useToday } from '@/session/company';
@@ -62,7 +63,7 @@ export async function deleteJobRecord(
   const isOlder = !getRecord(kind, id);
   if (mediaKey) await discardUpload(mediaKey);
   if ((await dropRefusedChanges(kind, id)) || isOlder) {
-    const effects = [{ collection: kind, id, remove: true as const }];
+    const effects = [{ collection: kind, id, remove: true } as Effect];
     await enqueue(calls[kind].remove, { params: { id } }, { label, effects });
   }
   queryClient.setQueryData<OnJob[]>(olderKey(kind, jobId), (older) =>

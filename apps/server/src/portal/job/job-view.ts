@@ -17,6 +17,7 @@ import type { JobRow } from '../../jobs/tables';
 import { cardMode, processorOf } from '../../payments/gateways';
 import { clientPhotos } from '../../photos/portal-photos';
 import { ratings } from '../../ratings/tables';
+import { visitEntries } from '../../visits/portal-entries';
 import { changeEntries, paymentEntries, statusEntries, timelineOf } from './timeline';
 
 function waysToPay(ctx: PortalContext): WaysToPay {
@@ -62,6 +63,7 @@ export async function loadJobView(ctx: PortalContext): Promise<JobView | null> {
     ...{ title, address, status, daysAdded, contractValue, owedToClient },
     timeline: timelineOf([
       ...statusEntries(job),
+      ...(await visitEntries(ctx, job.id)),
       ...orders.flatMap(changeEntries),
       ...issued.flatMap(paymentEntries),
     ]),
