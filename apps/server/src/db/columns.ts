@@ -4,10 +4,18 @@ import { sql } from 'drizzle-orm';
 import { bigint, customType, foreignKey, index, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
+const IN_UTC = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\+00$/;
+
+/** A list has hundreds of these, and parsing a Date costs ten times as much as rearranging the text. */
+function toIso(value: string): string {
+  const [, day, time, fraction = ''] = IN_UTC.exec(value) ?? [];
+  return day ? `${day}T${time}.${fraction.padEnd(3, '0')}Z` : new Date(value).toISOString();
+}
+
 /** A timestamp that is ISO text in TypeScript, as it is in the API. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: toIso,
 });
 
 const now = sql`coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now())`;

@@ -43,7 +43,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   await app.register(compress, {
     encodings: ['gzip'],
-    threshold: 4096,
+    // A smaller answer fits the first packets of a connection, so compressing it saves no round trip.
+    threshold: 14_000,
+    syncThreshold: 128_000,
     globalDecompression: false,
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });

@@ -13,6 +13,7 @@ import { asClient, asMember, demand } from '../context';
 import type { Mode, PortalContext, StaffContext } from '../context';
 import { assertMediaVisible } from '../media/visibility';
 import { mediaKeyFinder } from '../media/keys-in';
+import { compiled } from '../runtime/compiled';
 import type { Services } from '../services';
 import { stagesOf } from '../stages';
 import type { Open } from '../stages';
@@ -38,9 +39,9 @@ function paramsSchema(endpoint: Endpoint) {
 function inputParser(endpoint: Endpoint) {
   const params = paramsSchema(endpoint);
   return (request: FastifyRequest, reply: FastifyReply) => ({
-    params: parseInput(params, request.params),
-    query: endpoint.query && parseInput(endpoint.query, request.query),
-    body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
+    params: parseInput(compiled(params), request.params),
+    query: endpoint.query && parseInput(compiled(endpoint.query), request.query),
+    body: endpoint.body && parseInput(compiled(endpoint.body), request.body ?? {}),
     request,
     reply,
   });
@@ -121,7 +122,7 @@ export function registerEndpoints(app: FastifyInstance, services: Services): voi
           const { output, audience = 'field' } = await dispatch(request, reply);
           reply.header('cache-control', 'no-store');
           if (endpoint.output === 'file') return sendFile(reply, output as FileOutput);
-          return reply.send(shapeFor(endpoint.output, audience).parse(output));
+          return reply.send(compiled(shapeFor(endpoint.output, audience)).parse(output));
         },
       });
     }

@@ -1,8 +1,10 @@
 import type { PageQuery } from '@crm/contract/endpoint';
-import { and, asc, desc, getTableColumns, getTableName, gt, sql } from 'drizzle-orm';
+import { and, getTableName, gt, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { StaffContext } from '../context';
+import { selectRows } from '../db/select-rows';
+import type { Columns } from '../db/select-rows';
 import { invalid } from '../http/refusal';
 import { visibleRows } from './source';
 import type { Source, SyncedTable } from './source';
@@ -18,42 +20,42 @@ interface Listing {
 }
 
 interface Position {
-  key: string;
+  key: string | number;
   id: string;
   revision: number;
 }
 
-/** One page of a table's rows, by key rather than offset. `columns` leaves out what the list does not show. */
+/** One page of a table's rows, by key rather than offset. `columns` must include the id and the order's. */
 export async function pageOfRows<Row>(
   ctx: StaffContext,
   table: ListedTable,
   { limit = DEFAULT_LIMIT, cursor, since }: PageQuery,
   { where, order = { by: table.createdAt, descending: true } }: Listing,
-  columns: Record<string, AnyPgColumn> = getTableColumns(table),
+  columns?: Columns,
 ) {
   const purpose = `list ${getTableName(table)} ${order.by.name}`;
   const after = cursor ? ctx.services.sealer.open<Position>(purpose, cursor) : undefined;
   if (after === null) throw invalid('That cursor is not from this list', 'cursor');
-  const direction = order.descending ? desc : asc;
+  const direction = sql.raw(order.descending ? 'desc' : 'asc');
   const beyond = sql.raw(order.descending ? '<' : '>');
 
-  const rows = await ctx.tx
-    .select({ ...columns, id: table.id, sortKey: sql<string>`${order.by}::text`.as('sort_key') })
-    .from(table)
-    .where(
-      and(
-        where,
-        since !== undefined && table.rev ? gt(table.rev, since) : undefined,
-        after && sql`(${order.by}, ${table.id}) ${beyond} (${after.key}, ${after.id})`,
-      ),
-    )
-    .orderBy(direction(order.by), direction(table.id))
-    .limit(limit + 1);
+  const rows = await selectRows<Record<string, unknown>>(ctx.tx, table, {
+    columns,
+    where: and(
+      where,
+      since !== undefined && table.rev ? gt(table.rev, since) : undefined,
+      after && sql`(${order.by}, ${table.id}) ${beyond} (${after.key}, ${after.id})`,
+    ),
+    orderBy: sql`${order.by} ${direction}, ${table.id} ${direction}`,
+    limit: limit + 1,
+  });
 
   // Every page repeats the first one's revision, so that a change made meanwhile is after it.
   const revision = after?.revision ?? ctx.revision;
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const next = last ? ctx.services.sealer.seal(purpose, { key: last.sortKey, id: last.id, revision }) : null;
+  const next = last
+    ? ctx.services.sealer.seal(purpose, { key: last[order.by.name], id: last.id, revision })
+    : null;
   return { items: rows.slice(0, limit) as Row[], cursor: next, hasMore: next !== null, revision };
 }
 

@@ -6,7 +6,9 @@ import { collections } from '@crm/contract/table';
 import { audienceOf, can } from '@crm/domain/permissions';
 import { and, gt, lte, sql } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import type { AnySource } from './source';
+import { selectRows } from '../db/select-rows';
+import { compiled } from '../runtime/compiled';
+import type { AnySource, SyncedTable } from './source';
 import { tombstones } from './tables';
 
 const PAGE_SIZE = 2000;
@@ -37,19 +39,16 @@ function readRows(
   limit: number,
 ) {
   const { table } = source;
-  return ctx.tx
-    .select()
-    .from(table)
-    .where(
-      and(
-        after ? sql`(${table.rev}, ${table.id}) > (${after.rev}, ${after.id})` : gt(table.rev, since),
-        lte(table.rev, through),
-        source.visible(ctx),
-        since === 0 ? source.workingSet?.(ctx) : undefined,
-      ),
-    )
-    .orderBy(table.rev, table.id)
-    .limit(limit);
+  return selectRows<SyncedTable['$inferSelect']>(ctx.tx, table, {
+    where: and(
+      after ? sql`(${table.rev}, ${table.id}) > (${after.rev}, ${after.id})` : gt(table.rev, since),
+      lte(table.rev, through),
+      source.visible(ctx),
+      since === 0 ? source.workingSet?.(ctx) : undefined,
+    ),
+    orderBy: sql`${table.rev}, ${table.id}`,
+    limit,
+  });
 }
 
 async function readRound(ctx: StaffContext, since: number, round: Round) {
@@ -71,7 +70,7 @@ async function readRound(ctx: StaffContext, since: number, round: Round) {
     );
     const last = rows.at(-1) as Round['after'];
     if (!last) continue;
-    const shape = shapeFor(collections[collection].record, audienceOf(ctx.member.role));
+    const shape = compiled(shapeFor(collections[collection].record, audienceOf(ctx.member.role)));
     changed[collection] = (await source.present(ctx, rows)).map(
       (record) => shape.parse(record) as { id: string },
     );

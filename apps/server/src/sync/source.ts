@@ -9,6 +9,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { CompanyContext, StaffContext } from '../context';
+import { selectRows } from '../db/select-rows';
 import { notFound } from '../http/refusal';
 import { tombstones } from './tables';
 
@@ -58,12 +59,9 @@ export async function findRow<Table extends SyncedTable>(
   source: Source<Table, unknown>,
   id: string,
 ) {
-  const table: SyncedTable = source.table;
-  const [row] = await ctx.tx
-    .select()
-    .from(table)
-    .where(and(eq(table.id, id), visibleRows(ctx, source)));
-  return row as Table['$inferSelect'] | undefined;
+  const where = and(eq(source.table.id, id), visibleRows(ctx, source));
+  const [row] = await selectRows<Table['$inferSelect']>(ctx.tx, source.table, { where });
+  return row;
 }
 
 /** The row, or 404 when it does not exist or is not the member's to see. */
