@@ -23,14 +23,17 @@ function must<Value>(value: Value | null | undefined, what: string): Value {
   return value;
 }
 
-/** 1,000.00 without tax, half on signing and half on completion, unless the estimate says otherwise. */
-export async function addSignedJob(api: Client, estimate: EstimateInput = {}) {
+/**
+ * 1,000.00 without tax, half on signing and half on completion, unless the estimate says otherwise. `seller`
+ * writes the estimate, and `api` takes every later step.
+ */
+export async function addSignedJob(api: Client, estimate: EstimateInput = {}, seller = api) {
   const paymentSchedule = [
     aMilestone('Deposit', '50', 'on_sign'),
     aMilestone('Final balance', '50', 'on_complete'),
   ];
-  const draft = await addEstimate(api, { paymentSchedule, ...estimate });
-  const { portalUrl, revision } = await api.sendEstimate({ params: draft, body: { channels: [] } });
+  const draft = await addEstimate(seller, { paymentSchedule, ...estimate });
+  const { portalUrl, revision } = await seller.sendEstimate({ params: draft, body: { channels: [] } });
   const { origin, pathname } = new URL(portalUrl);
   const token = pathname.replace('/p/', '');
   const visitor = httpClient(origin);

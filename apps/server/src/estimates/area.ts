@@ -2,6 +2,7 @@ import { endpoints } from '@crm/contract/areas/estimates';
 import { defineArea } from '../area';
 import type { StaffContext } from '../context';
 import { staffLink } from '../http/staff-links';
+import { listPage } from '../sync/list-page';
 import { getRecord, getRow, presentRow, removeRows } from '../sync/source';
 import { acceptEstimate } from './accept-estimate';
 import { currentDocument } from './document';
@@ -15,6 +16,7 @@ import { saveTemplate } from './save-template';
 import { sendEstimate } from './send-estimate';
 import { estimateSource, templateSource } from './sources';
 import { deleteDraft, extendEstimate, revokeLink, withdrawEstimate } from './staff-actions';
+import { templates } from './tables';
 import { SIGNED_COPY } from './wording';
 
 async function linkTo(ctx: StaffContext, route: string, id: string) {
@@ -60,6 +62,9 @@ export const area = defineArea(endpoints, {
     },
     getEstimatePdfUrl: (ctx, { params }) => linkTo(ctx, PDF_ROUTE, params.id),
     getEstimatePreviewUrl: (ctx, { params }) => linkTo(ctx, PREVIEW_ROUTE, params.id),
+    listTemplates: (ctx, { query }) =>
+      listPage(ctx, templateSource, query, { order: { by: templates.name } }),
+    getTemplate: (ctx, { params }) => getRecord(ctx, templateSource, params.id),
     putTemplate: (ctx, { params, body }) => saveTemplate(ctx, params.id, body),
     async deleteTemplate(ctx, { params }) {
       await getRow(ctx, templateSource, params.id);

@@ -123,6 +123,14 @@ export const endpoints = defineEndpoints({
     summary: 'A signed, short-lived link to the client’s page, which does not count as a view',
     output: link,
   },
+  listTemplates: {
+    ...read,
+    path: '/templates',
+    summary: 'List templates by name',
+    query: pageQuery,
+    output: pageOf(template),
+  },
+  getTemplate: { ...read, path: '/templates/:id', summary: 'Read a template', output: template },
   putTemplate: {
     ...queued,
     method: 'PUT',
