@@ -43,7 +43,7 @@ test('a client with an invoice shows a balance and a job, and can only be archiv
   await button(page, 'Archive').click();
   await button(page, 'Back').click();
   await expect(page.getByText('No clients match')).toBeVisible();
-  await radio(page, 'Archived').click();
+  await radio(page, /^Archived/).click();
   await expect(button(page, /Dana Whitfield/)).toBeVisible();
 });
 

@@ -11,3 +11,8 @@ export function matchesQuery(query: string, texts: readonly (string | null | und
   const haystack = fold(texts.join(' '));
   return words.every((word) => haystack.includes(word));
 }
+
+/** A phone number is found with or without its punctuation. */
+export function contactWords(person: { name: string; phone?: string | null; email?: string | null }) {
+  return [person.name, person.phone, person.phone?.replace(/\D/g, ''), person.email];
+}

@@ -1,5 +1,5 @@
 import type { Dashboard } from '@crm/contract/areas/dashboard';
-import { addMonths, startOfMonth } from '@crm/domain/calendar';
+import { revenueMonths } from '@crm/domain/invoices/revenue';
 import { activeStatuses } from '@crm/domain/jobs/records';
 import { sum, toCents, ZERO } from '@crm/domain/money';
 import { count, inArray, sql } from 'drizzle-orm';
@@ -11,16 +11,13 @@ import { estimates } from '../estimates/tables';
 import { openBalances, revenueFrom } from '../invoices/figures';
 import { jobs } from '../jobs/tables';
 
-const MONTHS = 12;
-
 const tally = (amount: Column) => ({
   count: count(),
   total: sql`coalesce(sum(${amount}), 0)`.mapWith(toCents),
 });
 
 export async function readDashboard(ctx: CompanyContext): Promise<Dashboard> {
-  const thisMonth = startOfMonth(ctx.today);
-  const months = Array.from({ length: MONTHS }, (_, index) => addMonths(thisMonth, index + 1 - MONTHS));
+  const months = revenueMonths(ctx.today);
   const totals = await revenueFrom(ctx, months);
   const activeJobs = await ctx.tx
     .select(tally(jobs.contractValue))

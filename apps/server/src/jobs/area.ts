@@ -6,6 +6,7 @@ import { replacePortalLink } from '../portal/links';
 import { listPage } from '../sync/list-page';
 import { getRecord, getRow, presentRow, touchRows } from '../sync/source';
 import { billMilestone } from './bill-milestones';
+import { readProfit } from './read-profit';
 import { jobSource } from './source';
 import { jobs } from './tables';
 import { updateJob } from './update-job';
@@ -22,6 +23,7 @@ export const area = defineArea(endpoints, {
       return listPage(ctx, jobSource, query, { where });
     },
     getJob: (ctx, { params }) => getRecord(ctx, jobSource, params.id),
+    getJobProfit: async (ctx, { params }) => readProfit(ctx, (await getRow(ctx, jobSource, params.id)).id),
     async updateJob(ctx, { params, body }) {
       const job = await getRow(ctx, jobSource, params.id);
       return presentRow(ctx, jobSource, await updateJob(ctx, job, body));

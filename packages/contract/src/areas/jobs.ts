@@ -1,4 +1,5 @@
 import * as f from '@crm/domain/fields';
+import { jobProfit } from '@crm/domain/jobs/profit';
 import { job, jobForField, jobForSales, jobInput, jobStatuses } from '@crm/domain/jobs/records';
 import * as z from 'zod';
 import { defineCollections, defineEndpoints, pageQuery, pagesOf } from '../endpoint';
@@ -20,6 +21,13 @@ export const endpoints = defineEndpoints({
     output: pagesOf(jobShapes),
   },
   getJob: { method: 'GET', path: '/jobs/:id', summary: 'Read a job', access: 'jobs.read', output: jobShapes },
+  getJobProfit: {
+    method: 'GET',
+    path: '/jobs/:id/profit',
+    summary: 'What a job has invoiced before tax, less its expenses and labor',
+    access: 'invoices',
+    output: jobProfit,
+  },
   updateJob: {
     method: 'PATCH',
     path: '/jobs/:id',

@@ -15,6 +15,7 @@ import { confirm } from '@/components/dialog';
 import { FormField } from '@/components/FormField';
 import { goBack } from '@/components/go-back';
 import { IconButton } from '@/components/IconButton';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -85,11 +86,7 @@ export function DraftEditor({ id, job, order }: DraftEditorProps) {
       footer={
         <>
           {keep.problem && <Banner tone="danger" message={keep.problem} />}
-          {!online && (
-            <Text variant="caption" color="muted" align="center">
-              Sending needs a connection. The draft saves on this device.
-            </Text>
-          )}
+          <OfflineNote message="Sending needs a connection. The draft saves on this device." />
           <Row wrap>
             <Button label="Save draft" variant="secondary" disabled={keep.saving} onPress={keep.submit} />
             <Button

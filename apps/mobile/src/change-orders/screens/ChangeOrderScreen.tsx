@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { MissingRecord } from '@/components/MissingRecord';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -27,14 +28,17 @@ function SentButtons({ id }: { id: string }) {
   const online = useOnline();
   const look = { grow: true, variant: 'secondary', disabled: !online } as const;
   return (
-    <Row wrap>
-      <Button
-        {...look}
-        label="Take back to edit"
-        onPress={() => attempt(() => withdrawChangeOrder(id), 'Removed from the portal')}
-      />
-      <Button {...look} label="Send again" onPress={() => attempt(() => sendChangeOrder(id))} />
-    </Row>
+    <>
+      <OfflineNote />
+      <Row wrap>
+        <Button
+          {...look}
+          label="Take back to edit"
+          onPress={() => attempt(() => withdrawChangeOrder(id), 'Removed from the portal')}
+        />
+        <Button {...look} label="Send again" onPress={() => attempt(() => sendChangeOrder(id))} />
+      </Row>
+    </>
   );
 }
 

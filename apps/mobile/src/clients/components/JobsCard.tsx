@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { JobStatusChip } from '@/jobs/components/JobStatusChip';
+import { ShowOlder } from '@/jobs/components/ShowOlder';
 import { useJobsOfClient } from '../hooks/useClients';
 
 export function JobsCard({ clientId }: { clientId: string }) {
@@ -22,6 +23,7 @@ export function JobsCard({ clientId }: { clientId: string }) {
           onPress={() => router.push(`/jobs/${id}`)}
         />
       ))}
+      <ShowOlder />
     </Card>
   );
 }

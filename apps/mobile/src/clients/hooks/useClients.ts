@@ -1,6 +1,6 @@
 import { isUnpaid } from '@crm/domain/invoices/records';
 import { sum, ZERO, type Decimal } from '@crm/domain/money';
-import { newestFirst } from '@/components/newest-first';
+import { useJobs } from '@/jobs/hooks/useJobs';
 import { useRecord, useRecords } from '@/offline/records';
 
 const byName = new Intl.Collator('en').compare;
@@ -9,8 +9,7 @@ export const useClients = () => [...useRecords('clients')].sort((a, b) => byName
 
 export const useClient = (id: string) => useRecord('clients', id);
 
-export const useJobsOfClient = (id: string) =>
-  newestFirst(useRecords('jobs').filter(({ clientId }) => clientId === id));
+export const useJobsOfClient = (id: string) => useJobs().filter(({ clientId }) => clientId === id);
 
 /** Unpaid invoices are always on the device, and only for roles that may see them. */
 export const useUnpaidInvoices = () => useRecords('invoices').filter(({ status }) => isUnpaid(status));

@@ -1,14 +1,8 @@
 import { newCompany, preferences } from '@crm/domain/company/records';
 import * as f from '@crm/domain/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import type * as z from 'zod';
-import { api } from '@/api/client';
-import { changedFields } from '@/components/changed-fields';
-import { applyRecord } from '@/offline/sync';
 import { useCompany } from '@/session/company';
-import { saveCompany } from './useSaveCompany';
 
 const { shape } = preferences;
 
@@ -23,9 +17,8 @@ const profile = newCompany.extend({
 
 export function useProfileForm() {
   const company = useCompany();
-  const saved = useRef(company);
   const { name, trade, currency, timezone, logoKey } = company;
-  const form = useForm({
+  return useForm({
     resolver: zodResolver(profile),
     defaultValues: {
       ...{ name, trade, currency, timezone, logoKey },
@@ -36,14 +29,4 @@ export function useProfileForm() {
       taxNumber: company.taxNumber ?? '',
     },
   });
-
-  async function save(values: z.output<typeof profile>) {
-    const { currency: changed, ...patch } = changedFields(saved.current, values);
-    // The server may refuse a new currency, so that change cannot wait in the outbox.
-    if (changed) applyRecord('company', await api.updateCompany({ body: { currency: changed } }));
-    if (Object.keys(patch).length > 0) await saveCompany(patch, 'Save the company profile');
-    saved.current = { ...saved.current, ...values };
-  }
-
-  return { form, save };
 }

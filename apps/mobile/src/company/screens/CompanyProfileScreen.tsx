@@ -16,7 +16,7 @@ const currencyChoices = currencies.map((code) => ({ value: code, label: code }))
 const zoneChoices = timeZoneNames().map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
 
 export function CompanyProfileScreen() {
-  const { form, save } = useProfileForm();
+  const form = useProfileForm();
   const { control } = form;
   const isOwner = useCan('billing');
   const online = useOnline();
@@ -25,7 +25,7 @@ export function CompanyProfileScreen() {
     : NEEDS_CONNECTION;
 
   return (
-    <SettingsForm title="Company profile" form={form} onSave={save}>
+    <SettingsForm title="Company profile" form={form}>
       <Card title="Your business">
         <Controller
           control={control}

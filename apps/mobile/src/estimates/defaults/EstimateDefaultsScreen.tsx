@@ -18,11 +18,11 @@ import { useDefaultsForm } from './useDefaultsForm';
 const displayChoices = priceDisplays.map((value) => ({ value, label: priceDisplayNames[value] }));
 
 export function EstimateDefaultsScreen() {
-  const { form, save } = useDefaultsForm();
+  const form = useDefaultsForm();
   const { control } = form;
 
   return (
-    <SettingsForm title="Estimate defaults" form={form} onSave={save}>
+    <SettingsForm title="Estimate defaults" form={form}>
       <Text color="muted">New estimates start with these. What has been sent stays as it is.</Text>
       <Controller
         control={control}

@@ -2,11 +2,8 @@ import { preferences } from '@crm/domain/company/records';
 import { scheduleShapeProblem } from '@crm/domain/estimates/blockers';
 import * as f from '@crm/domain/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { saveCompany } from '@/company/hooks/useSaveCompany';
-import { changedFields } from '@/components/changed-fields';
 import { useCompany } from '@/session/company';
 
 const { shape } = preferences;
@@ -24,8 +21,7 @@ const defaults = z.object({
 
 export function useDefaultsForm() {
   const company = useCompany();
-  const saved = useRef(company);
-  const form = useForm({
+  return useForm({
     resolver: zodResolver(defaults),
     defaultValues: {
       taxes: company.taxes,
@@ -37,11 +33,4 @@ export function useDefaultsForm() {
       estimateMessage: company.estimateMessage ?? '',
     },
   });
-
-  async function save(values: z.output<typeof defaults>) {
-    await saveCompany(changedFields(saved.current, values), 'Save the estimate defaults');
-    saved.current = { ...saved.current, ...values };
-  }
-
-  return { form, save };
 }

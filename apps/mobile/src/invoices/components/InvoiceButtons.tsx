@@ -2,12 +2,12 @@ import type { Invoice } from '@crm/domain/invoices/records';
 import type { Job } from '@crm/domain/jobs/records';
 import { formatMoney } from '@crm/domain/money';
 import { useState } from 'react';
-import { NEEDS_CONNECTION, useOnline } from '@/api/connection';
+import { useOnline } from '@/api/connection';
 import { attempt } from '@/components/attempt';
 import { Button } from '@/components/Button';
 import { choose } from '@/components/dialog';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { sendReminder, voidInvoice } from '../hooks/invoice-actions';
 
 export function CollectButtons({ invoice, onRecord }: { invoice: Invoice; onRecord: () => void }) {
@@ -22,11 +22,7 @@ export function CollectButtons({ invoice, onRecord }: { invoice: Invoice; onReco
 
   return (
     <>
-      {!online && (
-        <Text variant="caption" color="muted" align="center">
-          {NEEDS_CONNECTION}
-        </Text>
-      )}
+      <OfflineNote />
       <Row wrap>
         <Button
           label="Send reminder"

@@ -1,11 +1,20 @@
 import type { TaxShare } from '@crm/domain/estimates/schedule';
 import { taxLabel } from '@crm/domain/invoices/labels';
-import { formatMoney } from '@crm/domain/money';
+import { formatMoney, isNegative } from '@crm/domain/money';
 import type { Decimal } from '@crm/domain/money';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 
-export function AmountRow({ label, amount, main }: { label: string; amount: Decimal; main?: boolean }) {
+interface AmountRowProps {
+  label: string;
+  amount: Decimal;
+  main?: boolean;
+  /** Below zero is bad news, and shows red. */
+  signed?: boolean;
+}
+
+export function AmountRow({ label, amount, main, signed }: AmountRowProps) {
+  const usualColor = main ? 'brandText' : 'text';
   return (
     <Row justify="space-between">
       <Text variant={main ? 'heading' : 'body'} color={main ? 'text' : 'muted'} style={{ flexShrink: 1 }}>
@@ -13,7 +22,7 @@ export function AmountRow({ label, amount, main }: { label: string; amount: Deci
       </Text>
       <Text
         variant={main ? 'total' : 'body'}
-        color={main ? 'brandText' : 'text'}
+        color={signed && isNegative(amount) ? 'dangerText' : usualColor}
         testID={main ? 'main-amount' : undefined}
       >
         {formatMoney(amount)}

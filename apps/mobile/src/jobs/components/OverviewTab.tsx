@@ -17,6 +17,7 @@ import { CrewCard } from './CrewCard';
 import { JobStatusChip } from './JobStatusChip';
 import { OwedBanner } from './OwedBanner';
 import { PortalCard } from './PortalCard';
+import { ProfitCard } from './ProfitCard';
 import { RatingCard } from './RatingCard';
 import { StatusCard } from './StatusCard';
 
@@ -24,6 +25,7 @@ export function OverviewTab({ job }: { job: Job }) {
   const client = useClientOf(job);
   const { timezone } = useCompany();
   const manages = useCan('jobs.manage');
+  const seesProfit = useCan('invoices');
   const dayOf = (at: string | null) => at && formatDay(dayIn(at, timezone));
 
   return (
@@ -60,6 +62,7 @@ export function OverviewTab({ job }: { job: Job }) {
           <RelatedRows job={job} />
         </Card>
       )}
+      {seesProfit && <ProfitCard job={job} />}
       <CrewCard job={job} />
       <PortalCard job={job} />
     </>

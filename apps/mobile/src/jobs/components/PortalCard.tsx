@@ -8,9 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/dialog';
 import { openInBrowser } from '@/components/open-in-browser';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { composeMail, composeText, copyLink } from '@/estimates/sending/services/pass-link-on';
+import { LinkButtons } from '@/estimates/sending/components/LinkButtons';
 import { revokePortalLink } from '../hooks/job-actions';
 import { useClientOf } from '../hooks/useJobs';
 
@@ -31,8 +29,6 @@ export function PortalCard({ job, about }: PortalCardProps) {
     message: `Follow “${job.title}” here:`,
   };
   const link = portalTabUrl(job.portalUrl, tab);
-  const letter = { subject, message, link };
-  const look = { grow: true, variant: 'soft', size: 'small' } as const;
 
   async function revoke() {
     const agreed = await confirm({
@@ -58,26 +54,7 @@ export function PortalCard({ job, about }: PortalCardProps) {
         />
       }
     >
-      <Row wrap>
-        <Button
-          {...look}
-          icon="message-text-outline"
-          label="Text"
-          aria-label="Text the link"
-          onPress={() => composeText(client?.phone ?? null, letter)}
-        />
-        <Button
-          {...look}
-          icon="email-outline"
-          label="Email"
-          aria-label="Email the link"
-          onPress={() => composeMail(client?.email ?? null, letter)}
-        />
-        <Button {...look} icon="link-variant" label="Copy link" onPress={() => copyLink(link)} />
-      </Row>
-      <Text selectable variant="caption" color="muted" testID="portal-link">
-        {link}
-      </Text>
+      <LinkButtons to={client} letter={{ subject, message, link }} />
       {!about && (
         <Button label="Revoke link" variant="dangerGhost" size="small" disabled={!online} onPress={revoke} />
       )}

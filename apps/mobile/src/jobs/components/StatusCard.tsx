@@ -8,6 +8,7 @@ import { attempt } from '@/components/attempt';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/dialog';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
@@ -77,11 +78,7 @@ export function StatusCard({ job }: { job: Job }) {
           onPress={complete}
         />
       </Row>
-      {!online && (
-        <Text variant="caption" color="muted">
-          Completing bills the client, so it needs a connection.
-        </Text>
-      )}
+      <OfflineNote message="Completing bills the client, so it needs a connection." />
     </Card>
   );
 }

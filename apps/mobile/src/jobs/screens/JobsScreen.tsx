@@ -2,26 +2,31 @@ import { isActive, jobStatuses, jobStatusLabels } from '@crm/domain/jobs/records
 import { router } from 'expo-router';
 import { useCan } from '@/authorization/useCan';
 import { EmptyState } from '@/components/EmptyState';
-import { FilteredScreen } from '../components/FilteredScreen';
+import { FilteredScreen } from '@/components/FilteredScreen';
+import { useFilteredList } from '@/components/useFilteredList';
 import { JobCard } from '../components/JobCard';
+import { ShowOlder } from '../components/ShowOlder';
 import { useClientNames, useJobs } from '../hooks/useJobs';
 
 const labels = { all: 'All', active: 'Active', ...jobStatusLabels };
 
 export function JobsScreen() {
-  const jobs = useJobs();
   const clientNames = useClientNames();
   const sells = useCan('estimates');
+  const list = useFilteredList({
+    items: useJobs(),
+    filters: ['all', 'active', ...jobStatuses],
+    labelOf: (filter) => labels[filter],
+    isWithin: ({ status }, filter) =>
+      filter === 'all' || (filter === 'active' ? isActive(status) : status === filter),
+    wordsOf: ({ title, address, clientId }) => [title, address, clientNames.get(clientId)],
+  });
+
   return (
     <FilteredScreen
       title="Jobs"
-      items={jobs}
-      filters={['all', 'active', ...jobStatuses]}
-      labelOf={(filter) => labels[filter]}
-      isWithin={({ status }, filter) =>
-        filter === 'all' || (filter === 'active' ? isActive(status) : status === filter)
-      }
-      wordsOf={({ title, address, clientId }) => [title, address, clientNames.get(clientId)]}
+      list={list}
+      footer={<ShowOlder />}
       renderItem={(job) => <JobCard job={job} />}
       empty={
         <EmptyState

@@ -1,11 +1,12 @@
 import { TEST_MODE_NOTICE } from '@crm/domain/invoices/labels';
-import { NEEDS_CONNECTION, useOnline } from '@/api/connection';
+import { useOnline } from '@/api/connection';
 import { errorMessage } from '@/api/errors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { confirm } from '@/components/dialog';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useCompany } from '@/session/company';
@@ -78,11 +79,7 @@ export function CardAccountCard() {
           To take real cards, whoever runs this server plugs in a processor with the PAYMENT_GATEWAY setting.
         </Text>
       )}
-      {!online && (
-        <Text variant="caption" color="muted">
-          {NEEDS_CONNECTION}
-        </Text>
-      )}
+      <OfflineNote />
     </Card>
   );
 }

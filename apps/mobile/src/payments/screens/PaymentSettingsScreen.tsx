@@ -3,11 +3,11 @@ import * as f from '@crm/domain/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { SettingsForm } from '@/company/components/SettingsForm';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { useCompany } from '@/session/company';
 import { CardAccountCard } from '../components/CardAccountCard';
-import { SettingsForm } from '../components/SettingsForm';
 
 const settings = z.object({
   paymentInstructions: f.clearable(f.longText),
@@ -31,7 +31,7 @@ export function PaymentSettingsScreen() {
   });
   const { control } = form;
   return (
-    <SettingsForm title="Payments" form={form}>
+    <SettingsForm title="Payments" subject="Payment settings" form={form}>
       <CardAccountCard />
       <Card title="Other ways to pay">
         <FormField

@@ -2,11 +2,11 @@ import { preferences } from '@crm/domain/company/records';
 import * as f from '@crm/domain/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
+import { SettingsForm } from '@/company/components/SettingsForm';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { SwitchRow } from '@/components/SwitchRow';
-import { SettingsForm } from '@/payments/components/SettingsForm';
 import { useCompany } from '@/session/company';
 
 const settings = preferences
@@ -30,7 +30,7 @@ export function ReviewSettingsScreen() {
   );
 
   return (
-    <SettingsForm title="Reviews" form={form}>
+    <SettingsForm title="Reviews" subject="Review settings" form={form}>
       <Card>
         {toggle(
           'reviewRequests',

@@ -1,6 +1,6 @@
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { saveCompany } from '@/company/hooks/useSaveCompany';
+import { saveCompany } from '@/company/hooks/save-company';
 import { TransportNote } from '@/messages/components/TransportNote';
 import { useCompany } from '@/session/company';
 import { ScheduleCard } from '../components/ScheduleCard';

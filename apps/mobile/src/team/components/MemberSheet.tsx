@@ -27,7 +27,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       (await confirm({
         title: `Deactivate ${name}?`,
         message:
-          'They are signed out everywhere. Their work and hours stay, and you can reactivate them later.',
+          'They are clocked out, and signed out everywhere. Their work and hours stay, and you can reactivate them later.',
         confirmLabel: 'Deactivate',
         destructive: true,
       }));
@@ -50,7 +50,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         label="Hourly cost"
         kind="money"
         suffix="/ hr"
-        hint="Counted in job profit. Only owners and managers see it."
+        hint="Counted in job profit. Time already costed keeps its rate. Only owners and managers see it."
       />
       {mayManage && (
         <>

@@ -2,15 +2,15 @@ import { formatMoney } from '@crm/domain/money';
 import type { Member } from '@crm/domain/people/members';
 import { roleLabels } from '@crm/domain/permissions';
 import { useState } from 'react';
-import { NEEDS_CONNECTION, useOnline } from '@/api/connection';
+import { useOnline } from '@/api/connection';
 import { useCan } from '@/authorization/useCan';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { syncNow } from '@/offline/sync';
 import { InviteSheet } from '../components/InviteSheet';
 import { MemberSheet } from '../components/MemberSheet';
@@ -37,11 +37,7 @@ export function TeamScreen() {
               disabled={!online}
               onPress={() => setInviting(true)}
             />
-            {!online && (
-              <Text variant="caption" color="muted" align="center">
-                {NEEDS_CONNECTION}
-              </Text>
-            )}
+            <OfflineNote />
           </>
         )
       }

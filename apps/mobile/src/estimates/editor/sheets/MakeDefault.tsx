@@ -2,7 +2,7 @@ import type { CompanySettings } from '@crm/domain/company/records';
 import { useCan } from '@/authorization/useCan';
 import { attempt } from '@/components/attempt';
 import { Button } from '@/components/Button';
-import { saveCompany } from '@/company/hooks/useSaveCompany';
+import { saveCompany } from '@/company/hooks/save-company';
 
 interface MakeDefaultProps {
   settings: Partial<Pick<CompanySettings, 'taxes' | 'terms'>>;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useCan } from '@/authorization/useCan';
-import { saveCompany } from '@/company/hooks/useSaveCompany';
+import { saveCompany } from '@/company/hooks/save-company';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Checkbox } from '@/components/Checkbox';

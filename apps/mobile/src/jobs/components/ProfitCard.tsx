@@ -1,0 +1,73 @@
+import type { JobProfit } from '@crm/domain/jobs/profit';
+import type { Job } from '@crm/domain/jobs/records';
+import { formatPercent, negate } from '@crm/domain/money';
+import { formatMinutes } from '@crm/domain/time/hours';
+import { router } from 'expo-router';
+import { errorMessage } from '@/api/errors';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTeam } from '../hooks/useJobs';
+import { useProfit } from '../hooks/useProfit';
+import { AmountRow } from './AmountRows';
+
+export function ProfitCard({ job }: { job: Job }) {
+  const { figures, error, retry } = useProfit(job);
+  return (
+    <Card title="Job profit" testID="profit">
+      {figures && <Figures figures={figures} />}
+      {!figures && !error && <Text color="muted">Loading…</Text>}
+      {error && (
+        <Banner
+          tone="neutral"
+          title={figures && 'These figures may be out of date'}
+          message={errorMessage(error)}
+        >
+          <Button label="Try again" variant="secondary" size="small" onPress={retry} />
+        </Banner>
+      )}
+    </Card>
+  );
+}
+
+function Figures({ figures }: { figures: JobProfit }) {
+  const { invoiced, expenses, labor, profit, marginPercent, minutes, uncostedMinutes, openEntries } = figures;
+  const uncosted = useTeam().filter(({ id }) => figures.uncostedMemberIds.includes(id));
+  const notes = [
+    marginPercent
+      ? `A margin of ${formatPercent(marginPercent, 1)} on what is invoiced.`
+      : 'Nothing is invoiced yet.',
+    openEntries > 0 && 'Running time counts once it is clocked out.',
+  ];
+  return (
+    <>
+      <Stack gap="sm">
+        <AmountRow label="Invoiced, before tax" amount={invoiced} />
+        <AmountRow label="Expenses" amount={negate(expenses)} />
+        <AmountRow label={`Labor, ${formatMinutes(minutes - uncostedMinutes)}`} amount={negate(labor)} />
+      </Stack>
+      <Divider />
+      <AmountRow main signed label={uncostedMinutes > 0 ? 'Profit, at most' : 'Profit'} amount={profit} />
+      <Text variant="caption" color="muted">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+      {uncostedMinutes > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatMinutes(uncostedMinutes)} of labor is not counted`}
+          message={`The hourly cost is unknown for ${uncosted.map(({ name }) => name).join(', ')}.`}
+        >
+          <Button
+            label="Set hourly costs"
+            variant="secondary"
+            size="small"
+            onPress={() => router.push('/team')}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
