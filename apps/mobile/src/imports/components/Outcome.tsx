@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { makeStyles } from '@/theme/makeStyles';
 import { RowsCard } from './RowsCard';
 
-const placeOf = ({ row, sheet }: Pick<ImportProblem, 'row' | 'sheet'>) =>
+export const placeOf = ({ row, sheet }: Pick<ImportProblem, 'row' | 'sheet'>) =>
   sheet ? `${sheet}, row ${row}` : `Row ${row}`;
 
 /** A reason is shown whole, which a list row's subtitle would cut short. */
@@ -25,9 +25,17 @@ export function ReasonRow({ title, reason }: { title: string; reason: string }) 
   );
 }
 
-export function Problems({ problems }: { problems: readonly ImportProblem[] }) {
-  const renderRow = (problem: ImportProblem, index: number) => (
-    <ReasonRow key={index} title={placeOf(problem)} reason={problem.message} />
+interface ProblemsProps<Problem> {
+  problems: readonly Problem[];
+  titleOf: (problem: Problem) => string;
+}
+
+export function Problems<Problem extends Pick<ImportProblem, 'message' | 'refused'>>({
+  problems,
+  titleOf,
+}: ProblemsProps<Problem>) {
+  const renderRow = (problem: Problem, index: number) => (
+    <ReasonRow key={index} title={titleOf(problem)} reason={problem.message} />
   );
   return (
     <>

@@ -5,7 +5,9 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { figure } from '../figure';
 
-export function Tally({ result }: { result: ImportResult }) {
+type Counted = Pick<ImportResult, 'created' | 'updated' | 'unchanged'> & { problems: { refused: boolean }[] };
+
+export function Tally({ result }: { result: Counted }) {
   const counts = [
     { label: 'New', count: result.created, color: 'brandText' },
     { label: 'Updated', count: result.updated, color: 'text' },

@@ -1,28 +1,15 @@
-import { exportMimeTypes } from '@crm/domain/imports/records';
 import type { ImportChoices } from '@crm/domain/imports/records';
-import { inMegabytes, limits } from '@crm/domain/limits';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '@/api/client';
-import { fileForm } from '@/api/file-form';
 import type { PickedFile } from '@/media/pick-file';
 import { syncNow } from '@/offline/sync';
+import { spreadsheetForm } from '../spreadsheet-file';
 
-/** Phones give a CSV file several types. An old .xls file may be picked too, to be told how to save it. */
-export const priceListTypes = [
-  ...Object.values(exportMimeTypes),
-  'text/comma-separated-values',
-  'text/tab-separated-values',
-  'text/plain',
-  'application/vnd.ms-excel',
-];
-
-function uploadOf(file: PickedFile, choices: ImportChoices) {
-  if ((file.size ?? 0) > limits.uploadBytes) {
-    throw new Error(`That file is too large. The limit is ${inMegabytes(limits.uploadBytes)}.`);
-  }
-  return { body: fileForm(file), query: { choices: JSON.stringify(choices) } };
-}
+const uploadOf = (file: PickedFile, choices: ImportChoices) => ({
+  body: spreadsheetForm(file),
+  query: { choices: JSON.stringify(choices) },
+});
 
 /** The server keeps nothing between calls, so each correction sends the file again. */
 export function usePriceListImport(file: PickedFile) {

@@ -7,13 +7,13 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
-import { pickFile, pickFiles } from '@/media/pick-file';
+import { pickFiles } from '@/media/pick-file';
 import type { PickedFile } from '@/media/pick-file';
 import { StarterOffer } from '../components/StarterOffer';
 import { TaskCard } from '../components/TaskCard';
 import { useExportPricebook } from '../hooks/useExportPricebook';
-import { priceListTypes } from '../hooks/usePriceListImport';
 import { figure } from '../figure';
+import { pickSpreadsheet } from '../spreadsheet-file';
 import { AttachPhotosScreen } from './AttachPhotosScreen';
 import { PriceListScreen } from './PriceListScreen';
 
@@ -25,7 +25,7 @@ export function ImportScreen() {
   const [priceList, setPriceList] = useState<PickedFile | null>(null);
   const [photos, setPhotos] = useState<PickedFile[]>([]);
 
-  const choosePriceList = () => void pickFile(priceListTypes).then(setPriceList, showError);
+  const choosePriceList = () => void pickSpreadsheet().then(setPriceList, showError);
   // The file picker keeps files' names, which a phone's photo library does not.
   const choosePhotos = () => void pickFiles(['image/*', 'image/heic']).then(setPhotos, showError);
 

@@ -10,7 +10,7 @@ import { Stack } from '@/components/Stack';
 import type { PickedFile } from '@/media/pick-file';
 import { Corrections } from '../components/Corrections';
 import { FinishButtons } from '../components/FinishButtons';
-import { PlannedItems, Problems } from '../components/Outcome';
+import { placeOf, PlannedItems, Problems } from '../components/Outcome';
 import { Progress } from '../components/Progress';
 import { Tally } from '../components/Tally';
 import { usePriceListImport } from '../hooks/usePriceListImport';
@@ -40,7 +40,7 @@ export function PriceListScreen({ file, onChooseAnother, onClose }: PriceListScr
           message={`Added ${countOf(created, 'item')} and updated ${countOf(updated, 'item')}.`}
         />
         <Tally result={commit.data} />
-        <Problems problems={problems} />
+        <Problems problems={problems} titleOf={placeOf} />
       </Screen>
     );
   }
@@ -86,7 +86,7 @@ export function PriceListScreen({ file, onChooseAnother, onClose }: PriceListScr
       {data.blocker ? <Banner tone="warning" message={data.blocker} /> : <Tally result={data} />}
       {data.notices.length > 0 && <Banner message={data.notices.join('\n')} />}
       <Corrections preview={data} choices={choices} onChange={correct} />
-      <Problems problems={data.problems} />
+      <Problems problems={data.problems} titleOf={placeOf} />
       <PlannedItems preview={data} />
     </Screen>
   );

@@ -12,6 +12,7 @@ import { useRole } from '@/navigation/useRole';
 import { useCompany, useMember } from '@/session/company';
 import { confirmSignOut } from '@/session/confirm-sign-out';
 import { setAppearance, useAppearance } from '@/theme/appearance';
+import { ExportCard } from '../components/ExportCard';
 
 const appearances = [
   { value: 'system', label: 'System' },
@@ -51,6 +52,7 @@ export function SettingsScreen() {
       <Card title="Appearance">
         <Segmented label="Appearance" options={appearances} value={appearance} onChange={setAppearance} />
       </Card>
+      <ExportCard />
       <Button label="Sign out" icon="logout" variant="secondary" onPress={() => attempt(confirmSignOut)} />
     </Screen>
   );
