@@ -5,8 +5,8 @@ import { expect, expectAccessible, test } from './support/fixtures';
 const office = ['Home', 'Leads', 'Estimates', 'Pricebook', 'Jobs'];
 const roles = [
   { role: 'manager', home: '/', tabs: office, forbidden: '/settings/payments' },
-  { role: 'sales', home: '/leads', tabs: office.slice(1), forbidden: '/invoices' },
-  { role: 'field', home: '/jobs', tabs: ['Jobs'], forbidden: '/leads' },
+  { role: 'sales', home: '/today', tabs: ['Today', ...office.slice(1)], forbidden: '/invoices' },
+  { role: 'field', home: '/today', tabs: ['Today', 'Jobs', 'Timesheet'], forbidden: '/leads' },
 ] as const;
 
 for (const { role, home, tabs, forbidden } of roles) {

@@ -18,7 +18,7 @@ test('an invited field worker joins through the link and starts on Today', async
   await field(page, 'Your name').fill('Ana Reyes');
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Join the team').click();
-  await expect(page).toHaveURL('/jobs');
+  await expect(page).toHaveURL('/today');
 });
 
 test('the owner sets an hourly cost and a role, deactivates, and cannot leave the company without an owner', async ({

@@ -16,6 +16,11 @@ test.each([
   ['/settings', roles],
   ['/settings/company', ['owner', 'manager']],
   ['/settings/payments', ['owner']],
+  ['/settings/accounting', ['owner']],
+  ['/schedule', ['owner', 'manager', 'sales']],
+  ['/today', roles],
+  ['/timesheet', roles],
+  ['/expenses', roles],
   ['/jobs/[id]', roles],
 ])('%s opens for %j', (path, allowed) => {
   expect(roles.filter((role) => mayOpen(role, path))).toEqual(allowed);

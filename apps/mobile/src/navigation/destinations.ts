@@ -28,12 +28,16 @@ const place = <const Path extends string>(
 // prettier-ignore
 const places = [
   place('/', 'Home', 'Dashboard and revenue', 'view-dashboard-outline', 'success', 'dashboard'),
+  place('/today', 'Today', 'Visits, clock and open tasks', 'white-balance-sunny', 'warning', 'member'),
   place('/leads', 'Leads', 'People who may hire you', 'account-multiple-outline', 'info', 'leads'),
   place('/estimates', 'Estimates', 'Quotes and their options', 'file-document-outline', 'purple', 'estimates'),
   place('/pricebook', 'Pricebook', 'Services, materials and prices', 'view-grid-outline', 'cyan', 'pricebook.read'),
   place('/jobs', 'Jobs', 'Signed work', 'briefcase-outline', 'success', 'jobs.read'),
   place('/clients', 'Clients', 'Customers and their addresses', 'card-account-details-outline', 'pink', 'clients.edit'),
+  place('/schedule', 'Schedule', 'Calendar of visits', 'calendar-month-outline', 'info', 'visits.edit'),
   place('/invoices', 'Invoices', 'Bills and payments', 'receipt-text-outline', 'warning', 'invoices'),
+  place('/expenses', 'Expenses', 'Costs and receipts', 'cash-multiple', 'purple', 'expenses'),
+  place('/timesheet', 'Timesheet', 'Hours by week', 'clock-outline', 'cyan', 'time'),
   place('/inbox', 'Inbox', 'Notices for you', 'bell-outline', 'pink', 'member'),
   place('/messages', 'Messages', 'Log of emails and texts', 'email-outline', 'info', 'messages'),
   place('/team', 'Team', 'Invitations, roles and hourly costs', 'account-hard-hat-outline', 'warning', 'team.costs'),
@@ -43,6 +47,7 @@ const places = [
   place('/settings/reminders', 'Follow-ups and reminders', 'When clients hear from you', 'bell-ring-outline', 'warning', 'settings', 'settings'),
   place('/settings/reviews', 'Reviews', 'Ratings and your review link', 'star-outline', 'pink', 'settings', 'settings'),
   place('/settings/payments', 'Payments', 'Cards and payment instructions', 'credit-card-outline', 'info', 'billing', 'settings'),
+  place('/settings/accounting', 'Accounting', 'Sync with your books', 'book-sync-outline', 'cyan', 'billing', 'settings'),
   place('/sync', 'Sync', 'Work that waits on this device', 'cloud-sync-outline', 'neutral', 'member', 'settings'),
   place('/estimates/new', 'New estimate', 'Start a quote', 'file-plus-outline', 'success', 'estimates', 'action'),
   place('/leads/new', 'Add lead', 'Enter a new contact', 'account-plus-outline', 'info', 'leads', 'action'),
@@ -55,14 +60,14 @@ export const destinationsFor = (role: Role): Destination[] =>
 const tabPaths: Record<Role, Destination['path'][]> = {
   owner: ['/', '/leads', '/estimates', '/pricebook', '/jobs'],
   manager: ['/', '/leads', '/estimates', '/pricebook', '/jobs'],
-  sales: ['/leads', '/estimates', '/pricebook', '/jobs'],
-  field: ['/jobs'],
+  sales: ['/today', '/leads', '/estimates', '/pricebook', '/jobs'],
+  field: ['/today', '/jobs', '/timesheet'],
 };
 
 export const tabsFor = (role: Role): Destination[] =>
   places.filter(({ path }) => tabPaths[role].includes(path));
 
-export const homeOf = (role: Role): Destination['path'] => tabPaths[role][0] ?? '/jobs';
+export const homeOf = (role: Role): Destination['path'] => tabPaths[role][0] ?? '/today';
 
 /** Whether the tabs layout holds this screen, with or without a tab for it. */
 export const isTabScreen = (path: Destination['path']): boolean =>

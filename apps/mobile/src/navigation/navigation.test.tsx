@@ -46,7 +46,11 @@ test('a field worker is refused leads, and is offered neither them nor prices', 
   const owner = await newCompany();
   await openApp('/leads', await owner.hire('field'));
   await see('Not available for your role');
-  expect(screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel)).toEqual(['Jobs']);
+  expect(screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Today',
+    'Jobs',
+    'Timesheet',
+  ]);
   await press('Menu');
   await fill('Search screens and settings', 'price');
   await see('No screen matches. Try another word.');

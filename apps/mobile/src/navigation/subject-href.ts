@@ -15,7 +15,8 @@ export function subjectHref({
     job: `/jobs/${aboutId}`,
     invoice: `/invoices/${aboutId}`,
     change_order: `/change-orders/${aboutId}`,
-    visit: '/jobs',
+    visit: '/schedule',
+    time_entry: '/timesheet',
     account: null,
   };
   return screens[aboutKind];

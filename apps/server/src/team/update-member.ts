@@ -8,6 +8,7 @@ import { onlyRow } from '../db/database';
 import { conflict } from '../http/refusal';
 import { getRow } from '../sync/source';
 import { endOpenEntry, fillUnknownCosts } from '../time/member-changes';
+import { releaseMember } from '../visits/follow-changes';
 import { accessChanged, ownerIds } from './members';
 import { memberSource } from './sources';
 import { members } from './tables';
@@ -34,6 +35,7 @@ export async function updateMember(ctx: StaffContext, id: string, input: z.outpu
     if (!active) {
       await ctx.tx.delete(sessions).where(eq(sessions.userId, member.userId));
       await endOpenEntry(ctx, id);
+      await releaseMember(ctx, id);
     }
   }
   return member;

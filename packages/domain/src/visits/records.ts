@@ -48,7 +48,7 @@ export function whyNotSpan({ start, end }: Span): string | null {
 /** The office schedules anything. Sales schedule their own leads, until the visit belongs to a job. */
 export function maySchedule(
   member: { id: string; role: Role },
-  { jobId, leadOwnerId }: { jobId: string | null; leadOwnerId: string | undefined },
+  { jobId, leadOwnerId }: { jobId: string | null; leadOwnerId?: string },
 ): boolean {
   const reach = reachOf(member.role, 'visits.edit');
   return reach === 'all' || (reach === 'own' && jobId === null && leadOwnerId === member.id);

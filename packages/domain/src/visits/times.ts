@@ -4,6 +4,8 @@ import type { Day, Instant } from '../calendar';
 import type { Span } from './records';
 
 export const MINUTES_A_DAY = 24 * 60;
+/** When a new visit starts, unless an hour was picked. */
+export const USUAL_START = 9 * 60;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -61,4 +63,14 @@ export function describeSpan({ start, end }: Span, zone: string, seenOn?: Day): 
     dayIn(at, zone) === known ? formatClock(at, zone) : formatIn(at, zone, DATED);
   const isOneDay = dayIn(start, zone) === dayIn(end, zone);
   return `${describe(start, seenOn)} – ${describe(end, isOneDay ? dayIn(end, zone) : seenOn)}`;
+}
+
+/** As short as it gets: "9 – 11:30 am", or "Mon 10 pm – Tue 6 am" for a visit that passes midnight. */
+export function describeHours({ start, end }: Span, zone: string): string {
+  const show = (at: string, pattern: string) => formatIn(at, zone, pattern).replace(':00', '');
+  const days = daysBetween(dayIn(start, zone), dayIn(end, zone));
+  if (days >= 7) return `${show(start, 'MMM D')} – ${show(end, 'MMM D')}`;
+  if (days > 0) return `${show(start, 'ddd h:mm a')} – ${show(end, 'ddd h:mm a')}`;
+  const isSameHalf = show(start, 'a') === show(end, 'a');
+  return `${show(start, isSameHalf ? 'h:mm' : 'h:mm a')} – ${show(end, 'h:mm a')}`;
 }

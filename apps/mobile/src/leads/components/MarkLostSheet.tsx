@@ -40,7 +40,7 @@ export function MarkLostSheet({ lead, onClose }: { lead: Lead; onClose: () => vo
         control={form.control}
         name="lostReason"
         label="Reason"
-        hint="Follow-ups to this lead stop."
+        hint="Follow-ups to this lead stop, and its upcoming visits are cancelled."
         multiline
       />
     </FormSheet>

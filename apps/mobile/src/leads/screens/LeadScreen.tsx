@@ -13,6 +13,7 @@ import { PersonCard } from '@/components/PersonCard';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { syncNow } from '@/offline/sync';
+import { LeadVisitsCard } from '@/schedule/components/LeadVisitsCard';
 import { useCompany } from '@/session/company';
 import { EditLeadSheet } from '../components/EditLeadSheet';
 import { EstimatesCard } from '../components/EstimatesCard';
@@ -65,6 +66,7 @@ export function LeadScreen() {
         <Fact label="Added" value={formatDay(dayIn(lead.createdAt, timezone))} />
       </PersonCard>
       <EstimatesCard of="leadId" id={id} />
+      <LeadVisitsCard lead={lead} />
       {lead.clientId && (
         <Card flush>
           <ListRow

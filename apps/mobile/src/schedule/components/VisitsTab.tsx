@@ -1,0 +1,58 @@
+import type { Job } from '@crm/domain/jobs/records';
+import { maySchedule } from '@crm/domain/visits/records';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { useTeam } from '@/jobs/hooks/useJobs';
+import { useMember } from '@/session/company';
+import { useNow } from '@/time/hooks/useNow';
+import { useVisitsOf } from '../hooks/useVisits';
+import { VisitFormSheet } from './VisitFormSheet';
+import { VisitRows } from './VisitRows';
+import { ZoneNote } from './ZoneNote';
+
+export function VisitsTab({ job }: { job: Job }) {
+  const visits = useVisitsOf('jobId', job.id);
+  const now = useNow().toISOString();
+  const [adding, setAdding] = useState(false);
+  const mayAdd = maySchedule(useMember(), { jobId: job.id }) && job.status !== 'cancelled';
+  const add = { label: 'New visit', icon: 'plus', onPress: () => setAdding(true) } as const;
+  const crew = useTeam().filter(({ id, active }) => active && job.assignedMemberIds.includes(id));
+  const groups = [
+    { title: 'Upcoming', rows: visits.filter(({ end }) => end > now) },
+    { title: 'Past', rows: visits.filter(({ end }) => end <= now).reverse() },
+  ].filter(({ rows }) => rows.length > 0);
+
+  return (
+    <>
+      {visits.length === 0 ? (
+        <EmptyState
+          icon="calendar-month-outline"
+          tone="info"
+          title="No visits yet"
+          message={
+            mayAdd ? 'Book one, and the client is told when you are coming.' : 'The office books them.'
+          }
+          action={mayAdd ? add : undefined}
+        />
+      ) : (
+        <>
+          {mayAdd && <Button {...add} />}
+          {groups.map(({ title, rows }) => (
+            <Card key={title} flush title={title}>
+              <VisitRows visits={rows} />
+            </Card>
+          ))}
+          <ZoneNote />
+        </>
+      )}
+      {adding && (
+        <VisitFormSheet
+          preset={{ subjectId: job.id, memberIds: crew.map(({ id }) => id) }}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
