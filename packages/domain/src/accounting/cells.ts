@@ -26,6 +26,9 @@ const CATEGORY_WORDS: [ExpenseCategory, RegExp][] = [
   ['other', /^(other|autre)/],
 ];
 
+/** "INV-1001", "#1001" and "1,001" are all our 1001. */
+const INVOICE_NUMBER = /^(?:inv(?:oice)?|no)?[\s#.-]{0,3}(\d{1,3}(?:[,.\s]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
+
 function amountIn(cell: Cell, { decimalMark }: Conventions): Reading {
   if (/[€£]/.test(textOf(cell))) return { fault: 'is not in dollars' };
   if (!decimalMark && isAmbiguous(cell)) {
@@ -66,6 +69,10 @@ const plain = (cell: Cell): Reading => ({ value: textOf(cell) });
 
 export const cellReaders: Record<ValueType, (cell: Cell, conventions: Conventions) => Reading> = {
   id: digitsIn,
+  number: (cell) => ({
+    value: INVOICE_NUMBER.exec(fold(textOf(cell)))?.[1]?.replace(/\D/g, '') ?? textOf(cell),
+  }),
+  currency: (cell) => ({ value: fold(textOf(cell)).replace(/[\s.$]/g, '') }),
   text: (cell) => ({ value: textOf(cell).replace(/\s+/g, ' ') }),
   address: plain,
   email: plain,

@@ -9,6 +9,8 @@ import type { Entity } from './records';
 
 const schemas: Record<ValueType, z.ZodType<string>> = {
   id: f.shortText,
+  number: f.shortText,
+  currency: f.shortText.toUpperCase(),
   text: f.shortText,
   address: f.text(500),
   email: f.email,
@@ -26,7 +28,7 @@ export function checkPulled(entity: Entity, given: PulledRecord): PulledRecord {
     if (role === 'sent' || text === '') continue;
     const { data, error } = schemas[type].safeParse(text);
     if (error) checked.error ??= `${heading} ${quoted(text)} cannot be used. ${error.issues[0]?.message}.`;
-    else checked[field] = field === 'currency' ? data.toUpperCase() : data;
+    else checked[field] = data;
   }
   return checked;
 }

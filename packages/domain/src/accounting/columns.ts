@@ -6,7 +6,8 @@ import type { Entity } from './records';
  * to recognise a record, and "sent" is never read back.
  */
 type Role = 'shared' | 'ours' | 'context' | 'sent';
-export type ValueType = 'id' | 'text' | 'address' | 'email' | 'phone' | 'amount' | 'day' | 'category';
+export type ValueType =
+  'id' | 'number' | 'currency' | 'text' | 'address' | 'email' | 'phone' | 'amount' | 'day' | 'category';
 
 export interface Column<Name extends string = Field> {
   field: Name;
@@ -32,7 +33,7 @@ const ids = (aliases: string) => [
 
 const CUSTOMER = 'customer name, customer full name, display name, client, client name, contact name';
 const JOB = 'job name, job title, project, project name, customer:job, customer/project';
-const currency = column('currency', 'Currency', 'text', 'ours', 'currency code');
+const currency = column('currency', 'Currency', 'currency', 'ours', 'currency code');
 
 // prettier-ignore
 const table = {
@@ -54,7 +55,7 @@ const table = {
   ],
   invoices: [
     ...ids('invoice id, transaction id'),
-    column('number', 'Invoice number', 'id', 'ours', 'invoice no, invoice, number, num, no, doc number'),
+    column('number', 'Invoice number', 'number', 'ours', 'invoice no, invoice, number, num, no, doc number'),
     column('customer', 'Customer', 'text', 'context', `${CUSTOMER}, name`),
     column('job', 'Job', 'text', 'sent'),
     column('description', 'Description', 'text', 'sent'),

@@ -52,9 +52,14 @@ function whyNotReadable(entity: Entity, { table, columns }: Sheet): string | nul
 }
 
 function cellOf({ cells }: TableRow, { positions, type }: SheetColumn): Cell {
+  // A town with no street must not replace a whole address.
+  if (type === 'address' && isBlank(cells[positions[0] ?? -1])) return '';
   const parts = positions.map((position) => cells[position] ?? '').filter((cell) => !isBlank(cell));
   return parts.length > 1 ? parts.map(textOf).join(type === 'address' ? ', ' : ' ') : (parts[0] ?? '');
 }
+
+/** Unlike a rule such as "-----". */
+const hasContent = ({ cells }: TableRow) => cells.some((cell) => /[\p{L}\p{N}]/u.test(textOf(cell)));
 
 function isSummary({ cells }: TableRow): boolean {
   const [first = '', ...rest] = cells.map(textOf).filter(Boolean);
@@ -103,7 +108,7 @@ function readRows(sheet: Sheet, conventions: Conventions): SheetRecords {
     return record;
   }
 
-  const records = table.rows.filter((row) => !isSummary(row)).map(recordOf);
+  const records = table.rows.filter((row) => hasContent(row) && !isSummary(row)).map(recordOf);
   const summaries = table.rows
     .filter(isSummary)
     .map(({ cells }) => textOf(cells.find((cell) => !isBlank(cell))));
