@@ -27,7 +27,12 @@ function must<Value>(value: Value | null | undefined, what: string): Value {
  * 1,000.00 without tax, half on signing and half on completion, unless the estimate says otherwise. `seller`
  * writes the estimate, and `api` takes every later step.
  */
-export async function addSignedJob(api: Client, estimate: EstimateInput = {}, seller = api) {
+export async function addSignedJob(
+  api: Client,
+  estimate: EstimateInput = {},
+  seller = api,
+  signer = 'Dana Whitfield',
+) {
   const paymentSchedule = [
     aMilestone('Deposit', '50', 'on_sign'),
     aMilestone('Final balance', '50', 'on_complete'),
@@ -41,7 +46,7 @@ export async function addSignedJob(api: Client, estimate: EstimateInput = {}, se
   const { total } = priceOption(option, draft.taxes);
   await visitor.signEstimate({
     params: { token },
-    body: { revision, optionId: option.id, addOnIds: [], total, name: 'Dana Whitfield', consent: true },
+    body: { revision, optionId: option.id, addOnIds: [], total, name: signer, consent: true },
   });
   const id = must((await api.getEstimate({ params: draft })).jobId, 'job');
   const invoices = async () => (await api.listInvoices({ query: { jobId: id, limit: 500 } })).items;

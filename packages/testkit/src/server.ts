@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readConfig } from '@crm/server/config';
+import type { Database } from '@crm/server/db/database';
 import { startServer } from '@crm/server/server';
 import { newCompany } from './company';
 import type { CompanyDetails } from './company';
@@ -10,10 +11,10 @@ import { emptyDatabase } from './database';
 import { httpClient } from './http-client';
 import { startMailbox } from './mailbox';
 
-/** Starts empty, and one at a time in a process. `env` overrides settings; a blank unsets one. */
-export async function startTestServer(env: Record<string, string> = {}) {
+/** Starts empty unless it is given a database, and one at a time in a process. A blank in `env` unsets a setting. */
+export async function startTestServer(env: Record<string, string> = {}, given?: Database) {
   const [database, mailbox, dataDir] = await Promise.all([
-    emptyDatabase(),
+    given ?? emptyDatabase(),
     startMailbox(),
     mkdtemp(path.join(tmpdir(), 'crm-test-')),
   ]);
