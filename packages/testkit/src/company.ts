@@ -6,6 +6,7 @@ import type { Role } from '@crm/domain/permissions';
 import { httpClient } from './http-client';
 
 export const PASSWORD = 'correct horse battery';
+const OWNER_NAME = 'Robin Hale';
 
 export interface Person {
   api: Client;
@@ -24,12 +25,15 @@ export interface Owner extends Person {
 
 export type CompanyDetails = Partial<CallInput<'createCompany'>['body']>;
 
-const freshEmail = (role: Role) => `${role}-${randomUUID().slice(0, 8)}@example.com`;
+export type EmailOf = (role: Role, name: string) => string;
+
+const freshEmail: EmailOf = (role) => `${role}-${randomUUID().slice(0, 8)}@example.com`;
 
 export async function newCompany(
   origin: string,
   details: CompanyDetails = {},
   tokenFor: (token: string) => string = (token) => token,
+  emailOf = freshEmail,
 ): Promise<Owner> {
   const visitor = httpClient(origin);
 
@@ -52,7 +56,7 @@ export async function newCompany(
   }
 
   const session = await visitor.signUp({
-    body: { name: 'Robin Hale', email: freshEmail('owner'), password: PASSWORD },
+    body: { name: OWNER_NAME, email: emailOf('owner', OWNER_NAME), password: PASSWORD },
   });
   await httpClient(origin, session.token).createCompany({
     body: {
@@ -68,7 +72,7 @@ export async function newCompany(
   return {
     ...owner,
     async hire(role, name = `Sam ${role}`) {
-      const { inviteToken } = await owner.api.createInvite({ body: { email: freshEmail(role), role } });
+      const { inviteToken } = await owner.api.createInvite({ body: { email: emailOf(role, name), role } });
       return personOf(await visitor.acceptInvite({ body: { inviteToken, name, password: PASSWORD } }));
     },
   };

@@ -6,7 +6,7 @@ import { readConfig } from '@crm/server/config';
 import type { Database } from '@crm/server/db/database';
 import { startServer } from '@crm/server/server';
 import { newCompany } from './company';
-import type { CompanyDetails } from './company';
+import type { CompanyDetails, EmailOf } from './company';
 import { emptyDatabase } from './database';
 import { httpClient } from './http-client';
 import { startMailbox } from './mailbox';
@@ -38,7 +38,7 @@ export async function startTestServer(env: Record<string, string> = {}, given?: 
     mailbox,
     /** A client with no token, for sign-in and the portal. */
     visitor: httpClient(url),
-    newCompany: (details?: CompanyDetails) => newCompany(url, details, lasting),
+    newCompany: (details?: CompanyDetails, emailOf?: EmailOf) => newCompany(url, details, lasting, emailOf),
     /** Resolves once every message that is due has been tried. */
     deliver: () => services.courier.run(),
     runScheduler: () => services.scheduler.run(),

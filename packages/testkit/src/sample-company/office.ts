@@ -12,6 +12,8 @@ const FOUNDED_DAYS_AGO = 365;
 const STREETS = ['Alder Street', 'Birch Lane', 'Harbor View', 'Linden Row', 'Orchard Way', 'Quarry Road'];
 const SOURCES = ['Referral', 'Website', 'Yard sign', 'Repeat client'];
 
+const emailOf = (name: string) => `${name.toLowerCase().replace(' ', '.')}@example.com`;
+
 export async function openOffice(server: TestServer) {
   const timezone = deviceTimeZone();
   const today = dayIn(new Date(), timezone);
@@ -19,7 +21,7 @@ export async function openOffice(server: TestServer) {
   const at = (days: number, clock: string) => instantAt(addDays(today, days), clock, timezone).toISOString();
 
   server.clock.set(at(-FOUNDED_DAYS_AGO, '09:00'));
-  const owner = await server.newCompany({ timezone });
+  const owner = await server.newCompany({ timezone }, (_role, name) => emailOf(name));
   const { api } = owner;
   const team = {
     owner,
@@ -49,7 +51,7 @@ export async function openOffice(server: TestServer) {
     leadCount += 1;
     return addLead(seller.api, {
       name,
-      email: `${name.toLowerCase().replace(' ', '.')}@example.com`,
+      email: emailOf(name),
       phone: `312 555 01${10 + leadCount}`,
       address: `${leadCount * 17} ${STREETS[leadCount % STREETS.length]}`,
       source: SOURCES[leadCount % SOURCES.length],
