@@ -1,3 +1,4 @@
+import { addDays } from '@crm/domain/calendar';
 import { addLead } from '@crm/testkit/builders';
 import { openDeal, wonDeal } from '@crm/testkit/deals';
 import { button, heading } from './support/controls';
@@ -16,11 +17,29 @@ test('each tile shows its figure and opens its filtered list', async ({ page, op
     ['Open estimates: 1, Worth $1,000.00', '/estimates?status=open', 'Estimates'],
     ['Unpaid: $180.00, 1 invoice', '/invoices?status=unpaid', 'Invoices'],
     ['Overdue: $0.00, 0 invoices', '/invoices?status=overdue', 'Invoices'],
-    ['Revenue this month: $120.00', '/invoices?status=paid', 'Invoices'],
   ]) {
     await button(page, name).click();
     await expect(page).toHaveURL(address);
     await expect(heading(page, title)).toBeVisible();
+    await page.goBack();
+  }
+});
+
+test('each revenue figure opens the invoices that it came from', async ({ page, open, owner }) => {
+  const [{ deposit }, { deposit: earlier }] = [await wonDeal(owner.api), await wonDeal(owner.api)];
+  await wonDeal(owner.api);
+  await owner.api.recordPayment({ params: deposit, body: { amount: '120.00', method: 'cash' } });
+  const receivedOn = addDays(earlier.issueDate, -40);
+  await owner.api.recordPayment({ params: earlier, body: { amount: '300.00', method: 'cash', receivedOn } });
+  await open();
+
+  for (const [name, amount, count] of [
+    ['Revenue this month', '$120.00', 1],
+    ['Revenue in the last 12 months', '$420.00', 2],
+  ]) {
+    await button(page, `${name}: ${amount}`).click();
+    await expect(page.getByTestId('main-amount')).toHaveText(amount);
+    await expect(button(page, /Invoice \d+/)).toHaveCount(count);
     await page.goBack();
   }
 });

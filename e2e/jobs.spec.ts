@@ -99,6 +99,26 @@ test('a payment is refused beside its amount, recorded, reversed and refunded', 
   expect(await job.invoice()).toMatchObject({ status: 'paid' });
 });
 
+test('payments are disabled offline, with the reason, until the connection is back', async ({
+  page,
+  context,
+  owner,
+  open,
+}) => {
+  const job = await addSignedJob(owner.api);
+  const invoice = await job.record(await job.invoice(), '100.00');
+  const controls = ['Record payment', 'Send reminder', 'Refund', 'Reverse', 'Open in the portal'];
+  await open(`/invoices/${invoice.id}`);
+  await expect(button(page, 'Record payment')).toBeEnabled();
+  await context.setOffline(true);
+  for (const name of controls) await expect(button(page, name)).toBeDisabled();
+  await expect(page.getByText('Needs a connection', { exact: true })).toBeVisible();
+
+  await context.setOffline(false);
+  for (const name of controls) await expect(button(page, name)).toBeEnabled();
+  await expect(page.getByText('Needs a connection', { exact: true })).toBeHidden();
+});
+
 test('an invoice 7 days past due is overdue with one reminder, and can be written off', async ({
   page,
   server,
@@ -173,13 +193,18 @@ test('payment and review settings are checked and saved', async ({ page, owner, 
   await expect(page.getByText(/no money moves/)).toBeVisible();
   await field(page, 'Pay link').fill('pay me');
   await field(page, 'Days to pay').fill('30');
+  await owner.api.updateCompany({ body: { paymentInstructions: 'Set by a colleague' } });
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a web address that starts with https://')).toBeVisible();
   await field(page, 'Pay link').fill('https://pay.example.com/hale');
   await button(page, 'Save').click();
   await expect
     .poll(() => owner.api.getCompany())
-    .toMatchObject({ paymentAccount: 'test', invoiceTermsDays: 30 });
+    .toMatchObject({
+      paymentAccount: 'test',
+      invoiceTermsDays: 30,
+      paymentInstructions: 'Set by a colleague',
+    });
   await expectAccessible(page);
 
   await page.goto('/settings/reviews');

@@ -42,7 +42,7 @@ export function StatusCard({ job }: { job: Job }) {
     const agreed = await confirm({
       title: 'Cancel this job?',
       message:
-        'Nothing more is billed, and automatic reminders stop. Invoices already sent stay open until you void them.',
+        'Nothing more is billed, and automatic reminders stop. Upcoming visits are cancelled, and the client is told. Invoices already sent stay open until you void them.',
       confirmLabel: 'Cancel job',
       cancelLabel: 'Keep job',
       destructive: true,

@@ -27,7 +27,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       (await confirm({
         title: `Deactivate ${name}?`,
         message:
-          'They are clocked out, and signed out everywhere. Their work and hours stay, and you can reactivate them later.',
+          'They are clocked out, signed out everywhere, and taken off upcoming visits and open tasks. Their work and hours stay, and you can reactivate them later.',
         confirmLabel: 'Deactivate',
         destructive: true,
       }));
