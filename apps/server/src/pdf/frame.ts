@@ -5,12 +5,14 @@ import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import type { FileOutput } from '../area';
 import { PDF_CREATOR } from './creator';
-import { fonts, TEXT_FONT, withFallbackFont } from './fonts';
+import { TEXT_FONT } from './fonts';
 import { colours, column, GAP, label, MARGIN, muted, WIDTH } from './parts';
+import { drawRightToLeft } from './right-to-left';
+import { createTypesetter } from './typeset';
 
-pdfmake.setFonts(fonts);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(() => false);
+drawRightToLeft();
 
 const PAGE_WIDTH = WIDTH + 2 * MARGIN;
 const FACTS_WIDTH = 190;
@@ -72,17 +74,20 @@ function runningLine(left: string, right: string, top: number): Content {
   const letters = [...left.replace(/\s+/g, ' ')];
   const text =
     letters.slice(0, RUNNING_TEXT_LENGTH).join('') + (letters.length > RUNNING_TEXT_LENGTH ? '…' : '');
-  return withFallbackFont({
+  return {
     margin: [MARGIN, top, MARGIN, 0],
     fontSize: 8,
     color: colours.muted,
     columns: [column(WIDTH - 100, text), { text: right, alignment: 'right' }],
-  });
+  };
 }
 
 export async function drawPdf(sheet: Sheet): Promise<FileOutput> {
   const { company, name, title, logo } = sheet;
   const jpegs = [...(sheet.images ?? []), ...(logo ? [[LOGO, logo] as const] : [])];
+  const { fonts, typeset, note } = createTypesetter();
+  // createPdf takes these at once, so another document's cannot come between.
+  pdfmake.setFonts(fonts);
   const pdf = pdfmake.createPdf({
     pageSize: 'LETTER',
     pageMargins: [MARGIN, 54, MARGIN, 54],
@@ -93,9 +98,9 @@ export async function drawPdf(sheet: Sheet): Promise<FileOutput> {
       jpegs.map(([key, bytes]) => [key, `data:image/jpeg;base64,${bytes.toString('base64')}`]),
     ),
     background: () => ({ canvas: [{ type: 'rect', x: 0, y: 0, w: PAGE_WIDTH, h: 8, color: colours.brand }] }),
-    header: (page) => (page === 1 ? null : runningLine(title, name, 26)),
-    footer: (page, pages) => runningLine(company.name, `Page ${page} of ${pages}`, 18),
-    content: withFallbackFont([letterhead(sheet), opening(sheet), ...sheet.content]),
+    header: (page) => (page === 1 ? null : typeset(runningLine(title, name, 26))),
+    footer: (page, pages) => typeset(runningLine(company.name, `Page ${page} of ${pages}`, 18)),
+    content: [...typeset([letterhead(sheet), opening(sheet), ...sheet.content]), note()],
   });
   return { name: `${name}.pdf`, mime: 'application/pdf', bytes: await pdf.getBuffer() };
 }
