@@ -8,7 +8,7 @@ const JOB_TABS = {
   photos: 'Before',
   documents: 'Building permit',
   expenses: '$86.15',
-  time: '7:15',
+  time: '7h 15m',
 };
 
 const OFFICE = {
@@ -38,28 +38,21 @@ const SCREENS = {
   field: { '/today': 'Replace the corroded tee', '/jobs': 'Theo Marchetti', '/expenses': '$86.15' },
 };
 
-test('the demo company fills the screens of every role', async ({ page, server }) => {
+test('the demo company fills the screens of every role', async ({ browser, server }) => {
   test.slow();
   const { team, jobToken } = await fillSampleCompany(server);
-  const shows = (text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  const [{ id }] = (await team.sales.api.listJobs()).items;
+  const jobScreens = Object.entries(JOB_TABS).map(([tab, text]) => [`/jobs/${id}?tab=${tab}`, text]);
+  const more = { field: jobScreens, sales: [[`/p/${jobToken}?tab=documents`, 'Building permit']] };
 
   for (const [role, screens] of Object.entries(SCREENS)) {
-    await test.step(role, async () => {
-      await openAs(page, server, team[role]);
-      for (const [address, text] of Object.entries(screens)) {
-        await page.goto(address);
-        await shows(text);
-      }
-    });
+    const page = await browser.newPage();
+    await openAs(page, server, team[role], '/api/health');
+    for (const [address, text] of [...Object.entries(screens), ...(more[role] ?? [])]) {
+      await page.goto(address);
+      const sample = page.getByText(text).filter({ visible: true }).first();
+      await expect(sample, `${role} on ${address}`).toBeVisible();
+    }
+    await page.close();
   }
-
-  const { items: jobs } = await team.field.api.listJobs();
-  const { id } = jobs.find(({ title }) => title === 'Water heater replacement');
-  for (const [tab, text] of Object.entries(JOB_TABS)) {
-    await page.goto(`/jobs/${id}?tab=${tab}`);
-    await shows(text);
-  }
-
-  await page.goto(`/p/${jobToken}?tab=documents`);
-  await shows('Building permit');
 });
