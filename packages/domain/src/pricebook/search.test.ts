@@ -69,3 +69,19 @@ test('anything is found by its own name', () => {
     { seed: 3 },
   );
 });
+
+test.each([
+  ['ac', ['Central air conditioner', 'A/C tune-up', 'Access panel', 'Line set']],
+  ['A/C', ['A/C tune-up', 'Central air conditioner', 'Line set']],
+  ['air conditioner', ['Central air conditioner', 'A/C tune-up', 'Line set']],
+  ['sheetrock', ['Drywall patch']],
+  ['gfi receptacle', ['GFCI outlets']],
+])('knows the trades’ other names for “%s”', (query, expected) => {
+  const book = [
+    ...['Access panel', 'Central air conditioner', 'A/C tune-up', 'GFCI outlets', 'Drywall patch'].map(
+      (name) => ({ name }),
+    ),
+    { name: 'Line set', category: 'Air conditioning' },
+  ];
+  expect(createSearch(book, (thing) => [thing])(query).map(({ name }) => name)).toEqual(expected);
+});

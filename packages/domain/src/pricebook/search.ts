@@ -1,6 +1,7 @@
 // One search for the app and the server. It looks terms up in the book's vocabulary, which is far
 // smaller than its text, so a keystroke costs little however long the descriptions are.
 import uFuzzy from '@leeoniya/ufuzzy';
+import { otherNamesIn } from './trade-terms';
 import { wordsOf } from './words';
 
 export interface Searchable {
@@ -13,7 +14,7 @@ export interface Searchable {
 /** Returns what matches every word of the query, best first; equals keep the order they were given in. */
 export type Search<Thing> = (query: string) => Thing[];
 
-const WEIGHT = { name: 8, code: 8, category: 3, description: 1 };
+const WEIGHT = { name: 8, code: 8, otherName: 7, category: 3, description: 1 };
 const WEIGHT_BITS = 4;
 const FIT = { whole: 4, start: 3, misspelt: 2, inside: 1 };
 const MAX_TERMS = 12;
@@ -43,13 +44,21 @@ function indexWords<Thing>(things: readonly Thing[], textsOf: (thing: Thing) => 
       else postings.set(word, [posting]);
     }
   };
+  const categories = new Map<string, string[]>();
+  const categoryWords = (category: string) => {
+    const words = categories.get(category) ?? [...wordsOf(category), ...otherNamesIn(wordsOf(category))];
+    categories.set(category, words);
+    return words;
+  };
   things.forEach((thing, position) => {
     for (const { name, code, category, description } of textsOf(thing)) {
-      add(wordsOf(name), position, WEIGHT.name);
+      const nameWords = wordsOf(name);
+      add(nameWords, position, WEIGHT.name);
+      add(otherNamesIn(nameWords), position, WEIGHT.otherName);
       const codeWords = wordsOf(code ?? '');
       // "WH-40" is found as "wh40" too.
       add(codeWords.length > 1 ? [...codeWords, codeWords.join('')] : codeWords, position, WEIGHT.code);
-      add(wordsOf(category ?? ''), position, WEIGHT.category);
+      add(categoryWords(category ?? ''), position, WEIGHT.category);
       add(wordsOf(description ?? ''), position, WEIGHT.description);
     }
   });
