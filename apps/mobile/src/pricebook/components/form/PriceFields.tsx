@@ -86,5 +86,5 @@ function FigureField({ form, name, label, onTyped }: FigureFieldProps) {
     },
   };
   if (name === 'margin') return <DecimalField suffix="%" schema={marginField} {...shared} />;
-  return <MoneyField required={name === 'price'} {...shared} />;
+  return <MoneyField required={name === 'price'} signed={name === 'price'} {...shared} />;
 }

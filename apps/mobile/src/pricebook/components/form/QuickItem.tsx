@@ -28,6 +28,7 @@ export function QuickItem({ name, onSaved }: { name: string; onSaved: (id: strin
       <MoneyField
         label="Price of the new item"
         required
+        signed
         value={price}
         error={error}
         onChange={(number) => setPrice(number ?? '')}
