@@ -15,6 +15,8 @@ export const statusOf = (error: unknown): number | undefined =>
 /** No answer came, so the request may or may not have been applied. */
 export const isUnreachable = (error: unknown): boolean => statusOf(error) === 0;
 
+export const isTimeout = (error: unknown): boolean => error instanceof ApiError && error.code === 'timeout';
+
 const WORTH_REPEATING = [401, 408, 429];
 
 /** The server understood and said no, so the same request would get the same answer. */

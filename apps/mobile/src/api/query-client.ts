@@ -1,6 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { useOnline } from './connection';
-import { statusOf } from './errors';
+import { isTimeout, statusOf } from './errors';
 
 const RETRIES = 2;
 
@@ -16,6 +16,13 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Its screen offers "Try again", which another try of our own would replace with the spinner, again and again. */
+const awaitsRetry = ({ state }: Query) => state.data === undefined && isTimeout(state.error);
+
 useOnline.subscribe((online) => {
-  if (online) void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  if (online)
+    void queryClient.refetchQueries(
+      { type: 'active', stale: true, predicate: (query) => !awaitsRetry(query) },
+      { cancelRefetch: false },
+    );
 });

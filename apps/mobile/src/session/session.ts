@@ -6,8 +6,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { serverAddress } from '@/api/address';
 import { api, setCredentials } from '@/api/client';
-import { setOnline } from '@/api/connection';
-import { errorMessage, isUnreachable } from '@/api/errors';
+import { setOnline, useOnline } from '@/api/connection';
+import { errorMessage, isTimeout, isUnreachable } from '@/api/errors';
 import { watchNetwork } from '@/api/network';
 import { queryClient } from '@/api/query-client';
 import { getServerAddress, restoreServerAddress, saveServerAddress } from '@/api/server';
@@ -19,6 +19,7 @@ import { restorePreferences } from '@/offline/preferences';
 import { syncNow } from '@/offline/sync';
 import { leaveWorkspace, openWorkspace, useWorkspace } from '@/offline/workspace';
 import { createCredentials, SESSION_ENDED } from './credentials';
+import { isSignOutOwed, onSignOutElsewhere, setSignOutOwed } from './owed-sign-out';
 import { cookieOnly, readRefreshToken, writeRefreshToken } from './refresh-token';
 
 export { canChooseServer, useServerAddress } from '@/api/server';
@@ -39,6 +40,7 @@ export const useSession = create<SessionState>(() => loading);
 
 let active: Credentials | null = null;
 let leaving: Promise<void> = Promise.resolve();
+let tellingServer: Promise<void> | undefined;
 
 function activate(credentials: Credentials | null): void {
   active = credentials;
@@ -90,11 +92,29 @@ function leave(notice: string | null): Promise<void> {
   return leaving;
 }
 
-async function open(request: Promise<Session>): Promise<void> {
-  const session = await request.catch((error: unknown) => {
-    const isOffline = isUnreachable(error) && error instanceof ApiError && error.code !== 'timeout';
+/** Without a connection the server cannot be told, and the device forgets the session all the same. */
+function tellServerOfSignOut(refreshToken?: string): Promise<void> {
+  return (tellingServer ??= api
+    .signOut({ body: { refreshToken } })
+    .then(
+      () => setSignOutOwed(false),
+      () => undefined,
+    )
+    .finally(() => (tellingServer = undefined)));
+}
+
+function settleSignOut(): void {
+  if (isSignOutOwed()) void tellServerOfSignOut();
+}
+
+async function open(request: () => Promise<Session>): Promise<void> {
+  // A sign-out's late answer would clear the new session's cookie.
+  await tellingServer;
+  const session = await request().catch((error: unknown) => {
+    const isOffline = isUnreachable(error) && !isTimeout(error);
     throw isOffline ? new ApiError(0, { code: 'unreachable', message: CONNECT_TO_SIGN_IN }) : error;
   });
+  setSignOutOwed(false);
   await (active ? leave(null) : leaving);
   await writeRefreshToken(session.refreshToken);
   await begin(session.identity, session.token);
@@ -102,10 +122,10 @@ async function open(request: Promise<Session>): Promise<void> {
 
 type Form<Name extends 'signIn' | 'signUp' | 'acceptInvite'> = Omit<CallInput<Name>['body'], 'cookieOnly'>;
 
-export const signIn = (form: Form<'signIn'>) => open(api.signIn({ body: { ...form, cookieOnly } }));
-export const signUp = (form: Form<'signUp'>) => open(api.signUp({ body: { ...form, cookieOnly } }));
+export const signIn = (form: Form<'signIn'>) => open(() => api.signIn({ body: { ...form, cookieOnly } }));
+export const signUp = (form: Form<'signUp'>) => open(() => api.signUp({ body: { ...form, cookieOnly } }));
 export const acceptInvite = (form: Form<'acceptInvite'>) =>
-  open(api.acceptInvite({ body: { ...form, cookieOnly } }));
+  open(() => api.acceptInvite({ body: { ...form, cookieOnly } }));
 
 export async function createCompany(body: CallInput<'createCompany'>['body']): Promise<void> {
   // An earlier try may have worked although its reply was lost.
@@ -116,9 +136,8 @@ export async function createCompany(body: CallInput<'createCompany'>['body']): P
 /** Unsent work stays on the device for this member. `confirmSignOut` asks first when there is any. */
 export async function signOut(): Promise<void> {
   const refreshToken = await readRefreshToken();
-  // Without a connection the server cannot be told, and the device forgets the session all the same.
-  const told = api.signOut({ body: { refreshToken } }).catch(() => undefined);
-  await Promise.all([leave(null), told]);
+  setSignOutOwed(true);
+  await Promise.all([tellServerOfSignOut(refreshToken), leave(null)]);
 }
 
 /** Checks that a server answers at the typed address, and keeps it. Rejects with a message for the field. */
@@ -141,6 +160,10 @@ export async function chooseServer(typed: string): Promise<void> {
 }
 
 async function restore(): Promise<void> {
+  if (isSignOutOwed()) {
+    settleSignOut();
+    return leave(null);
+  }
   const saved = await AsyncStorage.getItem(IDENTITY_KEY);
   const identity = saved ? (JSON.parse(saved) as Identity | null) : null;
   if (identity) return begin(identity);
@@ -154,7 +177,11 @@ async function restore(): Promise<void> {
 export function startSession(): () => void {
   let stopWatching: (() => void) | undefined;
   let isStopped = false;
-  const stopKeeping = keepThumbnails();
+  const stops = [
+    keepThumbnails(),
+    useOnline.subscribe((online) => online && settleSignOut()),
+    onSignOutElsewhere(() => active && void leave(null)),
+  ];
   Promise.all([restoreServerAddress(), restorePreferences()])
     .then(() => {
       if (isStopped) return undefined;
@@ -168,7 +195,7 @@ export function startSession(): () => void {
   return () => {
     isStopped = true;
     stopWatching?.();
-    stopKeeping();
+    for (const stop of stops) stop();
     useWorkspace.getState().workspace?.close();
     activate(null);
     useSession.setState(loading);
