@@ -134,6 +134,8 @@ test('prices change in bulk after a preview, can be undone, and leave estimates 
   await expect.poll(prices).toEqual({ ...before, 'Copper pipe': '20.99', Évier: '462.99' });
   expect(await owner.api.getEstimate({ params: estimate })).toEqual(estimate);
 
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.reload();
   await button(page, 'Undo').click();
   await expect(row(page, 'Copper pipe')).toContainText('$18.50');
   await expect.poll(prices).toEqual(before);

@@ -3,7 +3,9 @@ import NetInfo from '@react-native-community/netinfo';
 import axios, { AxiosError } from 'axios';
 import type { InternalAxiosRequestConfig } from 'axios';
 
-type Fault = 'timeout' | 'lostReply' | { status: number; code?: string; message?: string };
+/** A function holds the request back until it resolves, and may report the upload's progress meanwhile. */
+type Hold = (report: (fraction: number) => void) => Promise<unknown>;
+type Fault = 'timeout' | 'lostReply' | Hold | { status: number; code?: string; message?: string };
 
 const http = axios.getAdapter('http');
 let isConnected = true;
@@ -18,6 +20,8 @@ async function send(config: InternalAxiosRequestConfig) {
     const { status, code = 'fault', message = 'The server failed' } = fault;
     return { status, statusText: '', headers: {}, config, data: { code, message } };
   }
+  if (typeof fault === 'function')
+    await fault((progress) => config.onUploadProgress?.({ progress } as never));
   if (fault === 'timeout') throw new AxiosError('timeout', AxiosError.ECONNABORTED);
   const response = await http({ ...config, proxy: false });
   if (fault === 'lostReply') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);

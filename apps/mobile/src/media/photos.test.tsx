@@ -44,6 +44,22 @@ test('a photo stays marked until it is uploaded, through a restart and a failed 
   expect((await onServer()).photoKeys).toHaveLength(1);
 });
 
+test('a photo shows how far its upload has come', async () => {
+  await openItem();
+  let finish;
+  const held = new Promise((resolve) => (finish = resolve));
+  network.failNext(/^POST \/api\/media\?/, (report) => {
+    report(0.4);
+    return held;
+  });
+  await press('Add photos');
+  await press('Choose from library');
+  expect(await screen.findByText('Uploading 40%')).toBeOnTheScreen();
+  finish();
+  await synced();
+  expect(screen.queryByText(/Uploading|Not uploaded/)).toBeNull();
+});
+
 test('the pricebook’s thumbnails are fetched before anyone looks at them', async () => {
   const owner = await newCompany();
   const key = await addPhoto(owner.api);

@@ -31,3 +31,10 @@ export function useRecord<Name extends CollectionName>(
 export function useMirrorReady(): boolean {
   return useWorkspace(({ snapshot }) => Boolean(snapshot?.mirror.cursor));
 }
+
+/** How many records of the first copy have arrived. */
+export function useCopiedCount(): number {
+  return useWorkspace(({ snapshot }) =>
+    Object.values(snapshot?.mirror.shards ?? {}).reduce((count, rows) => count + rows.length, 0),
+  );
+}

@@ -18,6 +18,8 @@ import type { FileStore } from './files';
 import { newId } from './ids';
 
 const POLL_MS = 4000;
+/** The editor stores every keystroke. Its saves wait this long, so that a burst of them is one request. */
+const GATHER_SAVES_MS = 400;
 
 export interface Workspace {
   scope: string;
@@ -104,13 +106,18 @@ export async function openWorkspace(
 
   let lastReady: string | undefined;
   let lastFiles = '';
+  let gathering: ReturnType<typeof setTimeout> | undefined;
   const stopWatching = device.subscribe(() => {
     useWorkspace.setState({ snapshot: device.snapshot });
-    const ready = nextToSend(device.stored, new Set())?.id;
+    const ready = nextToSend(device.stored, new Set());
     const waitingFiles = device.stored.uploads.flatMap(({ key, problem }) => (problem ? [] : key)).join();
-    if (ready && ready !== lastReady && isOnline()) void records.run();
+    if (ready && ready.id !== lastReady && isOnline()) {
+      clearTimeout(gathering);
+      if (ready.name !== 'putEstimate') void records.run();
+      else gathering = setTimeout(() => void records.run(), GATHER_SAVES_MS);
+    }
     if (waitingFiles && waitingFiles !== lastFiles) void uploads.run();
-    lastReady = ready;
+    lastReady = ready?.id;
     lastFiles = waitingFiles;
   });
   const stopReconnects = useOnline.subscribe((online) => online && void wake());
@@ -118,6 +125,7 @@ export async function openWorkspace(
 
   const close = () => {
     for (const part of [syncer, records, uploads]) part.stop();
+    clearTimeout(gathering);
     stopWatching();
     stopReconnects();
     appState?.remove();

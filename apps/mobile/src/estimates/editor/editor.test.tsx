@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
 import { press } from '@testing/controls';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { unsentCount } from '@/offline/outbox';
 
 const type = (label, text) => {
   for (let length = 1; length <= text.length; length++) {
@@ -52,6 +53,25 @@ test('a price and a quantity are typed key by key, and each undoes as one step',
   await press('Undo');
   expect(await total('$45.50')).toBeOnTheScreen();
   expect((await saved()).options[0].lines).toMatchObject([{ qty: '1', unitPrice: '45.50' }]);
+});
+
+test('a price is made negative without a minus key', async () => {
+  const { saved } = await openDraft([aLine(), aLine({ name: 'Trade-in' })]);
+  await press(/^Trade-in/);
+  type('Unit price', '45.5');
+  await press('Make negative');
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('-45.50');
+  await press('Done');
+  expect((await saved()).total).toBe('954.50');
+});
+
+test('an edit goes to storage after its frame, with no wait for more edits', async () => {
+  await openDraft([aLine()]);
+  await press(/^Drywall patch/);
+  await setConnected(false);
+  type('Quantity', '3');
+  await act(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+  expect(unsentCount()).toBe(1);
 });
 
 test('a line is dragged to a new place', async () => {

@@ -4,6 +4,7 @@ import type { CollectionName, QueuedName, RecordOf } from '@crm/contract/table';
 import { contentOf } from '@crm/domain/estimates/content';
 import type { Estimate, EstimateInput } from '@crm/domain/estimates/records';
 import { limits } from '@crm/domain/limits';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DeviceStore } from './ledger';
 import { emptyMirror, rowOf } from './mirror';
 import type { Mirror } from './mirror';
@@ -96,7 +97,7 @@ export class Device {
   /** Stores the actions, and only then shows them. */
   commit(actions: Action[], onSettled?: () => void): Promise<void> {
     return this.replica.update(
-      ({ mirror, outbox }) => ({ mirror, outbox: actions.reduce(reduce, outbox) }),
+      (contents) => ({ ...contents, outbox: actions.reduce(reduce, contents.outbox) }),
       () => {
         onSettled?.();
         this.publish();
@@ -120,18 +121,19 @@ export class Device {
   }
 
   /** Stores a sync's result, and with it drops the overlays that were complete before that sync began. */
-  advance(change: (mirror: Mirror) => Mirror | undefined, before: Snapshot): Promise<void> {
-    const ids = before.outbox.operations.filter(({ state }) => state === 'applied').map(({ id }) => id);
+  advance(change: (mirror: Mirror) => Mirror | undefined, before?: Snapshot): Promise<void> {
+    const ids =
+      before?.outbox.operations.filter(({ state }) => state === 'applied').map(({ id }) => id) ?? [];
     let advanced: Mirror | undefined;
     return this.replica.update(
       (contents) => {
         advanced = change(contents.mirror);
         return advanced
-          ? { mirror: advanced, outbox: reduce(contents.outbox, { type: 'mirrored', ids }) }
+          ? { ...contents, mirror: advanced, outbox: reduce(contents.outbox, { type: 'mirrored', ids }) }
           : contents;
       },
       () => {
-        if (advanced === this.replica.contents.mirror && before.received.length > 0) {
+        if (advanced === this.replica.contents.mirror && before?.received.length) {
           this.received = this.received.filter((effect) => !before.received.includes(effect));
         }
         this.publish();
@@ -139,9 +141,21 @@ export class Device {
     );
   }
 
-  /** Forgets all that came from the server. Unsent work stays. */
-  forgetServerData(): Promise<void> {
-    return this.advance(() => emptyMirror, this.snapshot);
+  /** Stores a note for this member, or removes it for `undefined`. */
+  keepNote(name: string, value: unknown): Promise<void> {
+    return this.replica.update(
+      (contents) => ({ ...contents, notes: { ...contents.notes, [name]: value } }),
+      () => this.publish(),
+    );
+  }
+
+  /** Forgets all that came from the server, and the notes about it. Unsent work stays. */
+  async forgetServerData(): Promise<void> {
+    await this.advance(() => emptyMirror, this.snapshot);
+    await this.replica.update(
+      (contents) => ({ ...contents, notes: {} }),
+      () => this.publish(),
+    );
   }
 
   /** Settles a refused save of an estimate. With 'both', resolves to the id of the new draft that holds mine. */
@@ -232,11 +246,11 @@ export class Device {
   }
 
   private publish(): void {
-    const { mirror, outbox: stored } = this.replica.contents;
+    const { mirror, notes, outbox: stored } = this.replica.contents;
     const outbox = this.staged.reduce(reduce, stored);
-    const last = this.snapshot;
-    if (mirror === last.mirror && outbox === last.outbox && this.received === last.received) return;
-    this.snapshot = { mirror, outbox, received: this.received };
+    const next = { mirror, outbox, notes, received: this.received };
+    if (shallow(this.snapshot, next)) return;
+    this.snapshot = next;
     for (const listener of this.listeners) listener();
   }
 }

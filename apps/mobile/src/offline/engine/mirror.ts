@@ -8,6 +8,8 @@ export interface Row {
 export interface Mirror {
   /** Null until a full copy has arrived. */
   cursor: string | null;
+  /** Where the first copy goes on, while only a part of it has arrived. */
+  resumeAt?: string;
   /** By "collection/number". */
   shards: Record<string, Row[]>;
 }
@@ -32,7 +34,7 @@ export function rowOf(mirror: Mirror, collection: string, id: string): Row | und
   return mirror.shards[shardOf(collection, id)]?.find((row) => row.id === id);
 }
 
-/** Untouched shards and rows keep their identity. */
+/** Untouched shards and rows keep their identity. Only the first copy may be applied before its last page. */
 export function applyPages(mirror: Mirror, pages: SyncPage[]): Mirror {
   let { cursor, shards } = mirror;
   const touched = new Map<string, Map<string, Row>>();
@@ -59,5 +61,7 @@ export function applyPages(mirror: Mirror, pages: SyncPage[]): Mirror {
     shards = { ...shards };
     for (const [name, rows] of touched) shards[name] = [...rows.values()];
   }
+  const last = pages.at(-1);
+  if (last?.hasMore) return { cursor: null, resumeAt: last.cursor, shards };
   return cursor === mirror.cursor && shards === mirror.shards ? mirror : { cursor, shards };
 }

@@ -9,24 +9,29 @@ import type { Operation, Outbox } from './operations';
 export interface Contents {
   mirror: Mirror;
   outbox: Outbox;
+  /** What the app remembers for this member and never sends, by name. */
+  notes: Record<string, unknown>;
 }
 
 type Queue = Omit<Outbox, 'operations'> & { order: string[] };
 
 const ROWS = 'rows/';
 const OPERATION = 'operation/';
+const NOTE = 'note/';
 
 const withPrefix = <Value>(prefix: string, entries: [string, Value][]) =>
   entries.map(([name, value]): [string, unknown] => [prefix + name, value]);
 
 function partsOf(
-  { mirror, outbox: { operations, ...rest } }: Contents,
+  { mirror, outbox: { operations, ...rest }, notes }: Contents,
   queue: unknown,
 ): Map<string, unknown> {
   return new Map([
     ['cursor', mirror.cursor],
+    ['resumeAt', mirror.resumeAt],
     ['queue', queue ?? { ...rest, order: operations.map(({ id }) => id) }],
     ...withPrefix(ROWS, Object.entries(mirror.shards)),
+    ...withPrefix(NOTE, Object.entries(notes)),
     ...withPrefix(
       OPERATION,
       operations.map((operation) => [operation.id, operation]),
@@ -49,14 +54,16 @@ function contentsOf(parts: Map<string, unknown>): Contents {
   return {
     mirror: {
       cursor: (parts.get('cursor') as string | undefined) ?? null,
+      resumeAt: parts.get('resumeAt') as string | undefined,
       shards: Object.fromEntries(named<Row[]>(ROWS)),
     },
     outbox: { ...emptyOutbox, ...rest, operations },
+    notes: Object.fromEntries(named(NOTE)),
   };
 }
 
 export class Replica {
-  contents: Contents = { mirror: emptyMirror, outbox: emptyOutbox };
+  contents: Contents = { mirror: emptyMirror, outbox: emptyOutbox, notes: {} };
   private parts = new Map<string, unknown>();
   private readonly ledger: Ledger;
   private turn: Promise<unknown> = Promise.resolve();
@@ -93,13 +100,14 @@ export class Replica {
     if (changes.size === 0) return;
     for (const [name, value] of changes) this.parts.set(name, value);
     // Without a cursor the next sync is a full copy, which restores the lost rows.
-    if (lost.some((name) => name.startsWith(ROWS))) this.parts.set('cursor', null);
+    if (lost.some((name) => name.startsWith(ROWS))) this.parts.set('cursor', null).set('resumeAt', undefined);
     this.contents = contentsOf(this.parts);
   }
 
   private async commit(next: Contents): Promise<boolean> {
-    const isSameOutbox = next.outbox === this.contents.outbox;
-    if (isSameOutbox && next.mirror === this.contents.mirror) return true;
+    const { mirror, outbox, notes } = this.contents;
+    const isSameOutbox = next.outbox === outbox;
+    if (isSameOutbox && next.mirror === mirror && next.notes === notes) return true;
     const parts = partsOf(next, isSameOutbox ? this.parts.get('queue') : undefined);
     const changes: PartChanges = new Map();
     for (const name of this.parts.keys()) if (!parts.has(name)) changes.set(name, undefined);

@@ -96,6 +96,7 @@ test('signing out removes the mirror and keeps unsent work', async () => {
   const device = await onPhone(storage);
   await mirror(device, { items: [item('secret')] });
   await saveLead(device, randomUUID(), { name: 'Dana' });
+  await device.keepNote('undo', ['secret']);
   await device.forgetServerData();
   expect([...storage.values.values()].join()).not.toContain('secret');
   expect((await onPhone(storage)).stored.operations).toHaveLength(1);

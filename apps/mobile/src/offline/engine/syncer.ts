@@ -1,10 +1,11 @@
 // Carries a device's outbox to the server and the server's changes back. It keeps no timers.
 import type { SyncPage } from '@crm/contract/areas/sync';
 import { urlOf } from '@crm/contract/client';
-import type { AnyInput, Transport } from '@crm/contract/client';
+import type { AnyInput, ApiRequest, Transport } from '@crm/contract/client';
 import { endpoints } from '@crm/contract/table';
 import type { EndpointName } from '@crm/contract/table';
-import { isRefusal, statusOf } from '../../api/errors';
+import { isRefusal, isTimeout, statusOf } from '../../api/errors';
+import { TIMEOUT_MS } from '../../api/transport';
 import type { Device } from './device';
 import { applyPages } from './mirror';
 import { isUnsent, nextToSend, problemsOf, requestOf, touches } from './operations';
@@ -24,6 +25,7 @@ export interface SyncerOptions {
 
 /** After this many server errors in a row, an operation stops holding up those that do not depend on it. */
 const PATIENCE = 3;
+const LONGEST_PAGE_WAIT_MS = 4 * 60_000;
 
 /** Runs `work` one at a time. A call during a run gets the next run, which sees all that came before the call. */
 function oneAtATime(work: () => Promise<void>): () => Promise<void> {
@@ -45,8 +47,9 @@ export class Syncer {
   private readonly device: Device;
   private stopped = false;
   private readonly serverErrors = new Map<string, number>();
-  /** Pages that have arrived. They outlive a lost connection, so a long copy resumes. */
+  /** Pages of changes that have arrived. They outlive a lost connection, so a long sync resumes. */
   private copy: { before: Snapshot; pages: SyncPage[] } | undefined;
+  private pageWaitMs = TIMEOUT_MS;
 
   constructor(private readonly options: SyncerOptions) {
     this.device = options.device;
@@ -106,13 +109,13 @@ export class Syncer {
     this.stopped = true;
   }
 
-  private call(name: EndpointName, input: AnyInput, idempotencyKey?: string): Promise<unknown> {
+  private call(name: EndpointName, input: AnyInput, options: Partial<ApiRequest>): Promise<unknown> {
     const endpoint = endpoints[name];
     return this.options.transport({
       endpoint,
       url: urlOf(endpoint, input),
       body: input.body,
-      idempotencyKey,
+      ...options,
     });
   }
 
@@ -144,7 +147,7 @@ export class Syncer {
     const { id, name } = operation;
     let reply: unknown;
     try {
-      reply = await this.call(name, requestOf(operation), id);
+      reply = await this.call(name, requestOf(operation), { idempotencyKey: id });
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const isAlreadyGone = error.status === 404 && endpoints[name].method === 'DELETE';
@@ -154,7 +157,43 @@ export class Syncer {
     await this.device.commit([{ type: 'applied', id, reply }]);
   }
 
-  private async pull(): Promise<void> {
+  /** On a slow connection a full page may never fit the usual wait, so each timeout doubles the next. */
+  private async fetchPage(cursor: string | undefined): Promise<SyncPage> {
+    try {
+      const page = (await this.call(
+        'sync',
+        { query: { cursor } },
+        { timeoutMs: this.pageWaitMs },
+      )) as SyncPage;
+      if (!page.hasMore) this.pageWaitMs = TIMEOUT_MS;
+      return page;
+    } catch (error) {
+      if (isTimeout(error)) this.pageWaitMs = Math.min(this.pageWaitMs * 2, LONGEST_PAGE_WAIT_MS);
+      throw error;
+    }
+  }
+
+  private pull(): Promise<void> {
+    return this.device.snapshot.mirror.cursor === null ? this.pullFirstCopy() : this.pullChanges();
+  }
+
+  /** No screen shows a part of the first copy, so each page is stored as it comes, and outlives a restart. */
+  private async pullFirstCopy(): Promise<void> {
+    while (!this.stopped && this.device.snapshot.mirror.cursor === null) {
+      const before = this.device.snapshot;
+      const page = await this.fetchPage(before.mirror.resumeAt);
+      await this.device.advance(
+        (mirror) => {
+          const isOurs = mirror.cursor === null && mirror.resumeAt === before.mirror.resumeAt;
+          return isOurs && !this.stopped ? applyPages(mirror, [page]) : undefined;
+        },
+        page.hasMore ? undefined : before,
+      );
+      if (!this.stopped) this.options.onMember?.(page.member);
+    }
+  }
+
+  private async pullChanges(): Promise<void> {
     for (let isCurrent = false; !isCurrent;) {
       if (!this.copy?.pages.length) this.copy = undefined;
       const isResumed = this.copy !== undefined;
@@ -162,8 +201,7 @@ export class Syncer {
       let page = pages.at(-1);
       while (!page || page.hasMore) {
         if (this.stopped) return;
-        const cursor = page?.cursor ?? before.mirror.cursor ?? undefined;
-        page = (await this.call('sync', { query: { cursor } })) as SyncPage;
+        page = await this.fetchPage(page?.cursor ?? before.mirror.cursor ?? undefined);
         pages.push(page);
       }
       this.copy = undefined;

@@ -1,12 +1,11 @@
 // What screens see: the mirror with unsent work laid over it.
 import type { CollectionName, RecordOf } from '@crm/contract/table';
 import { shardsOf } from './mirror';
-import type { Mirror, Row } from './mirror';
-import type { Effect, Outbox } from './operations';
+import type { Row } from './mirror';
+import type { Effect } from './operations';
+import type { Contents } from './replica';
 
-export interface Snapshot {
-  mirror: Mirror;
-  outbox: Outbox;
+export interface Snapshot extends Contents {
   /** Records from online calls, shown until the next sync brings them. */
   received: Effect[];
 }

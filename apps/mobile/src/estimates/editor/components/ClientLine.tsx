@@ -14,19 +14,25 @@ const saveLooks: Record<SaveState, { label: string; icon: IconName }> = {
   refused: { label: 'Needs attention', icon: 'alert-circle-outline' },
 };
 
+interface ClientLineProps {
+  estimate: Estimate;
+  /** Null while the page is not kept up to date, so that it never says "Saved" of an older edit. */
+  saveState: SaveState | null;
+}
+
 /** Whom the estimate is for, and whether it is saved. */
-export function ClientLine({ estimate, saveState }: { estimate: Estimate; saveState: SaveState }) {
+export function ClientLine({ estimate, saveState }: ClientLineProps) {
   const { name, address } = useRecipient(estimate);
-  const { label, icon } = saveLooks[saveState];
+  const look = saveState && saveLooks[saveState];
   const color = saveState === 'failed' || saveState === 'refused' ? 'dangerText' : 'muted';
   return (
     <Row gap="xs">
       <Text variant="caption" color="muted" numberOfLines={1} style={{ flex: 1 }}>
         {[name, address].filter(Boolean).join(' · ')}
       </Text>
-      <Icon name={icon} size={16} color={color} />
+      {look && <Icon name={look.icon} size={16} color={color} />}
       <Text variant="caption" color={color}>
-        {label}
+        {look?.label}
       </Text>
     </Row>
   );

@@ -33,7 +33,7 @@ interface EditorPageProps extends EstimateDraft, OptionEditing {
 }
 
 function Page(props: EditorPageProps) {
-  const { estimate, content, dispatch, option, show, onPick, readOnly } = props;
+  const { estimate, content, dispatch, option, show, onPick, readOnly, isCovered } = props;
   const { undo, redo, canUndo, canRedo, saveState, saveProblem } = props;
   const { id, status, chosenOptionId, chosenAddOnIds } = estimate;
   const styles = useStyles();
@@ -62,7 +62,7 @@ function Page(props: EditorPageProps) {
       }
       toolbar={
         <View style={styles.toolbar}>
-          <ClientLine estimate={estimate} saveState={saveState} />
+          <ClientLine estimate={estimate} saveState={isCovered ? null : saveState} />
           {hasTiers && (
             <OptionTabs
               content={content}

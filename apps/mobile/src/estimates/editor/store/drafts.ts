@@ -14,9 +14,6 @@ import { enqueue, getPending } from '@/offline/outbox';
 import { getRecord } from '@/offline/records';
 import { useWorkspace } from '@/offline/workspace';
 
-/** An edit waits this long for the next, so that a burst of taps is one write. */
-const SAVE_DELAY_MS = 250;
-
 export interface Draft {
   history: History;
   /** The last content that is safe on the device. */
@@ -57,7 +54,6 @@ export function recordContent(record: Estimate | undefined): EstimateContent {
 
 export const saveLabel = ({ title }: EstimateContent): string => `Save estimate ${title}`.trim();
 
-const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const writes = new Map<string, Promise<void>>();
 
 async function write(id: string): Promise<void> {
@@ -87,8 +83,6 @@ async function write(id: string): Promise<void> {
 
 /** Resolves once every edit so far is in the outbox, and rejects with the reason if one cannot be. */
 export function flushDraft(id: string): Promise<void> {
-  clearTimeout(timers.get(id));
-  timers.delete(id);
   const again = () => write(id);
   const writing = (writes.get(id) ?? Promise.resolve()).then(again, again);
   const settle = () => void (writes.get(id) === writing && writes.delete(id));
@@ -114,7 +108,8 @@ export function changeDraft(id: string, change: (history: History) => History): 
   const history = change(draft.history);
   if (history === draft.history) return;
   setDraft(id, { ...draft, history, problem: history.present === draft.stored ? null : draft.problem });
-  if (!timers.has(id)) timers.set(id, setTimeout(saveDraft, SAVE_DELAY_MS, id));
+  // Straight after the frame that shows the edit. Edits made during a write go together in the next.
+  requestAnimationFrame(() => setTimeout(saveDraft, 0, id));
 }
 
 const discardDraft = (id: string): void => setDraft(id, undefined);
