@@ -8,8 +8,8 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { getRecord, getRecords, useRecord, useRecords } from '@/offline/records';
 import { useSession } from './session';
 import type { SessionState } from './session';
+import { watchClock } from './watch-clock';
 
-const MINUTE_MS = 60_000;
 const noRecord = { id: '', createdAt: '', updatedAt: '' };
 
 // The blanks cover the moment between signing out and the screens closing.
@@ -38,13 +38,8 @@ export function useMember(): Member {
   return useRecord('members', useSession(memberIdOf)) ?? blankMember;
 }
 
-function everyMinute(onTick: () => void): () => void {
-  const timer = setInterval(onTick, MINUTE_MS);
-  return () => clearInterval(timer);
-}
-
 /** Today in the company's time zone. It turns over at midnight. */
 export function useToday(): Day {
   const { timezone } = useCompany();
-  return useSyncExternalStore(everyMinute, () => dayIn(new Date(), timezone));
+  return useSyncExternalStore(watchClock, () => dayIn(new Date(), timezone));
 }

@@ -4,8 +4,7 @@ import * as f from '../fields';
 /** Devices start with the entries that are open, flagged, or ended within this many days. */
 export const MIRRORED_TIME_DAYS = 90;
 
-export const NOTE_LENGTH = 1000;
-
+const NOTE_LENGTH = 1000;
 const NOTE_NEEDED = 'Say why, in a note';
 export const entryNote = z.string(NOTE_NEEDED).pipe(f.text(NOTE_LENGTH).trim().min(1, NOTE_NEEDED));
 

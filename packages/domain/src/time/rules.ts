@@ -7,11 +7,11 @@ import type { Shift, TimeEntry } from './records';
 export const ALREADY_CLOCKED_IN = 'Already clocked in';
 
 export const REVIEW_AFTER_HOURS = 16;
-export const REVIEW_AFTER_MS = REVIEW_AFTER_HOURS * 60 * MINUTE_MS;
+const REVIEW_AFTER_MS = REVIEW_AFTER_HOURS * 60 * MINUTE_MS;
 /** A time this close to a bound is put down to two clocks that differ, and moved to the bound. */
-export const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 /** How late a clock-in made offline may reach the server. */
-export const MAX_OFFLINE_DAYS = 45;
+const MAX_OFFLINE_DAYS = 45;
 
 export class TimeProblem extends Error {
   constructor(
@@ -29,7 +29,8 @@ const covers = (shift: Shift, at: Instant) =>
   minuteOf(shift.clockIn) <= minuteOf(at) && minuteOf(at) < endMinute(shift);
 const overlap = (a: Shift, b: Shift) =>
   Math.max(minuteOf(a.clockIn), minuteOf(b.clockIn)) < Math.min(endMinute(a), endMinute(b));
-const isTooLong = (from: Instant, to: Instant) => msOf(to) - msOf(from) > REVIEW_AFTER_MS;
+
+export const isTooLong = (from: Instant, to: Instant): boolean => msOf(to) - msOf(from) > REVIEW_AFTER_MS;
 
 export const needsReview = (entry: Shift & Pick<TimeEntry, 'flagged'>, now: Instant): boolean =>
   isOpen(entry) ? isTooLong(entry.clockIn, now) : entry.flagged && !entry.removed;

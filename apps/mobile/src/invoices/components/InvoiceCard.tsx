@@ -41,7 +41,7 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }) {
         </Text>
         <Text variant="heading" color={status === 'void' ? 'muted' : 'brandText'}>
           {isUnpaid(status) && balance !== total
-            ? `${formatMoney(balance)} of ${formatMoney(total)}`
+            ? `${formatMoney(balance)} left of ${formatMoney(total)}`
             : formatMoney(total)}
         </Text>
       </Row>

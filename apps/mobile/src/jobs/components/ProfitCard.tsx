@@ -36,9 +36,10 @@ export function ProfitCard({ job }: { job: Job }) {
 function Figures({ figures }: { figures: JobProfit }) {
   const { invoiced, expenses, labor, profit, marginPercent, minutes, uncostedMinutes, openEntries } = figures;
   const uncosted = useTeam().filter(({ id }) => figures.uncostedMemberIds.includes(id));
+  const atMost = uncostedMinutes > 0 ? ', at most' : '';
   const notes = [
     marginPercent
-      ? `A margin of ${formatPercent(marginPercent, 1)} on what is invoiced.`
+      ? `Margin${atMost}: ${formatPercent(marginPercent, 1)} of what is invoiced.`
       : 'Nothing is invoiced yet.',
     openEntries > 0 && 'Running time counts once it is clocked out.',
   ];
@@ -50,7 +51,7 @@ function Figures({ figures }: { figures: JobProfit }) {
         <AmountRow label={`Labor, ${formatMinutes(minutes - uncostedMinutes)}`} amount={negate(labor)} />
       </Stack>
       <Divider />
-      <AmountRow main signed label={uncostedMinutes > 0 ? 'Profit, at most' : 'Profit'} amount={profit} />
+      <AmountRow main signed label={`Profit${atMost}`} amount={profit} />
       <Text variant="caption" color="muted">
         {notes.filter(Boolean).join(' ')}
       </Text>

@@ -15,4 +15,8 @@ export function useClientNames(): Map<string, string> {
   return new Map(useRecords('clients').map(({ id, name }) => [id, name]));
 }
 
-export const useTeam = () => [...useRecords('members')].sort((a, b) => a.name.localeCompare(b.name));
+/** Active members first, then by name. */
+export const useTeam = () =>
+  [...useRecords('members')].sort(
+    (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
+  );

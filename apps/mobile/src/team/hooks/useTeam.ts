@@ -6,12 +6,6 @@ import { applyRecord } from '@/offline/sync';
 
 const queryKey = ['invites'];
 
-/** Active members first, then by name. */
-export const useMembers = () =>
-  [...useRecords('members')].sort(
-    (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
-  );
-
 export async function updateMember(id: string, body: CallInput<'updateMember'>['body']): Promise<void> {
   applyRecord('members', await api.updateMember({ params: { id }, body }));
 }

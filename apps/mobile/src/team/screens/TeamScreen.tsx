@@ -11,14 +11,14 @@ import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { OfflineNote } from '@/components/OfflineNote';
 import { Screen } from '@/components/Screen';
+import { useTeam } from '@/jobs/hooks/useJobs';
 import { syncNow } from '@/offline/sync';
 import { InviteSheet } from '../components/InviteSheet';
 import { MemberSheet } from '../components/MemberSheet';
 import { OpenInvites } from '../components/OpenInvites';
-import { useMembers } from '../hooks/useTeam';
 
 export function TeamScreen() {
-  const members = useMembers();
+  const members = useTeam();
   const mayManage = useCan('team.manage');
   const online = useOnline();
   const [inviting, setInviting] = useState(false);

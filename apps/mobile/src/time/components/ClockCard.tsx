@@ -26,6 +26,7 @@ export function ClockCard({ job }: { job?: Job }) {
   const [today, now] = [useToday(), useNow()];
   const [pickedJobId, setPickedJobId] = useState<string | null>(null);
   const workedToday = minutesWorked(own, periodOf(today, 1, timezone));
+  const soFar = workedToday > 0 ? `${formatMinutes(workedToday)} worked today` : 'No time yet today';
   const isElsewhere = open && job && open.jobId !== job.id;
 
   return (
@@ -38,7 +39,7 @@ export function ClockCard({ job }: { job?: Job }) {
           </Text>
           {open?.jobId && <Text color="muted">{jobTitle(open.jobId)}</Text>}
           <Text variant="caption" color="muted">
-            {open ? describeTimes(open, timezone) : `${formatMinutes(workedToday)} worked today`}
+            {open ? describeTimes(open, timezone) : soFar}
           </Text>
         </Stack>
         {open && (
@@ -60,7 +61,7 @@ export function ClockCard({ job }: { job?: Job }) {
         </Banner>
       )}
       {problem && <Banner tone="danger" message={problem} />}
-      {!open && !job && <JobSelect value={pickedJobId} onChange={setPickedJobId} />}
+      {!open && !job && <JobSelect activeOnly value={pickedJobId} onChange={setPickedJobId} />}
       <Row>
         {open && <Button grow label="Clock out" icon="logout" variant="secondary" onPress={stop} />}
         {(!open || isElsewhere) && (

@@ -1,7 +1,7 @@
 import { formatMinutes, isOpen, minutesWorked } from '@crm/domain/time/hours';
 import type { Period } from '@crm/domain/time/hours';
 import type { TimeEntry } from '@crm/domain/time/records';
-import { needsReview } from '@crm/domain/time/rules';
+import { isTooLong, needsReview, REVIEW_AFTER_HOURS } from '@crm/domain/time/rules';
 import { useState } from 'react';
 import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
@@ -39,8 +39,10 @@ export function EntriesCard({ title, entries, onJob, week, onEdit }: EntriesCard
   function details(entry: TimeEntry): string {
     const { jobId, editedNote, editedById } = entry;
     const inWeek = minutesWorked([entry], week);
+    const isLong = needsReview(entry, now) && isTooLong(entry.clockIn, entry.clockOut ?? now);
     const lines = [
       describeTimes(entry, timezone),
+      isLong && `More than ${REVIEW_AFTER_HOURS} hours`,
       inWeek < minutesWorked([entry]) && `${formatMinutes(inWeek)} of it in this week`,
       byPerson && !onJob && jobId && jobTitle(jobId),
       editedNote && (editedById ? `${memberName(editedById)}: “${editedNote}”` : editedNote),

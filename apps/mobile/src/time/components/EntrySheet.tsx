@@ -9,6 +9,7 @@ import { DateField } from '@/components/DateField';
 import { confirm } from '@/components/dialog';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
+import { RefusedBanner } from '@/components/RefusedBanner';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
 import { TimeField } from '@/components/TimeField';
@@ -58,6 +59,7 @@ export function EntrySheet({ subject, onClose }: { subject: TimeEntry | EntrySee
       onSave={(values) => correctEntry(entry, values)}
       onClose={onClose}
     >
+      {entry && <RefusedBanner collection="timeEntries" id={entry.id} />}
       {!entry && (
         <Controller
           control={control}
@@ -76,7 +78,7 @@ export function EntrySheet({ subject, onClose }: { subject: TimeEntry | EntrySee
       <Controller
         control={control}
         name="jobId"
-        render={({ field }) => <JobSelect closed value={field.value} onChange={field.onChange} />}
+        render={({ field }) => <JobSelect value={field.value} onChange={field.onChange} />}
       />
       <Moment control={control} end="in" onDayMoved={moveEndAlong} />
       <Moment control={control} end="out" optional={entry?.clockOut === null} />

@@ -1,4 +1,4 @@
-import { deviceTimeZone, startOfWeek } from '@crm/domain/calendar';
+import { startOfWeek } from '@crm/domain/calendar';
 import * as f from '@crm/domain/fields';
 import { periodOf } from '@crm/domain/time/hours';
 import type { TimeEntry } from '@crm/domain/time/records';
@@ -9,9 +9,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
-import { Text } from '@/components/Text';
 import { useTeam } from '@/jobs/hooks/useJobs';
 import { syncNow } from '@/offline/sync';
+import { ZoneNote } from '@/schedule/components/ZoneNote';
 import { useCompany, useToday } from '@/session/company';
 import { ClockCard } from '../components/ClockCard';
 import { EntriesCard } from '../components/EntriesCard';
@@ -63,11 +63,7 @@ export function TimesheetScreen() {
         <>
           <TotalCard title="Week total" entries={entries} period={week}>
             <WeekDays monday={monday} entries={entries} />
-            {deviceTimeZone() !== timezone && (
-              <Text variant="caption" color="muted">
-                Days and times are the company’s: {timezone.replaceAll('_', ' ')}.
-              </Text>
-            )}
+            <ZoneNote />
           </TotalCard>
           {manages && !memberId && <PeopleCard entries={entries} period={week} onPick={setMemberId} />}
           <EntriesCard title="Entries" entries={entries} week={week} onEdit={setEditing} />
