@@ -1,7 +1,7 @@
 // Estimates on their way to a client, for tests and benchmarks.
 import type { Client } from '@crm/contract/client';
 import { priceOption } from '@crm/domain/estimates/pricing';
-import type { Estimate, EstimateInput } from '@crm/domain/estimates/records';
+import type { Channel, Estimate, EstimateInput } from '@crm/domain/estimates/records';
 import { addEstimate, aLine, anOption, newId } from './builders';
 
 /** Three options that differ by one level, with four shared lines and two add-ons. Better comes to 2,869.71. */
@@ -40,9 +40,13 @@ export function threeOptions() {
   } satisfies EstimateInput;
 }
 
-export async function addSentEstimate(api: Client, input: EstimateInput = threeOptions()) {
+export async function addSentEstimate(
+  api: Client,
+  input: EstimateInput = threeOptions(),
+  channels: Channel[] = [],
+) {
   const { id } = await addEstimate(api, input);
-  const { portalUrl } = await api.sendEstimate({ params: { id }, body: { channels: [] } });
+  const { portalUrl } = await api.sendEstimate({ params: { id }, body: { channels } });
   const link = { token: portalUrl.slice(portalUrl.lastIndexOf('/') + 1) };
   return { estimate: await api.getEstimate({ params: { id } }), portalUrl, link };
 }

@@ -1,10 +1,10 @@
 // Signs an estimate through the API, and gives a test the usual next steps on the job.
 import type { CallInput, Client } from '@crm/contract/client';
 import type { Milestone } from '@crm/domain/estimates/content';
-import { priceOption } from '@crm/domain/estimates/pricing';
 import type { EstimateInput } from '@crm/domain/estimates/records';
 import { testCards } from '@crm/domain/invoices/test-cards';
-import { addEstimate, aLine, newId } from './builders';
+import { aLine, newId } from './builders';
+import { addSentEstimate, aSignature } from './estimates';
 import { httpClient } from './http-client';
 
 export const GOOD_CARD = testCards[0].number;
@@ -37,18 +37,14 @@ export async function addSignedJob(
     aMilestone('Deposit', '50', 'on_sign'),
     aMilestone('Final balance', '50', 'on_complete'),
   ];
-  const draft = await addEstimate(seller, { paymentSchedule, ...estimate });
-  const { portalUrl, revision } = await seller.sendEstimate({ params: draft, body: { channels: [] } });
-  const { origin, pathname } = new URL(portalUrl);
-  const token = pathname.replace('/p/', '');
-  const visitor = httpClient(origin);
-  const option = must(draft.options[0], 'option');
-  const { total } = priceOption(option, draft.taxes);
-  await visitor.signEstimate({
-    params: { token },
-    body: { revision, optionId: option.id, addOnIds: [], total, name: signer, consent: true },
-  });
-  const id = must((await api.getEstimate({ params: draft })).jobId, 'job');
+  const sent = await addSentEstimate(seller, { paymentSchedule, ...estimate });
+  const {
+    portalUrl,
+    link: { token },
+  } = sent;
+  const visitor = httpClient(new URL(portalUrl).origin);
+  await visitor.signEstimate({ params: { token }, body: { ...aSignature(sent.estimate), name: signer } });
+  const id = must((await api.getEstimate({ params: sent.estimate })).jobId, 'job');
   const invoices = async () => (await api.listInvoices({ query: { jobId: id, limit: 500 } })).items;
 
   async function sendChange(unitPrice: string, body: CallInput<'putChangeOrder'>['body'] = {}) {

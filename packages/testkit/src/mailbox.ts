@@ -7,7 +7,7 @@ import { simpleParser } from 'mailparser';
 import type { ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface Mail extends Pick<ParsedMail, 'attachments' | 'headers'> {
+interface Mail extends Pick<ParsedMail, 'attachments' | 'headers'> {
   to: string;
   subject: string;
   text: string;

@@ -3,7 +3,7 @@ import type { Messenger } from '@crm/server/ports/messenger';
 import { describe, expect, it } from 'vitest';
 
 /** An adapter, and a view of the far end of its transport. */
-export interface MessengerRig {
+interface MessengerRig {
   messenger: Messenger;
   received(channel: Channel): { to: string; text: string }[];
   setDown(isDown: boolean): void;

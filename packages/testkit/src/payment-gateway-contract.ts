@@ -3,7 +3,7 @@ import type { ChargeRequest, PaymentGateway } from '@crm/server/ports/payment-ga
 import { describe, expect, it } from 'vitest';
 import { newId } from './builders';
 
-export interface GatewayUnderTest {
+interface GatewayUnderTest {
   gateway: PaymentGateway;
   /** Each returns a card token. A processor's tokens may be good for one charge only. */
   goodCard(): string | Promise<string>;

@@ -1,11 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Stages } from '../area';
 import type { StaffContext } from '../context';
 import { conflict, Refusal } from '../http/refusal';
 import { loadAccountingPackage } from '../ports/accounting-sync';
 import type { AccountingPackage } from '../ports/accounting-sync';
+import { askAdapter } from '../ports/ask-adapter';
 import { MINUTE } from '../runtime/durations';
-import { logFault } from '../runtime/log';
 import type { Services } from '../services';
 import { writeLog } from './log';
 import type { Run } from './log';
@@ -40,26 +39,16 @@ export async function callAdapter<Answer>(
   run: Run,
   call: () => Promise<Answer>,
 ): Promise<Answer> {
-  const waiting = new AbortController();
   try {
-    const silence = setTimeout(ADAPTER_TIMEOUT, null, { signal: waiting.signal }).then(() => {
-      throw new DOMException('The adapter did not answer', 'TimeoutError');
-    });
-    return await Promise.race([call(), silence]);
-  } catch (error) {
-    const refusal =
-      error instanceof Refusal
-        ? error
-        : conflict(
-            'accounting_failed',
-            'Accounting gave no usable answer. Try again: nothing is added twice.',
-          );
-    // An adapter's message may quote its credentials, so only the kind of error is logged.
-    if (refusal !== error)
-      logFault('calling accounting', error instanceof Error ? error.name : 'unknown error');
-    await write((ctx) => writeLog(ctx, run, [{ result: 'error', message: refusal.message }]));
+    const answer = await askAdapter('accounting', ADAPTER_TIMEOUT, call);
+    if (answer !== undefined) return answer;
+    throw conflict(
+      'accounting_failed',
+      'Accounting gave no usable answer. Try again: nothing is added twice.',
+    );
+  } catch (refusal) {
+    if (refusal instanceof Refusal)
+      await write((ctx) => writeLog(ctx, run, [{ result: 'error', message: refusal.message }]));
     throw refusal;
-  } finally {
-    waiting.abort();
   }
 }

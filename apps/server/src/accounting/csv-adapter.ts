@@ -26,7 +26,7 @@ function rowsOf(entity: Entity, records: readonly PushedRecord[]): OutputCell[][
 }
 
 /** The file that travels between us and the owner. */
-export interface FileTray {
+interface FileTray {
   bytes: Buffer;
   dateOrder?: DateOrder;
 }

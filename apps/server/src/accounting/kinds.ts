@@ -17,7 +17,7 @@ import { saveClient } from '../people/save-client';
 import { clientSource } from '../people/sources';
 import type { PushedRecord } from '../ports/accounting-sync';
 import { getRow } from '../sync/source';
-import { loadCustomers, loadExpenses, loadInvoices, loadJobs } from './load-records';
+import { loadCustomers, loadExpenses, loadInvoiceRecords, loadJobs } from './load-records';
 
 interface Kind {
   source: typeof clientSource | typeof jobSource | typeof invoiceSource | typeof expenseSource;
@@ -57,7 +57,7 @@ export const kinds: Record<Entity, Kind> = {
   },
   invoices: {
     source: invoiceSource,
-    load: loadInvoices,
+    load: loadInvoiceRecords,
     nameOf: ({ number, customer }) => joined(number && `Invoice ${number}`, customer),
     create: () =>
       Promise.reject(invalid('This invoice was not issued here, so it stays in accounting alone')),

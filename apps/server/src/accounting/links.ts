@@ -2,9 +2,9 @@ import type { Known } from '@crm/domain/accounting/match';
 import { NOTHING_EXCHANGED } from '@crm/domain/accounting/merge';
 import type { Exchanged } from '@crm/domain/accounting/merge';
 import type { Entity } from '@crm/domain/accounting/records';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { inBatches, insertMany, updateMany } from '../db/bulk';
+import { insertMany, isAnyOf, updateMany } from '../db/bulk';
 import type { PushedRecord } from '../ports/accounting-sync';
 import { tombstones } from '../sync/tables';
 import { kinds } from './kinds';
@@ -37,10 +37,9 @@ export interface Link extends Exchanged {
 }
 
 export async function saveLinks(ctx: StaffContext, entity: Entity, changed: readonly Link[]): Promise<void> {
-  for await (const batch of inBatches(changed)) {
-    const localIds = batch.map(({ localId }) => localId);
-    await ctx.tx.delete(links).where(and(eq(links.entity, entity), inArray(links.localId, localIds)));
-  }
+  if (changed.length === 0) return;
+  const localIds = changed.map(({ localId }) => localId);
+  await ctx.tx.delete(links).where(and(eq(links.entity, entity), isAnyOf(links.localId, localIds)));
   const rows = changed.map((link) => ({ ...link, entity, accountingId: link.agreed.accountingId ?? null }));
   await insertMany(ctx.tx, links, ['entity', 'localId', 'accountingId', 'agreed', 'held'], rows);
 }

@@ -6,11 +6,9 @@ import { jobStatusLabels } from '@crm/domain/jobs/records';
 import { sum } from '@crm/domain/money';
 import { eq, sql } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
-import { inBatches } from '../db/bulk';
 import { expenses } from '../expenses/tables';
-import { withPayments } from '../invoices/rows';
+import { loadInvoices } from '../invoices/rows';
 import type { LoadedInvoice } from '../invoices/rows';
-import { invoices } from '../invoices/tables';
 import { jobs } from '../jobs/tables';
 import { clients } from '../people/tables';
 import type { PushedRecord } from '../ports/accounting-sync';
@@ -93,16 +91,10 @@ function invoiceRecord(ctx: CompanyContext, invoice: LoadedInvoice, parent: Omit
   };
 }
 
-export async function loadInvoices(ctx: CompanyContext): Promise<PushedRecord[]> {
-  const rows = await ctx.tx.select().from(invoices).orderBy(invoices.number);
+export async function loadInvoiceRecords(ctx: CompanyContext): Promise<PushedRecord[]> {
+  const invoices = await loadInvoices(ctx, undefined);
   const parents = await loadParents(ctx);
-  const records: PushedRecord[] = [];
-  for await (const batch of inBatches(rows)) {
-    for (const invoice of await withPayments(ctx, batch)) {
-      records.push(invoiceRecord(ctx, invoice, parents.get(invoice.jobId)));
-    }
-  }
-  return records;
+  return invoices.map((invoice) => invoiceRecord(ctx, invoice, parents.get(invoice.jobId)));
 }
 
 export async function loadExpenses(ctx: CompanyContext): Promise<PushedRecord[]> {

@@ -1,4 +1,4 @@
-// Writes many rows at once. The embedded database runs on the server's own thread, so other requests get
+// Handles many rows at once. The embedded database runs on the server's own thread, so other requests get
 // their turn only between statements.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { getTableColumns, sql } from 'drizzle-orm';
@@ -16,6 +16,10 @@ export async function* inBatches<Row>(rows: readonly Row[], size = BATCH_SIZE): 
     await letOthersRun();
   }
 }
+
+/** One parameter however many ids there are; `inArray` takes one each, and a statement holds only 65,535. */
+export const isAnyOf = (column: AnyPgColumn, ids: readonly string[]) =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 type FieldOf<Table extends PgTable> = keyof Table['$inferSelect'] & string;
 type RowOf<Table extends PgTable, Field extends FieldOf<Table>> = Pick<Table['$inferSelect'], Field>;

@@ -1,7 +1,11 @@
 // Signed, short-lived addresses for what staff open in a browser, which carries no session.
+import type { FastifyInstance } from 'fastify';
+import type { FileOutput, Stages } from '../area';
 import type { CompanyContext } from '../context';
 import { later, MINUTE } from '../runtime/durations';
 import type { Services } from '../services';
+import { companyStages } from '../stages';
+import { sendFile } from './files';
 import { Refusal } from './refusal';
 
 const LIFETIME = 15 * MINUTE;
@@ -19,3 +23,14 @@ export function openStaffLink(services: Services, route: string, grant: string) 
   if (!opened) throw new Refusal(404, 'link_expired', 'This link has expired. Open it again from the app.');
   return { companyId: opened[0], id: opened[1] };
 }
+
+/** An area's `pages`, for the files that links under `route` open. */
+export const serveStaffFiles =
+  (route: string, fileOf: (stages: Stages<CompanyContext>, id: string) => Promise<FileOutput>) =>
+  (app: FastifyInstance, services: Services): void => {
+    app.get<{ Params: { grant: string } }>(`${route}/:grant`, async (request, reply) => {
+      const { companyId, id } = openStaffLink(services, route, request.params.grant);
+      const file = await fileOf(companyStages(services, companyId), id);
+      return sendFile(reply.header('cache-control', 'no-store'), file);
+    });
+  };

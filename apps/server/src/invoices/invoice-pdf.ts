@@ -1,15 +1,11 @@
 import { clientInvoice } from '@crm/domain/jobs/client-view';
 import { portalTabUrl } from '@crm/domain/jobs/portal-tabs';
-import type { FastifyInstance } from 'fastify';
 import type { FileOutput, Stages } from '../area';
 import type { CompanyContext, Work } from '../context';
 import { letterheadOf } from '../estimates/document';
-import { sendFile } from '../http/files';
-import { openStaffLink } from '../http/staff-links';
+import { serveStaffFiles } from '../http/staff-links';
 import { jobContact } from '../jobs/rows';
 import { loadMedia } from '../media/links';
-import type { Services } from '../services';
-import { companyStages } from '../stages';
 import { loadInvoice } from './rows';
 import type { LoadedInvoice } from './rows';
 
@@ -45,12 +41,4 @@ export async function invoicePdf<Context extends CompanyContext>(
 export const pdfOf = <Context extends CompanyContext>(stages: Stages<Context>, id: string) =>
   invoicePdf(stages, (ctx) => loadInvoice(ctx, id));
 
-export function serveInvoicePdfs(app: FastifyInstance, services: Services): void {
-  app.get<{ Params: { grant: string } }>(`${PDF_ROUTE}/:grant`, async (request, reply) => {
-    const { companyId, id } = openStaffLink(services, PDF_ROUTE, request.params.grant);
-    return sendFile(
-      reply.header('cache-control', 'no-store'),
-      await pdfOf(companyStages(services, companyId), id),
-    );
-  });
-}
+export const serveInvoicePdfs = serveStaffFiles(PDF_ROUTE, pdfOf);

@@ -18,7 +18,7 @@ export const templates = {
   refund: 'refund',
 } as const;
 
-export type Wording = (ctx: CompanyContext, invoice: InvoiceRow, contact: JobContact) => MessageContent;
+type Wording = (ctx: CompanyContext, invoice: InvoiceRow, contact: JobContact) => MessageContent;
 
 const money = (amount: Decimal, { currency }: InvoiceRow) => `${formatMoney(amount)} ${currency}`;
 

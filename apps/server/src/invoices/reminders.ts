@@ -1,7 +1,6 @@
 import { addDays } from '@crm/domain/calendar';
 import { isUnpaid, unpaidStatuses } from '@crm/domain/invoices/records';
 import { latestReminderStep } from '@crm/domain/invoices/reminders';
-import { whyNotPayable } from '@crm/domain/invoices/standing';
 import { and, eq, inArray, lt, lte, ne } from 'drizzle-orm';
 import type { Stages } from '../area';
 import type { CompanyContext } from '../context';
@@ -9,6 +8,7 @@ import { conflict } from '../http/refusal';
 import { jobContact } from '../jobs/rows';
 import { jobs } from '../jobs/tables';
 import type { MessageKind } from '../messages/content';
+import { assertUnpaid } from '../payments/assert-payable';
 import { reminderWording, tellClient, templates } from './messages';
 import { loadInvoice } from './rows';
 import { invoices } from './tables';
@@ -32,8 +32,7 @@ async function remind(ctx: CompanyContext, invoice: InvoiceRow, step?: number) {
 
 export async function remindNow(ctx: CompanyContext, id: string) {
   const invoice = await loadInvoice(ctx, id);
-  const closed = whyNotPayable(invoice);
-  if (closed) throw conflict('not_payable', closed);
+  assertUnpaid(invoice);
   const message = await remind(ctx, invoice);
   if (!message) throw conflict('no_contact', 'Add an email address or phone number to the client first.');
   return message;

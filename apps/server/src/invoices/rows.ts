@@ -4,6 +4,7 @@ import { standingOf } from '@crm/domain/invoices/standing';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { CompanyContext, PortalContext } from '../context';
+import { isAnyOf } from '../db/bulk';
 import { onlyRow } from '../db/database';
 import { notFound } from '../http/refusal';
 import { jobs } from '../jobs/tables';
@@ -14,16 +15,12 @@ export type LoadedInvoice = InvoiceRow & { payments: Payment[] };
 
 export async function withPayments(ctx: CompanyContext, rows: InvoiceRow[]): Promise<LoadedInvoice[]> {
   if (rows.length === 0) return [];
+  const ids = rows.map(({ id }) => id);
   const joined = await ctx.tx
     .select({ payment: payments, refund: refunds })
     .from(payments)
     .leftJoin(refunds, eq(refunds.paymentId, payments.id))
-    .where(
-      inArray(
-        payments.invoiceId,
-        rows.map(({ id }) => id),
-      ),
-    )
+    .where(isAnyOf(payments.invoiceId, ids))
     .orderBy(payments.createdAt, payments.id, refunds.at);
 
   const byInvoice = new Map(rows.map(({ id }) => [id, new Map<string, Payment>()]));

@@ -5,7 +5,7 @@ import { noTransportReason } from '../ports/messenger';
 import type { MessageContent } from './content';
 import { notifications } from './tables';
 
-export interface Message {
+interface Message {
   template: string;
   about: { kind: SubjectKind; id: string };
   content: MessageContent;

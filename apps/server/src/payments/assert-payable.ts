@@ -27,9 +27,13 @@ export async function earlierTry(ctx: CompanyContext, invoiceId: string, { id, a
   return earlier;
 }
 
-export function assertPayable(invoice: LoadedInvoice, { amount, method }: Attempt): void {
+export function assertUnpaid(invoice: LoadedInvoice): void {
   const closed = whyNotPayable(invoice);
   if (closed) throw conflict('not_payable', closed);
+}
+
+export function assertPayable(invoice: LoadedInvoice, { amount, method }: Attempt): void {
+  assertUnpaid(invoice);
   const wrongAmount = whyNotAmount(amount, invoice.balance, method);
   if (wrongAmount) throw invalid(wrongAmount, 'amount');
   const busy = whyNotYet(invoice, amount, method);

@@ -1,9 +1,8 @@
-import { setTimeout } from 'node:timers/promises';
 import type { CompanyContext } from '../context';
+import { askAdapter } from '../ports/ask-adapter';
 import { createTestGateway, loadProcessor } from '../ports/payment-gateway';
 import type { GatewayResult, PaymentGateway, Processor } from '../ports/payment-gateway';
 import { MINUTE } from '../runtime/durations';
-import { logFault } from '../runtime/log';
 import type { Services } from '../services';
 
 const GATEWAY_TIMEOUT = MINUTE;
@@ -34,15 +33,11 @@ export async function ask<Answer extends GatewayResult | null>(
   gateway: PaymentGateway | undefined,
   call: (gateway: PaymentGateway) => Promise<Answer>,
 ): Promise<Answer | undefined> {
-  const waiting = new AbortController();
-  try {
-    const silence = setTimeout(GATEWAY_TIMEOUT, undefined, { signal: waiting.signal }).catch(() => undefined);
-    return gateway && (await Promise.race([call(gateway), silence]));
-  } catch (error) {
-    // An adapter's message may quote the request, so only the kind of error is logged.
-    logFault('calling the payment gateway', error instanceof Error ? error.name : 'unknown error');
-    return undefined;
-  } finally {
-    waiting.abort();
-  }
+  return gateway && askAdapter('the payment gateway', GATEWAY_TIMEOUT, () => call(gateway));
 }
+
+/** How a payment or a refund records the gateway's result. */
+export const columnsFor = (result: GatewayResult | { status: 'succeeded'; reference: null }) =>
+  result.status === 'succeeded'
+    ? { status: result.status, providerRef: result.reference }
+    : { status: result.status, note: result.reason };

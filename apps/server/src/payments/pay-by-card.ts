@@ -20,7 +20,7 @@ import { companyStages } from '../stages';
 import { touchRows } from '../sync/source';
 import { ownerIds } from '../team/members';
 import { assertPayable, earlierTry } from './assert-payable';
-import { ask, cardMode, gatewayFor, gatewayKey } from './gateways';
+import { ask, cardMode, columnsFor, gatewayFor, gatewayKey } from './gateways';
 
 async function begin(ctx: PortalContext, invoiceId: string, { id, amount, balance }: CardPaymentInput) {
   const invoice = await loadClientInvoice(ctx, invoiceId);
@@ -49,10 +49,9 @@ export async function settleCharge(
   id: string,
   result: GatewayResult,
 ): Promise<PaymentRow> {
-  const outcome = result.status === 'succeeded' ? { providerRef: result.reference } : { note: result.reason };
   const [payment] = await ctx.tx
     .update(payments)
-    .set({ status: result.status, ...outcome })
+    .set(columnsFor(result))
     .where(and(eq(payments.id, id), eq(payments.status, 'pending')))
     .returning();
   if (!payment) return onlyRow(await ctx.tx.select().from(payments).where(eq(payments.id, id)));

@@ -11,20 +11,18 @@ import { sendRefundNotice } from '../invoices/messages';
 import { loadPayment } from '../invoices/rows';
 import { invoices, payments, refunds } from '../invoices/tables';
 import { jobById, saveJob } from '../jobs/rows';
-import type { GatewayResult } from '../ports/payment-gateway';
 import { touchRows } from '../sync/source';
 import { idTaken } from './assert-payable';
-import { ask, gatewayFor, gatewayKey } from './gateways';
+import { ask, columnsFor, gatewayFor, gatewayKey } from './gateways';
 
 type RefundInput = z.output<typeof refundInput>;
-type Result = GatewayResult | { status: 'succeeded'; reference: null };
+type Result = Parameters<typeof columnsFor>[0];
 
 /** Records the result, unless another request or the scheduler already has. */
 export async function settleRefund(ctx: CompanyContext, id: string, result: Result): Promise<void> {
-  const outcome = result.status === 'succeeded' ? { providerRef: result.reference } : { note: result.reason };
   const [refund] = await ctx.tx
     .update(refunds)
-    .set({ status: result.status, ...outcome })
+    .set(columnsFor(result))
     .where(and(eq(refunds.id, id), eq(refunds.status, 'pending')))
     .returning();
   if (!refund) return;

@@ -10,7 +10,7 @@ import type { FileOutput } from '../area';
 import { drawPdf } from './frame';
 import { colours, figureRow, heading, label, muted, ruledTable, textBlocks, totalsTable } from './parts';
 
-export interface InvoiceDocument {
+interface InvoiceDocument {
   company: Letterhead;
   logo?: Buffer;
   client: { name: string; address: string | null };
@@ -25,7 +25,7 @@ const AMOUNT_WIDTH = 100;
 
 const tableOf = (title: string, rows: readonly StatementRow[]): Content =>
   ruledTable(
-    figureRow(label(title), [['Amount', AMOUNT_WIDTH]], { fontSize: 8, bold: true, color: colours.muted }),
+    figureRow(label(title), [['Amount', AMOUNT_WIDTH]], label('')),
     rows.map((row) => [figureRow(row.label, [[formatMoney(row.amount), AMOUNT_WIDTH]])]),
   );
 

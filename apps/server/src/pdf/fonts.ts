@@ -39,6 +39,9 @@ const regular = asTyped(openStatic('inter/400Regular/Inter_400Regular'));
 const bold = asTyped(openStatic('inter/700Bold/Inter_700Bold'));
 const emoji = openStatic('noto-emoji/400Regular/NotoEmoji_400Regular');
 
+export const isInTextFont = (text: string): boolean =>
+  [...text.replace(/\s/g, '')].every((character) => bold.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+
 /** Fontsource cuts a font into small files, so a document opens only those that its letters are in. */
 interface Slice {
   name: string;

@@ -6,7 +6,7 @@ import type { Content } from 'pdfmake/interfaces';
 import type { FileOutput } from '../area';
 import { PDF_CREATOR } from './creator';
 import { TEXT_FONT } from './fonts';
-import { colours, column, GAP, label, MARGIN, muted, WIDTH } from './parts';
+import { colours, column, GAP, label, MARGIN, muted, shortened, WIDTH } from './parts';
 import { drawRightToLeft } from './right-to-left';
 import { createTypesetter } from './typeset';
 
@@ -19,7 +19,7 @@ const FACTS_WIDTH = 190;
 const RUNNING_TEXT_LENGTH = 70;
 const LOGO = 'logo';
 
-export interface Sheet {
+interface Sheet {
   company: Letterhead;
   logo?: Buffer;
   /** Such as "Estimate 1042". It names the file too. */
@@ -71,9 +71,7 @@ function opening({ title, client }: Sheet): Content {
 }
 
 function runningLine(left: string, right: string, top: number): Content {
-  const letters = [...left.replace(/\s+/g, ' ')];
-  const text =
-    letters.slice(0, RUNNING_TEXT_LENGTH).join('') + (letters.length > RUNNING_TEXT_LENGTH ? '…' : '');
+  const text = shortened(left.replace(/\s+/g, ' '), RUNNING_TEXT_LENGTH);
   return {
     margin: [MARGIN, top, MARGIN, 0],
     fontSize: 8,

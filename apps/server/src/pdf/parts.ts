@@ -35,6 +35,12 @@ export const heading = (text: string): ContentText => ({
   margin: [0, 16, 0, 6],
 });
 
+/** At most this many characters, on one line when it has to be cut. */
+export function shortened(text: string, length: number): string {
+  const letters = [...text];
+  return letters.length > length ? `${letters.slice(0, length).join('').replace(/\s+/g, ' ')}…` : text;
+}
+
 /** Keeps short things on one page, such as a heading and what it heads. */
 export const together = (...stack: Content[]): Content => ({ stack, unbreakable: true });
 

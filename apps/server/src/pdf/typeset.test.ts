@@ -33,7 +33,7 @@ it.each(['محمد', 'דוד', 'प्रिया', 'সুমিত্রা',
   async (name) => {
     const text = await textOf(await draw(name));
     expect(text).toContain(name[0]);
-    expect(text).not.toContain('□');
+    expect(text).not.toContain('[?]');
   },
 );
 
@@ -46,6 +46,6 @@ it('sets Hebrew from the right, and breaks its lines in reading order', async ()
 
 it('marks what no font has, and says so', async () => {
   expect(await textOf(await draw('Abebe አበበ'))).toMatch(
-    /Abebe □□□.*□ stands for a character that this PDF cannot draw/,
+    /Abebe (\[\?\]){3}.*\[\?\] stands for a character that this PDF cannot draw/,
   );
 });

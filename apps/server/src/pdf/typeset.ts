@@ -4,7 +4,7 @@ import { createFontSet, TEXT_FONT } from './fonts';
 import { muted } from './parts';
 import { levelsOf, mirrored } from './right-to-left';
 
-const MISSING = '□';
+const MISSING = '[?]';
 const MISSING_NOTE = `${MISSING} stands for a character that this PDF cannot draw. The estimate or invoice online shows the exact text.`;
 
 interface Run {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
-import { isAnyOf } from './kinds';
+import { isAnyOf } from '../db/bulk';
 import { items } from './tables';
 
 /** Counts one more estimate for each of these items, however often it is named. */

@@ -1,8 +1,8 @@
 import { joinCategory } from '@crm/domain/pricebook/categories';
 import type { BulkEdit } from '@crm/domain/pricebook/records';
 import type { CompanyContext } from '../context';
+import { isAnyOf } from '../db/bulk';
 import { invalid } from '../http/refusal';
-import { isAnyOf } from './kinds';
 import { bundles, items } from './tables';
 
 /** Returns how many of the ids were in the company's pricebook. */

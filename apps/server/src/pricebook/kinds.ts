@@ -1,13 +1,9 @@
 import type { Entry } from '@crm/domain/pricebook/entries';
 import { sql } from 'drizzle-orm';
-import type { AnyColumn } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
+import { isAnyOf } from '../db/bulk';
 import { conflict } from '../http/refusal';
 import { bundles, items } from './tables';
-
-/** One parameter however many ids there are; `inArray` takes one each, and a statement holds only 65,535. */
-export const isAnyOf = (column: AnyColumn, ids: readonly string[]) =>
-  sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 /** What each of these ids is, for those that are in the company's pricebook. */
 export async function kindsOf(

@@ -17,7 +17,7 @@ export interface Conventions {
   dateOrder: DateOrder | null;
 }
 
-export type Reading = { value: string | null } | { fault: string; ambiguousDate?: AmbiguousDate };
+type Reading = { value: string | null } | { fault: string; ambiguousDate?: AmbiguousDate };
 
 const CATEGORY_WORDS: [ExpenseCategory, RegExp][] = [
   ['subcontractor', /contract|\bsubs?\b|sous-trait/],

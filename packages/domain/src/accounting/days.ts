@@ -5,7 +5,7 @@ import { fold } from '../pricebook/words';
 import type { DateOrder } from './records';
 
 /** The day that a text means in each order; null where it means none. */
-export type DayReadings = Record<DateOrder, Day | null>;
+type DayReadings = Record<DateOrder, Day | null>;
 
 const MAX_LENGTH = 60;
 const TIME = /[\st,]+\d{1,2}:\d\d.*$/;

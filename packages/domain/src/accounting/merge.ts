@@ -52,7 +52,7 @@ function whyKeepOurs(column: Column, ours: Values, theirs: Values, { agreed, hel
 
 const shown = (value: string | null | undefined) => (value ? quoted(value) : 'blank');
 
-export interface Merge {
+interface Merge {
   changes: Values;
   /** A sentence for each change, and for each difference that remains. */
   changed: string[];

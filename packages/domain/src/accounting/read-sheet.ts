@@ -11,7 +11,7 @@ import type { SheetColumn } from './headings';
 import { entities } from './records';
 import type { AmbiguousDate, DateOrder, Entity } from './records';
 
-export interface SheetRecords {
+interface SheetRecords {
   records: PulledRecord[];
   notices: string[];
   ambiguousDate: AmbiguousDate | null;

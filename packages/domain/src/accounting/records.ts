@@ -21,7 +21,7 @@ export type PushScope = z.infer<typeof pushScope>;
 export const dateOrders = ['month_first', 'day_first'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
-export const syncProblem = z.object({
+const syncProblem = z.object({
   /** The spreadsheet's row; null for a package. */
   row: z.int().nullable(),
   /** Names the record, as far as it is known. */

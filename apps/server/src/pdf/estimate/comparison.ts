@@ -5,7 +5,7 @@ import type { ComparisonRow } from '@crm/domain/estimates/compare';
 import { formatMoney, isZero } from '@crm/domain/money';
 import { tints } from '@crm/domain/pricebook/look';
 import type { Content, TableCell } from 'pdfmake/interfaces';
-import { colours, label, muted, WIDTH } from '../parts';
+import { colours, label, muted, shortened, WIDTH } from '../parts';
 import type { Album } from './photos';
 
 const NAME_WIDTH = 128;
@@ -16,8 +16,7 @@ const CELL_LENGTH = 160;
 const tick = () => ({ text: '✓', bold: true, color: colours.brand });
 
 /** The option's own page has the rest. */
-const brief = (text: string) =>
-  text.length > CELL_LENGTH ? `${[...text].slice(0, CELL_LENGTH).join('').replace(/\s+/g, ' ')}…` : text;
+const brief = (text: string) => shortened(text, CELL_LENGTH);
 
 function optionHead(option: ClientOption, index: number, album: Album, width: number): Content[] {
   const featured = option.lines.find(({ id }) => id === option.featuredLineId);
