@@ -205,6 +205,24 @@ it('reports bad rows by their number, and takes the others', async () => {
   expect((await expenses()).map(({ date }) => date)).toEqual(['2026-04-03', '2026-03-01']);
 });
 
+it('logs a bad value whose quotation is cut inside an emoji', async () => {
+  const { api, log } = await connected();
+  await uploadCsv(api, 'customers', `\uFEFFName,Email\nPat,x${'🔧'.repeat(30)}`);
+  expect((await log())[1]?.message).toContain(`“x${'🔧'.repeat(19)}…” cannot be used`);
+});
+
+it('links what comes back from a package with its own ids in place of ours', async () => {
+  const { api } = await connected();
+  const job = await addSignedJob(api);
+  await api.putExpense({ params: { id: newId() }, body: { jobId: job.id, amount: '9' } });
+  for (const entity of entities) {
+    const file = edited(await downloadCsv(api, entity), { 'CRM ID': '', 'Accounting ID': '7' });
+    for (const updated of [1, 0])
+      expect(await uploadCsv(api, entity, file)).toMatchObject({ ...NOTHING_NEW, updated });
+    expect(rowsOf(await downloadCsv(api, entity))).toMatchObject([{ 'Accounting ID': '7' }]);
+  }
+});
+
 it('refuses and logs a file of another kind', async () => {
   const { api, log } = await connected();
   await addSignedJob(api);

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { expenseCategories } from '../expenses/records';
 import * as f from '../fields';
-import { quoted, textOf } from '../imports/table';
+import { quoted, storable, textOf } from '../imports/table';
 import { columnsOf } from './columns';
 import type { PulledRecord, ValueType } from './columns';
 import type { Entity } from './records';
@@ -22,7 +22,7 @@ const schemas: Record<ValueType, z.ZodType<string>> = {
 
 /** The record with its values in their stored form and its blanks left out, or with its first fault. */
 export function checkPulled(entity: Entity, given: PulledRecord): PulledRecord {
-  const checked: PulledRecord = { row: given.row, error: given.error };
+  const checked: PulledRecord = { row: given.row, error: given.error && storable(given.error) };
   for (const { field, heading, type, role } of columnsOf[entity]) {
     const text = textOf(given[field] ?? '');
     if (role === 'sent' || text === '') continue;

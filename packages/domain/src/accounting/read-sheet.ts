@@ -33,6 +33,7 @@ const needs: Record<Entity, { fields: Field[]; headings: string }> = {
 const TOTAL = /^(?:grand |sub-?)?totals?(?: for .*)?:?$/i;
 /** Reports end with the time at which they were made. */
 const PRINTED_AT = /\b\d{4}\b.*\b\d{1,2}:\d\d/;
+const FOOTER_LENGTH = 200;
 const LISTED_AT_MOST = 8;
 
 const has = (columns: readonly SheetColumn[], field: Field) =>
@@ -64,7 +65,7 @@ const hasContent = ({ cells }: TableRow) => cells.some((cell) => /[\p{L}\p{N}]/u
 function isSummary({ cells }: TableRow): boolean {
   const [first = '', ...rest] = cells.map(textOf).filter(Boolean);
   if (TOTAL.test(first)) return !rest.some((text) => /[a-z]{4}/i.test(text));
-  return rest.length === 0 && PRINTED_AT.test(first);
+  return rest.length === 0 && first.length < FOOTER_LENGTH && PRINTED_AT.test(first);
 }
 
 function conventionsOf({ table, columns }: Sheet, dateOrder: DateOrder | undefined): Conventions {

@@ -32,12 +32,15 @@ export function columnLetter(index: number): string {
   return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
 }
 
+/** Without NUL, or half of a character that a cut has split. The database takes neither. */
+export const storable = (text: string): string => text.replace(/[\0\uD800-\uDFFF]/gu, '');
+
 const SHOWN_LENGTH = 40;
 
 /** A cell's text, in quotes and short enough for a message. */
 export function quoted(cell: Cell | undefined): string {
   const text = textOf(cell).replace(/\s+/g, ' ');
-  return `“${text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text}”`;
+  return `“${storable(text.slice(0, SHOWN_LENGTH))}${text.length > SHOWN_LENGTH ? '…' : ''}”`;
 }
 
 /** Values past the last heading mean that the row's cells have slipped, so none can be trusted. */
