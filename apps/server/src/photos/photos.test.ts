@@ -103,6 +103,6 @@ it('is not served through another job’s link, or a revoked one', async () => {
   const { id } = await addJobPhoto(api, job.id, { clientVisible: true });
   const through = (token: string) => statusOf(`/api/portal/${token}/photos/${id}`);
   expect([await through(job.token), await through(other.token)]).toEqual([200, 404]);
-  await api.REVOKE;
+  await api.revokePortalLink({ params: job });
   expect(await through(job.token)).toBe(404);
 });
