@@ -58,7 +58,10 @@ test('acceptance 9: an after photo taken offline uploads on reconnecting, and st
   await portal.reload();
   await expectAccessible(portal);
   await portal.getByRole('link', { name: /^After, / }).click();
-  await expect(dialog(portal, 'Photos').getByRole('img', { name: /^After, / })).toHaveJSProperty('naturalWidth', 800);
+  await expect(dialog(portal, 'Photos').getByRole('img', { name: /^After, / })).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
 });
 
 test('a photo opens in the viewer, changes its phase and is deleted', async ({ page, owner, open }) => {
@@ -79,7 +82,12 @@ test('a photo opens in the viewer, changes its phase and is deleted', async ({ p
   await expect(button(page, 'Photo 1')).toHaveCount(1);
 });
 
-test('documents are uploaded, opened, renamed and shown to the client', async ({ page, context, owner, open }) => {
+test('documents are uploaded, opened, renamed and shown to the client', async ({
+  page,
+  context,
+  owner,
+  open,
+}) => {
   const job = await addSignedJob(owner.api);
   const documents = async () => (await owner.api.listDocuments()).items;
   await open(`/jobs/${job.id}?tab=documents`);
@@ -113,10 +121,18 @@ test('documents are uploaded, opened, renamed and shown to the client', async ({
   await expectAccessible(page);
 });
 
-test('a file that only claims to be a PDF says why it was refused, and can be deleted', async ({ page, owner, open }) => {
+test('a file that only claims to be a PDF says why it was refused, and can be deleted', async ({
+  page,
+  owner,
+  open,
+}) => {
   const job = await addSignedJob(owner.api);
   await open(`/jobs/${job.id}?tab=documents`);
-  await chooseFiles(page, 'Add files', { name: 'fake.pdf', mimeType: 'application/pdf', buffer: Buffer.from('No') });
+  await chooseFiles(page, 'Add files', {
+    name: 'fake.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('No'),
+  });
   await expect(button(page, /^fake\.pdf.*Needs attention/)).toBeVisible();
   await button(page, 'Edit fake.pdf').click();
   await expect(page.getByText('That file is neither a PDF nor a picture, or is damaged.')).toBeVisible();
@@ -126,7 +142,11 @@ test('a file that only claims to be a PDF says why it was refused, and can be de
   await expect(page.getByText(/needs? attention/i)).toHaveCount(0);
 });
 
-test('a field worker logs an expense with its receipt, and sees no one else’s', async ({ page, owner, open }) => {
+test('a field worker logs an expense with its receipt, and sees no one else’s', async ({
+  page,
+  owner,
+  open,
+}) => {
   const { worker, job } = await crewedJob(owner);
   await addExpense(owner.api, job.id, { amount: '777.00', vendor: 'Crane Hire' });
   const theirs = async () => (await worker.api.listExpenses()).items;
@@ -135,6 +155,7 @@ test('a field worker logs an expense with its receipt, and sees no one else’s'
   await button(page, 'Save expense').click();
   await expect(page.getByText('Enter an amount', { exact: true })).toBeVisible();
   await field(page, 'Amount').fill('1,045.5');
+  await button(page, /^Category/).click();
   await radio(page, 'Equipment').click();
   await field(page, 'Vendor').fill('Lakeview Rentals');
   await chooseFiles(page, 'Add receipt', await picture());
@@ -157,7 +178,11 @@ test('a field worker logs an expense with its receipt, and sees no one else’s'
   await expect.poll(theirs).toEqual([]);
 });
 
-test('the records of a job closed years ago are fetched when it is opened', async ({ page, server, open }) => {
+test('the records of a job closed years ago are fetched when it is opened', async ({
+  page,
+  server,
+  open,
+}) => {
   server.clock.advance(-3 * 365 * 24 * 3_600_000);
   const owner = await server.newCompany();
   const job = await addSignedJob(owner.api);

@@ -13,4 +13,5 @@ export const categoryLooks: Record<ExpenseCategory, { icon: IconName; tone: Tone
 export const categoryChoices = expenseCategories.map((value) => ({
   value,
   label: expenseCategoryLabels[value],
+  icon: categoryLooks[value].icon,
 }));

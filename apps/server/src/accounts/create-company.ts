@@ -41,7 +41,7 @@ export async function createCompany(
     const company = onlyRow(
       await tx
         .insert(companies)
-        .values({ ...input, rev: 1 })
+        .values({ ...input, rev: 1, createdAt: services.now().toISOString() })
         .returning(),
     );
     await tx.insert(counters).values({ companyId: company.id });

@@ -20,7 +20,9 @@ it('takes its type from the bytes, starts hidden, and can be renamed and deleted
   const params = await addDocument(api, job.id);
   await addDocument(api, job.id, { name: 'plan.pdf', key: await uploadDocument(api, await aPicture()) });
   await expect(api.putDocument({ params, body: { name: ' ' } })).rejects.toMatchObject({ field: 'name' });
-  await expect(addDocument(api, job.id, { name: undefined })).rejects.toMatchObject({ message: 'Enter a name' });
+  await expect(addDocument(api, job.id, { name: undefined })).rejects.toMatchObject({
+    message: 'Enter a name',
+  });
 
   expect(await api.putDocument({ params, body: { name: 'Permit 114' } })).toMatchObject({
     name: 'Permit 114',
@@ -44,7 +46,9 @@ it('lets the crew read and sales edit, while only the office shows one to the cl
   ]) {
     await expect(call()).rejects.toMatchObject({ status: 403 });
   }
-  expect(await api.putDocument({ params, body: { clientVisible: true } })).toMatchObject({ clientVisible: true });
+  expect(await api.putDocument({ params, body: { clientVisible: true } })).toMatchObject({
+    clientVisible: true,
+  });
 
   await job.update({ assignedMemberIds: [] });
   for (const outsider of [sales, worker])

@@ -118,6 +118,8 @@ it('tells devices of a deletion, and a late edit does not undo it', async () => 
   await put();
   const { cursor } = await worker.api.sync();
   await owner.api.deleteExpense({ params });
-  expect((await worker.api.sync({ query: { cursor } })).removed).toEqual([{ collection: 'expenses', ...params }]);
+  expect((await worker.api.sync({ query: { cursor } })).removed).toEqual([
+    { collection: 'expenses', ...params },
+  ]);
   await expect(put()).rejects.toMatchObject({ status: 404, message: 'That expense has been deleted' });
 });

@@ -36,7 +36,9 @@ it('needs a job and an uploaded picture, and keeps both', async () => {
   await expect(put({ key })).rejects.toMatchObject({ field: 'jobId' });
   await expect(put({ jobId: job.id })).rejects.toMatchObject({ field: 'key' });
   await expect(put({ jobId: job.id, key: newId() })).rejects.toMatchObject({ code: 'unknown_media' });
-  await expect(put({ jobId: job.id, key: await uploadDocument(api) })).rejects.toMatchObject({ field: 'key' });
+  await expect(put({ jobId: job.id, key: await uploadDocument(api) })).rejects.toMatchObject({
+    field: 'key',
+  });
   await expect(put({ jobId: other.id }, id)).rejects.toMatchObject({ field: 'jobId' });
   await expect(put({ key }, id)).rejects.toMatchObject({ field: 'key' });
 });
@@ -46,7 +48,9 @@ it('lets a field worker show any photo of the job, and relabel or delete only th
   const [theirs, own] = [await addJobPhoto(owner.api, job.id), await addJobPhoto(member.api, job.id)];
   const { api } = member;
   await api.putPhoto({ params: theirs, body: { clientVisible: true } });
-  await expect(api.putPhoto({ params: theirs, body: { phase: 'after' } })).rejects.toMatchObject({ status: 403 });
+  await expect(api.putPhoto({ params: theirs, body: { phase: 'after' } })).rejects.toMatchObject({
+    status: 403,
+  });
   await expect(api.deletePhoto({ params: theirs })).rejects.toMatchObject({ status: 403 });
   await api.putPhoto({ params: own, body: { phase: 'after' } });
   await api.deletePhoto({ params: own });
@@ -59,7 +63,9 @@ it('lets sales add and delete, but neither show nor hide', async () => {
   const params = await addJobPhoto(owner.api, job.id, { clientVisible: true });
   await addJobPhoto(api, job.id, { clientVisible: false });
   await expect(addJobPhoto(api, job.id, { clientVisible: true })).rejects.toMatchObject({ status: 403 });
-  await expect(api.putPhoto({ params, body: { clientVisible: false } })).rejects.toMatchObject({ status: 403 });
+  await expect(api.putPhoto({ params, body: { clientVisible: false } })).rejects.toMatchObject({
+    status: 403,
+  });
   expect(await api.deletePhoto({ params })).toEqual({ ok: true });
 });
 
@@ -84,7 +90,9 @@ it('is in the portal only while visible, and its address stops working the momen
   const data = await server.visitor.getPortal({ params: job });
   const [{ url, thumbnailUrl }] = data.job.photos;
 
-  expect(data.job.photos).toEqual([{ id: shown.id, phase: 'after', takenAt: shown.takenAt, url, thumbnailUrl }]);
+  expect(data.job.photos).toEqual([
+    { id: shown.id, phase: 'after', takenAt: shown.takenAt, url, thumbnailUrl },
+  ]);
   expect(await markup()).toContain(thumbnailUrl);
   for (const secret of [hidden.id, hidden.key])
     expect(JSON.stringify(data) + (await markup())).not.toContain(secret);

@@ -9,7 +9,6 @@ import { DeleteButton } from '@/components/DeleteButton';
 import { FieldFrame } from '@/components/FieldFrame';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
-import { Pills } from '@/components/Pills';
 import { RefusedBanner } from '@/components/RefusedBanner';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
@@ -93,9 +92,7 @@ export function ExpenseSheet({ expense, jobId, onClose }: ExpenseSheetProps) {
         control={control}
         name="category"
         render={({ field: { value, onChange } }) => (
-          <FieldFrame label="Category">
-            <Pills wrap label="Category" options={categoryChoices} {...{ value, onChange }} />
-          </FieldFrame>
+          <Select label="Category" options={categoryChoices} {...{ value, onChange }} />
         )}
       />
       <FormField control={control} name="vendor" label="Vendor" kind="name" autoComplete="off" />

@@ -4,8 +4,8 @@ export const jobStyles = `
 .job .pdf { padding: 11px 0 11px 16px; margin: -11px 0; color: var(--brand-text); font-weight: 700; }
 .pay { padding-top: 12px; border-top: 1px solid var(--border); }
 .prompt { align-items: center; flex-wrap: wrap; }
-.tabs:has(a:nth-child(6)) { max-width: 40rem; }
-@media (max-width: 34rem) { .tabs:has(a:nth-child(6)) a { flex-basis: 30%; } }
+.tabs:has(a:nth-child(5)) { max-width: 40rem; }
+@media (max-width: 34rem) { .tabs:has(a:nth-child(5)) a { flex-basis: 30%; } }
 .documents a { display: grid; padding: 10px 0; border-top: 1px solid var(--border); color: var(--brand-text); text-decoration: none; overflow-wrap: anywhere; }
 .documents a:active { opacity: .75; }
 .documents li:last-child a { padding-bottom: 2px; }
