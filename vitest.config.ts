@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     // The app's .test.tsx files render screens, so they run under Jest's phone presets instead.
     include: ['packages/**/*.test.ts', 'apps/*/src/**/*.test.ts'],
+    globalSetup: 'scripts/before-tests.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // A worker boots the embedded database once and keeps it for all of its files.

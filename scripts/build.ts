@@ -75,7 +75,9 @@ function buildWebApp(dist: string): void {
   }
 }
 
+export const buildServerIfStale = (): Promise<void> => whenStale('apps/server', buildServer);
+
 export async function buildAll(): Promise<void> {
-  await whenStale('apps/server', buildServer);
+  await buildServerIfStale();
   await whenStale('apps/mobile', buildWebApp);
 }

@@ -10,7 +10,7 @@ const commands: Record<string, (args: string[]) => Promise<string[] | undefined>
   build: async () => undefined,
   start: async (args) => (args.length > 0 ? args : ['start']),
   async demo() {
-    await (await import('./demo')).prepareDemo();
+    (await import('./demo')).prepareDemo();
     return ['start'];
   },
   async phone() {

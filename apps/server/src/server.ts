@@ -93,7 +93,8 @@ export async function startServer({ config, database, clock }: ServerOptions): P
       const cutOff = setTimeout(() => app.server.closeAllConnections(), 5000);
       await app.close();
       clearTimeout(cutOff);
-      for (const repeater of [services.scheduler, services.courier, services.upkeep]) await repeater.stop();
+      // Together, because the scheduler waits for the courier, which would work through its whole backlog.
+      await Promise.all([services.scheduler, services.courier, services.upkeep].map(({ stop }) => stop()));
     },
   };
 }

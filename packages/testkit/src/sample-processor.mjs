@@ -1,6 +1,6 @@
 // A card processor for tests. The card token says how a charge goes, and the ledger outlives a crash.
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 
 const ledgerFile = new URL('ledger.json', import.meta.url);
 const readLedger = () => JSON.parse(readFileSync(ledgerFile, 'utf8'));
@@ -11,7 +11,9 @@ function answer({ idempotencyKey, amount }, reason) {
   const result =
     resultOf(idempotencyKey) ??
     (reason ? { status: 'failed', reason } : { status: 'succeeded', reference: randomUUID() });
-  writeFileSync(ledgerFile, JSON.stringify([...readLedger(), { idempotencyKey, amount, result }]));
+  const next = new URL(`ledger-${process.pid}.json`, ledgerFile);
+  writeFileSync(next, JSON.stringify([...readLedger(), { idempotencyKey, amount, result }]));
+  renameSync(next, ledgerFile);
   return result;
 }
 

@@ -8,7 +8,7 @@ const STORAGE_KEY = 'server-address';
 /** The web app is served by its server, so only phones choose one. */
 export const canChooseServer = Platform.OS !== 'web';
 
-const builtIn = process.env.EXPO_PUBLIC_SERVER_URL ?? (canChooseServer ? '' : window.location.origin);
+const builtIn = canChooseServer ? (process.env.EXPO_PUBLIC_SERVER_URL ?? '') : window.location.origin;
 
 export const useServerAddress = create<string>(() => builtIn);
 export const getServerAddress = (): string => useServerAddress.getState();

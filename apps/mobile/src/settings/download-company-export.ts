@@ -1,13 +1,11 @@
+import { openURL } from 'expo-linking';
 import { api } from '@/api/client';
 import { rebaseUrl } from '@/api/server';
-import { openInBrowser } from '@/components/open-in-browser';
 import { syncNow } from '@/offline/sync';
 
-async function exportUrl(): Promise<string> {
+/** The device's browser downloads it, because years of photos would not fit in the app's memory. */
+export async function downloadCompanyExport(): Promise<void> {
   // Edits still waiting on this device belong in the file.
   await syncNow();
-  return rebaseUrl((await api.getCompanyExportUrl()).url);
+  await openURL(rebaseUrl((await api.getCompanyExportUrl()).url));
 }
-
-/** The browser downloads it, because years of photos would not fit in the app's memory. */
-export const downloadCompanyExport = (): Promise<void> => openInBrowser(exportUrl());

@@ -1,47 +1,42 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 import { signUpPolicy } from '../accounts/sign-up';
 import { SetupError } from '../config';
 import type { Config } from '../config';
-import { openDatabase } from '../db/open';
 import { startServer } from '../server';
+import { saveBackup } from './backup';
 import { announceControl, perform } from './control';
+import { openData } from './open-data';
 import { restoreBackup } from './restore';
 
 export async function start(config: Config): Promise<void> {
-  const database = await openDatabase(config);
+  const database = await openData(config);
   const { url, services, close } = await startServer({ config, database });
   await announceControl(config, url);
+  const { needsSetupCode } = await signUpPolicy(services);
 
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       stopping ??= close()
         .then(() => database.close())
-        .then(() => process.exit(0));
+        .then(() => {
+          console.log('Stopped');
+          process.exit(0);
+        });
     });
   }
 
-  const { needsSetupCode } = await signUpPolicy(services);
   console.log(`Contractor CRM is running at ${services.publicUrl()}`);
   console.log(`Data folder: ${config.dataDir}`);
   if (needsSetupCode) console.log(`Set-up code for the first sign-up: ${services.setupCode}`);
 }
 
 export async function backup(config: Config, file: string): Promise<void> {
-  // Opening a mistyped folder would create an empty database there, and back that up.
-  if (!config.databaseUrl && !existsSync(config.databaseDir))
-    throw new SetupError(`${config.dataDir} holds no data`);
-  const unfinished = `${file}.partial`;
-  try {
-    await perform(config, 'backup', '', (archive) =>
-      pipeline(archive, createWriteStream(unfinished, { mode: 0o600, flush: true })),
+  const { lostFiles } = await saveBackup(config, file);
+  if (lostFiles.length > 0) {
+    throw new SetupError(
+      `Saved ${file}, but ${config.mediaDir} lacks ${lostFiles.length} of its files. The archive’s manifest.json lists them.`,
     );
-    await rename(unfinished, file);
-  } finally {
-    await rm(unfinished, { force: true });
   }
   console.log(`Saved ${file}`);
 }

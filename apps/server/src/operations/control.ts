@@ -1,5 +1,6 @@
 // The operator's commands that also work while the server runs. The embedded database admits one process,
 // so then the command asks the server, with a token that only readers of the data folder can know.
+import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -8,16 +9,16 @@ import { passwordResetUrl } from '../accounts/reset-password';
 import { SetupError } from '../config';
 import type { Config } from '../config';
 import { FolderInUse } from '../db/folder-lock';
-import { openDatabase } from '../db/open';
 import { signedOut } from '../http/refusal';
 import { isSameSecret, randomToken } from '../runtime/seal';
 import type { Services } from '../services';
-import { writeArchive } from './write-archive';
+import { openData } from './open-data';
+import { everything, writeArchive } from './write-archive';
 
 type Needs = Pick<Services, 'config' | 'database' | 'now' | 'publicUrl'>;
 
 const actions = {
-  backup: (needs: Needs) => writeArchive(needs),
+  backup: (needs: Needs) => writeArchive(needs, everything),
   'reset-password': async (needs: Needs, email: string) =>
     Readable.from([Buffer.from((await passwordResetUrl(needs, email)) ?? '')]),
 };
@@ -66,7 +67,10 @@ export async function perform<Result>(
   argument: string,
   consume: (output: Readable) => Promise<Result>,
 ): Promise<Result> {
-  const database = await openDatabase(config).catch((error: unknown) => {
+  // Opening a mistyped folder would create an empty database there.
+  if (!config.databaseUrl && !existsSync(config.databaseDir))
+    throw new SetupError(`${config.dataDir} holds no data`);
+  const database = await openData(config).catch((error: unknown) => {
     if (error instanceof FolderInUse) return null;
     throw error;
   });

@@ -1,13 +1,18 @@
-import { NEEDS_CONNECTION, useOnline } from '@/api/connection';
+import { useMutation } from '@tanstack/react-query';
+import { useOnline } from '@/api/connection';
 import { useCan } from '@/authorization/useCan';
 import { attempt } from '@/components/attempt';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { OfflineNote } from '@/components/OfflineNote';
 import { Text } from '@/components/Text';
 import { downloadCompanyExport } from '../download-company-export';
 
 export function ExportCard() {
   const online = useOnline();
+  const exporting = useMutation({
+    mutationFn: () => attempt(downloadCompanyExport, 'Your browser is fetching the file'),
+  });
   if (!useCan('export')) return null;
 
   return (
@@ -21,9 +26,10 @@ export function ExportCard() {
         icon="download"
         variant="secondary"
         disabled={!online}
-        onPress={() => attempt(downloadCompanyExport)}
+        loading={exporting.isPending}
+        onPress={() => exporting.mutate()}
       />
-      {!online && <Text color="muted">{NEEDS_CONNECTION}</Text>}
+      <OfflineNote />
     </Card>
   );
 }
