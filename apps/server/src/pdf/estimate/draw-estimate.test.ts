@@ -19,10 +19,12 @@ async function placedText(bytes) {
   return items.map(({ str, width, transform: [, , , , x, y] }) => ({ str, right: x + width, y }));
 }
 
-it('opens with a comparison, gives each option a page, and numbers them', async () => {
+it('opens with a comparison, follows with each option, and numbers the pages', async () => {
   const pages = await pdfPages(await draw(threeOptions()));
   expect(pages[0]).toMatch(/Compare your options.*\$2,285\.16.*\$2,869\.71.*Recommended.*\$4,499\.95/);
-  expect(pages[2]).toMatch(/Better.*50 gal high-recovery tank.*Total \(USD\) \$2,869\.71/);
+  expect(pages.slice(1).join(' ')).toMatch(
+    /Better ★ Recommended What’s included.*50 gal high-recovery tank.*Total \(USD\) \$2,869\.71/,
+  );
   pages.forEach((page, index) => expect(page).toContain(`Page ${index + 1} of ${pages.length}`));
 });
 
@@ -78,6 +80,17 @@ it('shows a line’s photo beside it, with its caption and marks', async () => {
     }),
   );
   expect(page).toMatch(/Sill.*Crack <b>.*North window.*Paint/);
+});
+
+it('fits eight lines with a photo each on the first page', async () => {
+  const [page] = await pdfPages(
+    await draw(async (api) => {
+      const photoKeys = [await addPhoto(api)];
+      const lines = Array.from({ length: 8 }, (_, n) => aLine({ name: `Fixture ${n}`, photoKeys }));
+      return { options: [anOption({ lines })] };
+    }),
+  );
+  expect(page).toContain('Fixture 7');
 });
 
 it('serves even a blank draft from a link that soon expires', async () => {

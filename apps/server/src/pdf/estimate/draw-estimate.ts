@@ -33,6 +33,17 @@ const optionTitle = (text: string, note: string): Content => ({
   margin: [0, 0, 0, 4],
 });
 
+const OPTION_GAP = 28;
+const OPTION_ROOM = 300;
+
+/** An option starts a new page only when little of this one is left. The blank box holds the room, then gives it back. */
+const withRoomBelow = (title: Content): Content => ({
+  stack: [
+    together(title, { canvas: [{ type: 'rect', x: 0, y: 0, w: 0, h: OPTION_ROOM, lineColor: 'white' }] }),
+  ],
+  margin: [0, OPTION_GAP, 0, -OPTION_ROOM],
+});
+
 function body(document: ClientDocument, album: Album): Content[] {
   const { options, photos, signing } = document;
   const sitePhotos = headed('Photos', album.rows(photos, 3, WIDTH));
@@ -42,11 +53,11 @@ function body(document: ClientDocument, album: Album): Content[] {
     const title = option?.label ? optionTitle(option.label, '   Your choice') : [];
     return [title, option ? inFull(option) : [], sitePhotos];
   }
-  const pages = options.map((option): Content => ({
-    pageBreak: 'before',
-    stack: [optionTitle(option.label ?? '', option.recommended ? '   ★ Recommended' : ''), ...inFull(option)],
-  }));
-  return [comparison(options, album), sitePhotos, ...pages];
+  const inTurn = options.map((option): Content => [
+    withRoomBelow(optionTitle(option.label ?? '', option.recommended ? '   ★ Recommended' : '')),
+    ...inFull(option),
+  ]);
+  return [comparison(options, album), sitePhotos, ...inTurn];
 }
 
 export async function drawEstimate(store: MediaStore, loaded: LoadedDocument): Promise<FileOutput> {

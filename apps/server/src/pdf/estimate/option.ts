@@ -9,7 +9,9 @@ import type { Decimal } from '@crm/domain/money';
 import type { Content } from 'pdfmake/interfaces';
 import {
   colours,
+  column,
   figureRow,
+  GAP,
   heading,
   INNER_WIDTH,
   label,
@@ -20,6 +22,7 @@ import {
   totalsTable,
   WIDTH,
 } from '../parts';
+import { THUMBNAIL_WIDTH } from './photos';
 import type { Album } from './photos';
 
 const FIGURE_WIDTH = 78;
@@ -42,6 +45,7 @@ function lineTable(
     columns.push(['Amount', ({ amount }) => moneyOrBlank(amount)]);
   }
   const figures = (texts: string[]) => texts.map((text): [string, number] => [text, FIGURE_WIDTH]);
+  const wordsWidth = INNER_WIDTH - columns.length * FIGURE_WIDTH;
 
   const entries = groups.flatMap(({ heading: name, total, lines }) =>
     lines.map((line, index): Content[] => {
@@ -55,10 +59,17 @@ function lineTable(
       const opening =
         name && index === 0 ? figureRow({ text: name, ...style }, figures([moneyOrBlank(total)]), style) : [];
       const words = [{ text: prefix + line.name, bold: true }, first ?? []];
+      const thumbnail = album.thumbnail(line.photos);
+      const lead = thumbnail
+        ? { columns: [thumbnail, column(wordsWidth - THUMBNAIL_WIDTH - GAP, ...words)], columnGap: GAP }
+        : words;
+      const photoRows = thumbnail ? [] : album.rows(line.photos, PHOTOS_ACROSS, INNER_WIDTH);
+      // A page never starts with photos whose line is on the one before.
+      const kept = rest.length === 0 ? photoRows.splice(0, 1) : [];
       return [
-        [opening, figureRow(words, figures(columns.map(([, cell]) => cell(line))))],
+        [opening, figureRow(lead, figures(columns.map(([, cell]) => cell(line)))), ...kept],
         ...rest.map((block) => figureRow(block, figures(columns.map(() => '')))),
-        ...album.rows(line.photos, PHOTOS_ACROSS, INNER_WIDTH),
+        ...photoRows,
       ];
     }),
   );
@@ -95,6 +106,7 @@ export function optionInFull(document: ClientDocument, option: ClientOption, alb
   const groups = headedSections(option);
   if (taken.length > 0) groups.push({ heading: 'Extras', total: undefined, lines: taken });
   const extras = [{ heading: null, total: undefined, lines: offered }];
+  const howYouPay = option.label && !signing ? `How you pay for ${option.label}` : 'How you pay';
 
   return [
     option.description ? { text: option.description, margin: [0, 0, 0, 6] } : [],
@@ -107,6 +119,6 @@ export function optionInFull(document: ClientDocument, option: ClientOption, alb
           margin: [0, 16, 0, 0],
         }
       : [],
-    payments(priced, offered.length > 0 ? 'How you pay, without extras' : 'How you pay'),
+    payments(priced, offered.length > 0 ? `${howYouPay}, without extras` : howYouPay),
   ];
 }

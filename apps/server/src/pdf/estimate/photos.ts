@@ -1,7 +1,7 @@
 import type { ClientPhoto } from '@crm/domain/estimates/client-view';
 import { marksSvg } from '@crm/domain/estimates/marks';
 import type { Gradient } from '@crm/domain/pricebook/look';
-import type { Content } from 'pdfmake/interfaces';
+import type { Column, Content } from 'pdfmake/interfaces';
 import { glyphPath } from '../../media/glyph-paths';
 import type { MediaRow } from '../../media/links';
 import type { MediaSize } from '../../ports/media-store';
@@ -10,6 +10,7 @@ import { column, GAP, muted } from '../parts';
 
 /** Up to this width, a thumbnail prints at 170 dots an inch or more. */
 const THUMBNAIL_POINTS = 175;
+export const THUMBNAIL_WIDTH = 64;
 
 /** Lays out a document's photos, and notes which files that takes. */
 export function photoAlbum(pictures: Map<string, MediaRow>) {
@@ -21,16 +22,18 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
     return `${fileId}.${size}`;
   }
 
-  function figure(photo: ClientPhoto, picture: MediaRow, boxWidth: number): Content[] {
+  function figure(photo: ClientPhoto, picture: MediaRow, boxWidth: number): Column {
     const aspect = (picture.width ?? 1) / (picture.height ?? 1);
-    const width = Math.min(boxWidth, boxWidth * 0.8 * aspect);
+    const width = Math.min(boxWidth, boxWidth * 0.75 * aspect);
     const height = width / aspect;
     const svg = marksSvg(photo.marks, aspect, { fontFamily: TEXT_FONT });
-    return [
+    // Upright photos stand close together, unless a caption needs the width.
+    return column(
+      photo.caption ? boxWidth : width,
       { image: imageOf(picture, Math.max(width, height)), width, height },
       svg ? { svg, width, height, margin: [0, -height, 0, 0] } : [],
       photo.caption ? muted(photo.caption, { fontSize: 8, margin: [0, 3, 0, 0] }) : [],
-    ];
+    );
   }
 
   /** Whole photos with their marks and captions, as rows that each stay on one page. */
@@ -38,7 +41,7 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
     const boxWidth = (width - GAP * (across - 1)) / across;
     const figures = photos.flatMap((photo) => {
       const picture = pictures.get(photo.key);
-      return picture ? column(boxWidth, ...figure(photo, picture, boxWidth)) : [];
+      return picture ? figure(photo, picture, boxWidth) : [];
     });
     return figures.flatMap((_, at): Content[] =>
       at % across === 0
@@ -52,6 +55,14 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
           ]
         : [],
     );
+  }
+
+  /** A line's only photo stands small beside its words, unless it has marks or a caption to be read. */
+  function thumbnail([photo, ...others]: readonly ClientPhoto[]): Column | undefined {
+    const picture = photo && pictures.get(photo.key);
+    if (!picture || others.length > 0 || photo.caption || photo.marks.length > 0) return undefined;
+    const cover = { width: THUMBNAIL_WIDTH, height: THUMBNAIL_WIDTH * 0.75 };
+    return column(THUMBNAIL_WIDTH, { image: imageOf(picture, THUMBNAIL_WIDTH), cover });
   }
 
   /** A photo cropped to the box, or else the tinted glyph. */
@@ -70,7 +81,7 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
     return { svg: `<svg viewBox="0 0 ${width} ${height}">${shapes}</svg>`, width, height };
   }
 
-  return { needed, rows, cover };
+  return { needed, rows, thumbnail, cover };
 }
 
 export type Album = ReturnType<typeof photoAlbum>;
