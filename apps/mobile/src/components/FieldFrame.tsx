@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
+import { atBrowserSize } from '@/theme/text-scale';
 import { Text } from './Text';
 
 export interface FieldFrameProps {
@@ -64,6 +65,7 @@ export const useFieldStyles = makeStyles(({ colors, radius, size, space, type })
   readOnly: { backgroundColor: 'transparent' },
   input: {
     ...type.input,
+    ...atBrowserSize(type.input),
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
+import { useTextScale } from '@/theme/text-scale';
 import { lightTheme } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ChromeContext } from './chrome';
@@ -35,7 +36,8 @@ export function List<Item>(props: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   const cell = { padding: gap / 2 };
   const gutter = space.lg - gap / 2;
-  const fitting = minColumnWidth ? Math.max(1, Math.floor((width - 2 * gutter) / (minColumnWidth + gap))) : 1;
+  const columnWidth = (minColumnWidth ?? Infinity) * useTextScale() + gap;
+  const fitting = Math.max(1, Math.floor((width - 2 * gutter) / columnWidth));
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
+import { Abreast } from './Abreast';
 import type { Choice } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,31 +27,33 @@ export function Segmented<Value extends string>(props: ChoiceGroupProps<Value>) 
   const styles = useStyles();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            {...choiceState(tabs, chosen)}
-            disabled={disabled}
-            style={[styles.segment, chosen && styles.chosen]}
-            onPress={() => onChange(option.value)}
-          >
-            <Text
-              variant={option.detail ? 'label' : 'strong'}
-              color={chosen ? 'onBrand' : 'muted'}
-              align="center"
+      <Abreast>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              {...choiceState(tabs, chosen)}
+              disabled={disabled}
+              style={[styles.segment, chosen && styles.chosen]}
+              onPress={() => onChange(option.value)}
             >
-              {option.label}
-            </Text>
-            {option.detail ? (
-              <Text variant="heading" color={chosen ? 'onBrand' : 'text'} align="center">
-                {option.detail}
+              <Text
+                variant={option.detail ? 'label' : 'strong'}
+                color={chosen ? 'onBrand' : 'muted'}
+                align="center"
+              >
+                {option.label}
               </Text>
-            ) : null}
-          </Touchable>
-        );
-      })}
+              {option.detail ? (
+                <Text variant="heading" color={chosen ? 'onBrand' : 'text'} align="center">
+                  {option.detail}
+                </Text>
+              ) : null}
+            </Touchable>
+          );
+        })}
+      </Abreast>
     </View>
   );
 }

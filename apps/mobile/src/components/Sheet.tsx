@@ -76,7 +76,7 @@ function CentredPanel({ tall, onClose, children }: PanelProps) {
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   titleBar: { paddingLeft: space.lg, paddingRight: space.sm },
   header: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.sm },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.md },

@@ -1,7 +1,10 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
+import { atBrowserSize, largestScaleOf } from '@/theme/text-scale';
 import type { ColorName, TextVariant } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { TextScaleLimit } from './Abreast';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,10 +13,21 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const { colors, type } = useTheme();
   const styles = useStyles();
+  const roomFor = Math.min(use(TextScaleLimit), largestScaleOf(type[variant].fontSize));
+  const limit = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? roomFor);
   return (
-    <NativeText style={[styles[variant], { color: colors[color], textAlign: align }, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={limit}
+      style={[
+        styles[variant],
+        atBrowserSize(type[variant], limit),
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -27,9 +27,12 @@ export function Photo(props: PhotoProps) {
   const { mediaKey, size = 'thumbnail', label, fit = 'cover', style, fallback, unmarked, onLoad } = props;
   const styles = useStyles();
   const { uri, isMissing } = usePhotoUri(mediaKey, size);
+  // Most browsers cannot draw a HEIC photo until the server has converted it.
+  const [undrawable, setUndrawable] = useState<string>();
   return (
     <View style={[styles.frame, style]}>
       {isMissing && (fallback ?? <Icon name="image-off-outline" />)}
+      {uri && uri === undrawable && (fallback ?? <Icon name="image-outline" />)}
       {uri ? (
         <Image
           // A signed link changes while its picture does not.
@@ -40,6 +43,7 @@ export function Photo(props: PhotoProps) {
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           style={StyleSheet.absoluteFill}
+          onError={() => setUndrawable(uri)}
           onLoad={onLoad && (({ source: { width, height } }) => onLoad({ width, height }))}
         />
       ) : null}

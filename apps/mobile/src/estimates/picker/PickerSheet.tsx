@@ -5,6 +5,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { countOf } from '@/components/count-of';
 import { Sheet } from '@/components/Sheet';
+import { useTextScale } from '@/theme/text-scale';
 import { OptionTotals } from '../editor/components/OptionTotals';
 import { DestinationBar } from './DestinationBar';
 import { PickerGrid } from './PickerGrid';
@@ -48,9 +49,8 @@ function titleFor({ list, section }: PickerProps['to']): string {
 /** The pricebook over the editor. It stays open while tiles are tapped, with every option's total in view. */
 export function PickerSheet({ onClose, children, ...picker }: PickerProps & FrameProps) {
   const search = usePickerSearch(picker);
-  const { height, fontScale } = useWindowDimensions();
-  const placeFor = (from: number) =>
-    !picker.tiers ? null : height / fontScale >= from ? 'still' : 'scrolling';
+  const room = useWindowDimensions().height / useTextScale();
+  const placeFor = (from: number) => (!picker.tiers ? null : room >= from ? 'still' : 'scrolling');
   const places = {
     destination: placeFor(STANDS_STILL_FROM.destination),
     suggestions: placeFor(STANDS_STILL_FROM.suggestions),

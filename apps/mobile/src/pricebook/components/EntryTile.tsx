@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { makeStyles } from '@/theme/makeStyles';
+import { useTextScale } from '@/theme/text-scale';
 import { useCostsHidden } from '../hooks/useCostsHidden';
 import { captionOf, tagOf } from '../models/captions';
 import { EntryPicture } from './EntryPicture';
@@ -16,6 +17,8 @@ export const TILE_WIDTH = 136;
 export const WIDE_TILE_WIDTH = 184;
 
 const LONG_PRICE = 16;
+/** Large text widens a tile, and its picture keeps its height. */
+const PICTURE_ASPECT = 1.6;
 
 interface EntryTileProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'aria-label' | 'disabled'> {
   entry: Entry;
@@ -41,6 +44,7 @@ export function EntryTile({
 }: EntryTileProps) {
   const styles = useStyles();
   const [costsHidden] = useCostsHidden();
+  const textScale = useTextScale();
   const tag = tagOf(entry);
   const price = priceLabel(entry);
   const line = caption ?? captionOf(entry, costsHidden);
@@ -55,7 +59,7 @@ export function EntryTile({
         style={styles.grow}
         {...control}
       >
-        <View style={styles.picture}>
+        <View style={{ aspectRatio: PICTURE_ASPECT * textScale }}>
           <EntryPicture entry={entry} glyphSize={56} />
           {tag && <PictureTag label={tag} />}
           {checkable ? (
@@ -102,7 +106,6 @@ const BADGE = 28;
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   grow: { flexGrow: 1 },
-  picture: { width: '100%', aspectRatio: 1.6 },
   badge: {
     position: 'absolute',
     top: space.sm,

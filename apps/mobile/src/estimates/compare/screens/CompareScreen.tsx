@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { Abreast } from '@/components/Abreast';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { MissingRecord } from '@/components/MissingRecord';
@@ -61,14 +62,16 @@ export function CompareScreen() {
         </Row>
       }
     >
-      <ComparisonTable
-        content={content}
-        highlightedId={estimate.chosenOptionId ?? content.recommendedOptionId}
-        onRecommend={(recommendedOptionId) =>
-          dispatch({ type: 'setDetails', patch: { recommendedOptionId } })
-        }
-        onOpenLine={openLine}
-      />
+      <Abreast>
+        <ComparisonTable
+          content={content}
+          highlightedId={estimate.chosenOptionId ?? content.recommendedOptionId}
+          onRecommend={(recommendedOptionId) =>
+            dispatch({ type: 'setDetails', patch: { recommendedOptionId } })
+          }
+          onOpenLine={openLine}
+        />
+      </Abreast>
       {!readOnly && (
         <Text variant="caption" color="muted" align="center">
           Tap an option to recommend it, or a difference to edit it.

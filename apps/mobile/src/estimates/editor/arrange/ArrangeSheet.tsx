@@ -1,6 +1,6 @@
 import type { LineList } from '@crm/domain/estimates/editing/lines';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { ItemPicture } from '@/pricebook/components/ItemPicture';
 import { makeStyles } from '@/theme/makeStyles';
+import { useTextScale } from '@/theme/text-scale';
 import { NameSheet } from '../components/NameSheet';
 import { lineName } from '../editing';
 import type { SheetProps } from '../editing';
@@ -24,7 +25,7 @@ const lists = [
 /** Rows of one height, so that the distance dragged says where a line lands. */
 export function ArrangeSheet({ option, dispatch, onClose }: SheetProps) {
   const styles = useStyles();
-  const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const height = ROW_HEIGHT * useTextScale();
   const [list, setList] = useState<LineList>('lines');
   const [drag, setDrag] = useState<{ from: number; distance: number } | null>(null);
   const [renaming, setRenaming] = useState<string | null>(null);

@@ -1,6 +1,7 @@
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import { optionName } from '@crm/domain/estimates/warnings';
 import { formatMoney } from '@crm/domain/money';
+import { Abreast } from '@/components/Abreast';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
@@ -33,16 +34,18 @@ export function OptionTotals({ content }: { content: EstimateContent }) {
   const alone = content.taxes.length > 0 ? 'Total with tax' : 'Total';
   return (
     <Row role="status" aria-label="Totals" gap="xs" style={styles.track}>
-      {totals.map(({ value, label, detail }) => (
-        <Stack key={value} grow gap="none">
-          <Text variant="label" color="muted" align="center" numberOfLines={1}>
-            {totals.length > 1 ? label : alone}
-          </Text>
-          <Text variant="heading" align="center">
-            {detail}
-          </Text>
-        </Stack>
-      ))}
+      <Abreast>
+        {totals.map(({ value, label, detail }) => (
+          <Stack key={value} grow gap="none">
+            <Text variant="label" color="muted" align="center" numberOfLines={1}>
+              {totals.length > 1 ? label : alone}
+            </Text>
+            <Text variant="heading" align="center">
+              {detail}
+            </Text>
+          </Stack>
+        ))}
+      </Abreast>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { limits } from '@crm/domain/limits';
 import { formatPercent, isZero, marginPercent, ZERO } from '@crm/domain/money';
 import { Field } from '@/components/Field';
 import { MoneyField } from '@/components/MoneyField';
-import { Row } from '@/components/Row';
+import { SplitRow } from '@/components/SplitRow';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
 import { useState } from 'react';
 import type { Editing } from '../editing';
@@ -26,7 +26,7 @@ export function LinePriceFields({
 
   return (
     <>
-      <Row align="flex-start">
+      <SplitRow align="flex-start">
         <QuantityField
           grow
           label="Quantity"
@@ -45,8 +45,8 @@ export function LinePriceFields({
             dispatch({ type: 'updateLine', lineId, patch: { unit: unit || null } }, `${lineId} unit`)
           }
         />
-      </Row>
-      <Row align="flex-start">
+      </SplitRow>
+      <SplitRow align="flex-start">
         <MoneyField
           grow
           signed
@@ -71,7 +71,7 @@ export function LinePriceFields({
             }
           />
         )}
-      </Row>
+      </SplitRow>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { lineAmount } from '@crm/domain/estimates/pricing';
 import { formatMoney, isNegative } from '@crm/domain/money';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { SplitRow } from '@/components/SplitRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ItemPicture } from '@/pricebook/components/ItemPicture';
@@ -39,24 +40,26 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   const content = (
     <>
       <ItemPicture thing={line} size={44} />
-      <View style={styles.words}>
-        <Text variant="strong" color={line.name ? 'text' : 'dangerText'} numberOfLines={2}>
-          {lineName(line)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {details}
-        </Text>
-      </View>
-      <View style={styles.end}>
-        <Text variant="strong">{shownAmount}</Text>
-        <View style={styles.marks}>
-          {marks.map(({ number, held }) => (
-            <Text key={number} variant="label" style={[styles.mark, held ? styles.held : styles.absent]}>
-              {number}
-            </Text>
-          ))}
+      <SplitRow grow gap="md">
+        <View style={styles.words}>
+          <Text variant="strong" color={line.name ? 'text' : 'dangerText'} numberOfLines={2}>
+            {lineName(line)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {details}
+          </Text>
         </View>
-      </View>
+        <View style={styles.end}>
+          <Text variant="strong">{shownAmount}</Text>
+          <View style={styles.marks}>
+            {marks.map(({ number, held }) => (
+              <Text key={number} variant="label" style={[styles.mark, held ? styles.held : styles.absent]}>
+                {number}
+              </Text>
+            ))}
+          </View>
+        </View>
+      </SplitRow>
     </>
   );
 

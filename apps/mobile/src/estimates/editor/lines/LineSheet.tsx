@@ -13,6 +13,7 @@ import { FieldFrame } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { SplitRow } from '@/components/SplitRow';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
@@ -78,22 +79,24 @@ export function LineSheet({ lineId, optionId, tiers, onShow, onRemoved, content,
       title={isAddOn ? 'Add-on' : 'Line'}
       onClose={close}
       footer={
-        <Row>
+        <SplitRow>
           <Stack grow gap="none">
             <Text variant="caption" color="muted">
               Amount
             </Text>
             <Text variant="total">{formatMoney(lineAmount(line))}</Text>
           </Stack>
-          <IconButton
-            variant="secondary"
-            icon="trash-can-outline"
-            color="dangerText"
-            label="Remove line"
-            onPress={remove}
-          />
-          <Button label="Done" style={{ minWidth: 104 }} onPress={close} />
-        </Row>
+          <Row>
+            <IconButton
+              variant="secondary"
+              icon="trash-can-outline"
+              color="dangerText"
+              label="Remove line"
+              onPress={remove}
+            />
+            <Button label="Done" style={{ minWidth: 104 }} onPress={close} />
+          </Row>
+        </SplitRow>
       }
     >
       <Field

@@ -24,8 +24,9 @@ export function PhotoStrip({ photos, small }: { photos: ClientPhoto[]; small?: b
           onPress={() => setViewing(index)}
         >
           <View style={styles.tile}>
-            <Photo unmarked mediaKey={key} style={styles.photo} />
-            <MarksOverlay marks={marks} aspect={aspect} />
+            {/* A crop could cut off what a mark points at. */}
+            <Photo unmarked mediaKey={key} fit={marks?.length ? 'contain' : 'cover'} style={styles.photo} />
+            <MarksOverlay marks={marks} aspect={aspect} fit="contain" />
           </View>
           {caption && !small ? (
             <Text variant="caption" color="muted">

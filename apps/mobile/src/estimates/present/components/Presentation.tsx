@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Row } from '@/components/Row';
+import { SplitRow } from '@/components/SplitRow';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCompany } from '@/session/company';
@@ -63,7 +63,7 @@ export function Presentation({ estimate, content, onLeave }: PresentationProps) 
           <Stack gap="sm" style={styles.column}>
             {acceptance.obstacle && <Banner tone="neutral" message={acceptance.obstacle} />}
             {pricing && (
-              <Row>
+              <SplitRow>
                 <Stack grow gap="none" aria-live="polite">
                   <Text variant="total" testID="presented-total">
                     {formatMoney(pricing.total)}
@@ -77,7 +77,7 @@ export function Presentation({ estimate, content, onLeave }: PresentationProps) 
                   disabled={acceptance.obstacle !== null}
                   onPress={() => setSigning(true)}
                 />
-              </Row>
+              </SplitRow>
             )}
           </Stack>
         </View>

@@ -2,6 +2,7 @@ import type { Blocker } from '@crm/domain/estimates/blockers';
 import type { Warning } from '@crm/domain/estimates/warnings';
 import { router, usePathname } from 'expo-router';
 import { Icon } from '@/components/Icon';
+import { SplitRow } from '@/components/SplitRow';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -98,10 +99,12 @@ function Finding({ tone, message, fix }: { tone: 'danger' | 'warning'; message: 
       onPress={fix.onPress}
     >
       <Icon name={tone === 'danger' ? 'alert-circle-outline' : 'alert-outline'} tint={text} />
-      <Text style={[styles.message, { color: text }]}>{message}</Text>
-      <Text variant="strong" style={[styles.fix, { color: text }]}>
-        {fix.label}
-      </Text>
+      <SplitRow grow>
+        <Text style={[styles.message, { color: text }]}>{message}</Text>
+        <Text variant="strong" style={[styles.fix, { color: text }]}>
+          {fix.label}
+        </Text>
+      </SplitRow>
     </Touchable>
   );
 }

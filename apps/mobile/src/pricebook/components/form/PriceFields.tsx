@@ -5,7 +5,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { DecimalField } from '@/components/DecimalField';
 import { FormField } from '@/components/FormField';
 import { MoneyField } from '@/components/MoneyField';
-import { Row } from '@/components/Row';
+import { SplitRow } from '@/components/SplitRow';
 import { Text } from '@/components/Text';
 import { useCostsHidden } from '../../hooks/useCostsHidden';
 import { marginField, type ItemFormOutput, type ItemFormValues } from '../../models/item-form';
@@ -30,7 +30,7 @@ export function PriceFields({ form }: { form: Form }) {
 
   return (
     <>
-      <Row align="flex-start" gap="md">
+      <SplitRow align="flex-start" gap="md">
         <FigureField form={form} name="price" label="Price" onTyped={follow} />
         <FormField
           control={form.control}
@@ -40,17 +40,17 @@ export function PriceFields({ form }: { form: Form }) {
           placeholder="each, hr, sq ft"
           grow
         />
-      </Row>
+      </SplitRow>
       {costsHidden ? (
         <Text variant="caption" color="muted">
           Some fields are hidden. The eye above shows them.
         </Text>
       ) : (
         <>
-          <Row align="flex-start" gap="md">
+          <SplitRow align="flex-start" gap="md">
             <FigureField form={form} name="cost" label="Cost" onTyped={follow} />
             <FigureField form={form} name="margin" label="Margin" onTyped={follow} />
-          </Row>
+          </SplitRow>
           <Text variant="caption" color="muted">
             Type any two of price, cost and margin, and the third follows.
           </Text>
