@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 
 test('the owner hands the export’s link to the phone’s browser, when there is a connection', async () => {
   const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
-  await openApp(await newCompany(), '/settings');
+  await openApp('/settings', await newCompany());
   await press('Export company data');
   await see('Your browser is fetching the file');
   const response = await fetch(openURL.mock.calls[0][0]);
