@@ -33,9 +33,10 @@ export async function openOffice(server: TestServer) {
   await api.updateMember({ params: { id: team.field.memberId }, body: { hourlyCost: '38.00' } });
   await api.updateMember({ params: { id: apprentice.memberId }, body: { hourlyCost: '24.50' } });
 
-  const { taxes, terms, paymentSchedule } = await api.updateCompany({
+  const taxes = [{ name: 'Sales tax', ratePercent: '8.25' }];
+  const { terms, paymentSchedule } = await api.updateCompany({
     body: {
-      taxes: [{ name: 'Sales tax', ratePercent: '8.25' }],
+      taxes,
       terms: 'Prices include labor, materials and clean-up. Our work is guaranteed for one year.',
       phone: '312 555 0100',
       address: '40 Mill Road, Chicago',
