@@ -6,9 +6,10 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
+import { MINUTE } from '../runtime/durations';
 import type { Services } from '../services';
 import { registerAttemptLimits } from './attempts';
-import { answerError } from './errors';
+import { answerConnectionError, answerError } from './errors';
 import { registerEndpoints } from './runner';
 import { serveWebApp } from './web-app';
 
@@ -26,6 +27,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     // One hop: the address that our own proxy saw, not whatever the client claims before it.
     trustProxy: services.config.trustProxy && ((_address, hop) => hop === 0),
     routerOptions: { maxParamLength: 2000 },
+    // Long enough for the largest upload on a weak signal.
+    requestTimeout: 30 * MINUTE,
+    clientErrorHandler: answerConnectionError,
     frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
   });
 

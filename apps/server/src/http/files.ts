@@ -15,7 +15,7 @@ const tooLarge = () =>
   );
 
 /** A sender that is cut off sees a broken connection instead of our message, so a plausible body is heard out. */
-async function discardRest({ raw, headers }: FastifyRequest): Promise<void> {
+export async function discardRest({ raw, headers }: FastifyRequest): Promise<void> {
   if (!(Number(headers['content-length']) <= 5 * limits.uploadBytes)) return;
   await finished(raw.unpipe().resume()).catch(() => undefined);
 }
@@ -41,11 +41,16 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   }
 }
 
+/** A browser may show the file, and the file may load and run nothing. */
+const FILE_POLICY =
+  "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'";
+
 export function sendFile(reply: FastifyReply, { name, mime, bytes, download }: FileOutput): FastifyReply {
   // Names hold users' text, so only plain characters reach the header.
   const plainName = name.normalize('NFKD').replace(/[^\w .-]+/g, '');
   return reply
     .type(mime)
+    .header('content-security-policy', FILE_POLICY)
     .header('content-disposition', `${download ? 'attachment' : 'inline'}; filename="${plainName}"`)
     .send(bytes);
 }

@@ -21,11 +21,16 @@ export const invalid = (message: string, field?: string) => new Refusal(400, 'in
 export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
 export const forbidden = () => new Refusal(403, 'forbidden', NOT_FOR_ROLE);
 export const notFound = (what: string) => new Refusal(404, 'not_found', `That ${what} was not found`);
+export const notJson = () =>
+  new Refusal(415, 'not_json', 'Send the body as JSON, with the header Content-Type: application/json');
 /** The request is well formed, but the record's state does not allow it. */
 export const conflict = (code: string, message: string) => new Refusal(409, code, message);
 
+// Listing every fault of a large body takes seconds, and only the first is told.
+const STOP_AT_FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+
 export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, STOP_AT_FIRST_FAULT);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const field = issue?.path.join('.') || undefined;

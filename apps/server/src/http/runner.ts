@@ -19,7 +19,7 @@ import { stagesOf } from '../stages';
 import type { Open } from '../stages';
 import { onceByKey } from '../sync/receipts';
 import { readUpload, sendFile } from './files';
-import { parseInput } from './refusal';
+import { notJson, parseInput } from './refusal';
 
 type Run = (context: unknown, input: object) => Promise<unknown>;
 type AnyHandler = Run | { staged: Run };
@@ -36,12 +36,20 @@ function paramsSchema(endpoint: Endpoint) {
   return z.object(Object.fromEntries(names.map((name) => [name, name === 'token' ? f.out.text : f.id])));
 }
 
+/** Any other type of body would read as an empty one, and a save would succeed with nothing saved. */
+function jsonBodyOf({ body, mediaType }: FastifyRequest): unknown {
+  const isEmpty = mediaType !== 'multipart/form-data' && (body === undefined || body === '');
+  if (isEmpty) return {};
+  if (mediaType !== 'application/json') throw notJson();
+  return body ?? {};
+}
+
 function inputParser(endpoint: Endpoint) {
   const params = paramsSchema(endpoint);
   return (request: FastifyRequest, reply: FastifyReply) => ({
     params: parseInput(compiled(params), request.params),
     query: endpoint.query && parseInput(compiled(endpoint.query), request.query),
-    body: endpoint.body && parseInput(compiled(endpoint.body), request.body ?? {}),
+    body: endpoint.body && parseInput(compiled(endpoint.body), jsonBodyOf(request)),
     request,
     reply,
   });
