@@ -36,6 +36,7 @@ it.each([
     { paymentSchedule: [part('fixed', '990'), part('remainder')], option: { addOns: [line('-20')] } },
   ],
   [['discount_too_large'], { option: { discount: { type: 'fixed', value: '1000.01' } } }],
+  [['total_too_large'], { option: { lines: [line('999999999', { qty: '1001' })] } }],
   [['negative_total'], { option: { addOns: [line('-600'), line('-601')] } }],
   [
     ['negative_tax_base'],

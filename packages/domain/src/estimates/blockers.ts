@@ -1,6 +1,7 @@
 // What stops an estimate from being sent. The app lists these, and the server refuses by them.
 import Big from 'big.js';
 import type { Day } from '../calendar';
+import { amount } from '../fields';
 import { compare, formatMoney, isNegative, isPositive, isZero, sum, ZERO } from '../money';
 import type { EstimateContent, Milestone, Option, Tax } from './content';
 import { bearsTax, lineAmount, priceOption } from './pricing';
@@ -51,6 +52,10 @@ function optionBlockers(option: Option, choices: Pricing[], name: string): Block
   }
   if (choices.some(({ taxes }) => taxes.some(({ base }) => isNegative(base)))) {
     return found('negative_tax_base', `The taxable amount of ${name} can be negative`, 'lines');
+  }
+  // A signature names its total as an amount.
+  if (choices.some(({ total }) => !amount.safeParse(total).success)) {
+    return found('total_too_large', `The total of ${name} is too large`, 'lines');
   }
   return [];
 }
