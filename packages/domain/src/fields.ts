@@ -74,4 +74,14 @@ export const instant = z.iso
 /** Output fields. The server made these values, so they are not checked again. */
 export const out = { text: z.string(), maybeText: z.string().nullable() };
 
+/** What each `stored` field holds, for the API's description. */
+export const storedShapes = new WeakMap<object, z.ZodType>();
+
+/** An output field that was checked on its way in and is shown whole, so it is not parsed again. */
+export function stored<Shape extends z.ZodType>(shape: Shape) {
+  const field = z.custom<z.output<Shape>>();
+  storedShapes.set(field, shape);
+  return field;
+}
+
 export const recordFields = { id: out.text, createdAt: out.text, updatedAt: out.text };

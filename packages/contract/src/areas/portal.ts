@@ -21,6 +21,9 @@ export interface PortalData extends ClientDocument {
   job: JobView | null;
 }
 
+const PORTAL_DATA =
+  'What the portal’s pages are drawn from: the estimate as sent, its pictures and, once it is signed, the job';
+
 const DRAWING_TEXT_LENGTH = 1_000_000;
 
 const signature = choice.extend({
@@ -46,7 +49,7 @@ export const endpoints = defineEndpoints({
     path: '/portal/:token',
     summary: 'All that the client may see; reading it does not count as a view',
     // Built by the domain's allow-list, field by field.
-    output: z.custom<PortalData>(),
+    output: z.custom<PortalData>().meta({ type: 'object', description: PORTAL_DATA }),
   },
   getPortalPdf: {
     ...read,

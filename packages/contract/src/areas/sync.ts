@@ -10,7 +10,7 @@ export const syncPage = z.object({
    */
   reset: z.boolean(),
   /** Changed records by collection, each already shaped for the caller. */
-  changed: z.record(z.string(), z.custom<{ id: string }[]>()),
+  changed: z.record(z.string(), f.stored(z.array(z.object({ id: f.out.text })))),
   removed: z.array(z.object({ collection: f.out.text, id: f.out.text })),
   cursor: f.out.text,
   hasMore: z.boolean(),

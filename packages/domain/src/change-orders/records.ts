@@ -1,7 +1,5 @@
 import * as z from 'zod';
-import { line } from '../estimates/content';
-import type { Line } from '../estimates/content';
-import type { TaxShare } from '../estimates/schedule';
+import { line, taxShare } from '../estimates/content';
 import * as f from '../fields';
 import { limits } from '../limits';
 
@@ -40,11 +38,11 @@ export const changeOrderForField = z.object({
 });
 
 export const changeOrder = changeOrderForField.extend({
-  lines: z.custom<Line[]>(),
+  lines: f.stored(z.array(line)),
   daysAdded: z.int(),
   /** The sum of the lines, before tax. */
   amount: f.out.text,
-  taxes: z.custom<TaxShare[]>(),
+  taxes: f.stored(z.array(taxShare)),
   total: f.out.text,
   sentAt: f.out.maybeText,
   decidedAt: f.out.maybeText,

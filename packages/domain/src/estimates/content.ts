@@ -12,6 +12,9 @@ const hasDistinctIds = (items: readonly { id: string }[]) =>
 export const tax = z.object({ name: f.requiredText('Name the tax'), ratePercent: f.percent });
 export type Tax = z.infer<typeof tax>;
 
+/** What one tax comes to on a bill. */
+export const taxShare = tax.extend({ amount: f.out.text });
+
 export const taxes = atMost(tax, limits.taxes, 'taxes').refine(
   (list) => new Set(list.map(({ name }) => name)).size === list.length,
   'Give each tax its own name',

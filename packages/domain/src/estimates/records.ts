@@ -2,8 +2,7 @@
 import * as z from 'zod';
 import * as f from '../fields';
 import { limits } from '../limits';
-import { estimateContent } from './content';
-import type { EstimateContent, Option } from './content';
+import { estimateContent, option } from './content';
 
 export const estimateStatuses = [
   'draft',
@@ -84,20 +83,19 @@ export const estimateSummary = z.object({
 });
 export type EstimateSummary = z.infer<typeof estimateSummary>;
 
-// Content was checked on its way in and every field of it is for staff, so it is not parsed again.
-const stored = <Value>() => z.custom<Value>();
+const content = estimateContent.shape;
 
 export const estimate = estimateSummary.extend({
   terms: f.out.maybeText,
-  taxes: stored<EstimateContent['taxes']>(),
+  taxes: f.stored(content.taxes),
   /** `totals` is without add-ons, and is absent from edits that a device has not sent yet. */
-  options: stored<(Option & { totals?: Totals })[]>(),
+  options: f.stored(z.array(option.safeExtend({ totals: totals.optional() }))),
   recommendedOptionId: f.out.maybeText,
-  paymentSchedule: stored<EstimateContent['paymentSchedule']>(),
-  priceDisplay: estimateContent.shape.priceDisplay,
-  measures: stored<EstimateContent['measures']>(),
-  photoKeys: stored<string[]>(),
-  photoNotes: stored<EstimateContent['photoNotes']>(),
+  paymentSchedule: f.stored(content.paymentSchedule),
+  priceDisplay: content.priceDisplay,
+  measures: f.stored(content.measures),
+  photoKeys: f.stored(content.photoKeys),
+  photoNotes: f.stored(content.photoNotes),
   portalUrl: f.out.maybeText,
   chosenOptionId: f.out.maybeText,
   chosenAddOnIds: z.array(f.out.text),
@@ -111,7 +109,7 @@ export const templateInput = z.object({
   content: estimateContent.optional(),
 });
 
-export const template = z.object({ ...f.recordFields, name: f.out.text, content: stored<EstimateContent>() });
+export const template = z.object({ ...f.recordFields, name: f.out.text, content: f.stored(estimateContent) });
 export type Template = z.infer<typeof template>;
 
 export const channels = ['email', 'sms'] as const;

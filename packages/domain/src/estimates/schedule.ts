@@ -1,13 +1,12 @@
 // Splits a priced choice into the bills of its payment schedule.
 import Big from 'big.js';
+import type * as z from 'zod';
 import { percentOf, share, subtract, sum, toCents, toQuantity, ZERO } from '../money';
 import type { Decimal } from '../money';
-import type { Milestone, Tax } from './content';
+import type { Milestone, taxShare } from './content';
 import type { Pricing } from './pricing';
 
-export interface TaxShare extends Tax {
-  amount: Decimal;
-}
+export type TaxShare = z.infer<typeof taxShare>;
 
 export interface MilestoneBill {
   milestoneId: string;

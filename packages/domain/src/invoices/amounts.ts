@@ -1,20 +1,22 @@
 // Sums of money that keep each tax apart, so that a job's bills add up to its contract tax by tax.
+import * as z from 'zod';
+import { taxShare } from '../estimates/content';
 import type { TaxShare } from '../estimates/schedule';
+import * as f from '../fields';
 import { share, subtract, sum, ZERO } from '../money';
 import type { Decimal } from '../money';
 
-export interface Amounts {
-  subtotal: Decimal;
-  taxes: TaxShare[];
-  tax: Decimal;
-  total: Decimal;
-}
+const amounts = z.object({
+  subtotal: f.out.text,
+  taxes: z.array(taxShare),
+  tax: f.out.text,
+  total: f.out.text,
+});
+export type Amounts = z.infer<typeof amounts>;
 
 /** A line of an invoice, or a credit against one: a milestone, or the part of a change order that fell to it. */
-export interface BillLine extends Amounts {
-  name: string;
-  changeOrderId: string | null;
-}
+export const billLine = amounts.extend({ name: f.out.text, changeOrderId: f.out.maybeText });
+export type BillLine = z.infer<typeof billLine>;
 
 function amountsFrom(total: Decimal, taxes: TaxShare[]): Amounts {
   const tax = sum(taxes.map(({ amount }) => amount));

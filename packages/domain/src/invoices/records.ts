@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import type { TaxShare } from '../estimates/schedule';
+import { taxShare } from '../estimates/content';
 import * as f from '../fields';
 import { currencies } from '../money';
-import type { BillLine } from './amounts';
+import { billLine } from './amounts';
 
 /** An invoice is issued in the transaction that makes it, so none is ever a draft. */
 export const invoiceStatuses = ['sent', 'partially_paid', 'paid', 'overdue', 'void'] as const;
@@ -61,13 +61,13 @@ export const invoice = z.object({
   number: z.int(),
   /** The name of its milestone or change order. */
   title: f.out.text,
-  lines: z.custom<BillLine[]>(),
+  lines: f.stored(z.array(billLine)),
   subtotal: f.out.text,
-  taxes: z.custom<TaxShare[]>(),
+  taxes: f.stored(z.array(taxShare)),
   tax: f.out.text,
   total: f.out.text,
   /** Negative change orders approved after it was issued. Their amounts are negative. */
-  credits: z.custom<BillLine[]>(),
+  credits: f.stored(z.array(billLine)),
   paid: f.out.text,
   balance: f.out.text,
   currency: z.enum(currencies),

@@ -1,21 +1,24 @@
 // What a job bills: the schedule frozen at signing, with the change orders that have joined it since.
+import * as z from 'zod';
 import { addDays } from '../calendar';
 import type { Day } from '../calendar';
-import type { Milestone } from '../estimates/content';
+import { milestoneTriggers } from '../estimates/content';
 import type { MilestoneBill } from '../estimates/schedule';
-import { addUp } from '../invoices/amounts';
-import type { Amounts, BillLine } from '../invoices/amounts';
+import * as f from '../fields';
+import { addUp, billLine } from '../invoices/amounts';
+import type { Amounts } from '../invoices/amounts';
 import type { Invoice, VoidOutcome } from '../invoices/records';
 
-export interface JobMilestone {
-  id: string;
-  name: string;
+export const jobMilestone = z.object({
+  id: f.out.text,
+  name: f.out.text,
   /** "change_order" is an approved change order that came too late to join the final milestone. */
-  trigger: Milestone['trigger'] | 'change_order';
-  lines: BillLine[];
+  trigger: z.enum([...milestoneTriggers, 'change_order']),
+  lines: z.array(billLine),
   /** A milestone of 0.00 becomes "billed" without an invoice. */
-  state: 'unbilled' | 'billed' | 'written_off';
-}
+  state: z.enum(['unbilled', 'billed', 'written_off']),
+});
+export type JobMilestone = z.infer<typeof jobMilestone>;
 
 export const isUnbilled = ({ state }: JobMilestone): boolean => state === 'unbilled';
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import type { Tax } from '../estimates/content';
+import { tax } from '../estimates/content';
 import * as f from '../fields';
 import { rating } from '../ratings/records';
-import type { JobMilestone } from './milestones';
+import { jobMilestone } from './milestones';
 
 export const jobStatuses = ['scheduled', 'in_progress', 'on_hold', 'completed', 'cancelled'] as const;
 export type JobStatus = (typeof jobStatuses)[number];
@@ -61,12 +61,12 @@ export const jobForSales = jobForField.extend({
   /** Before tax, with approved change orders. */
   contractValue: f.out.text,
   /** The contract's rates, which change orders bear too. */
-  taxes: z.custom<Tax[]>(),
+  taxes: f.stored(z.array(tax)),
   portalUrl: f.out.maybeText,
 });
 
 export const job = jobForSales.extend({
-  milestones: z.custom<JobMilestone[]>(),
+  milestones: f.stored(z.array(jobMilestone)),
   /** What negative change orders took off beyond all that was unpaid, less refunds since. */
   owedToClient: f.out.text,
   rating: rating.nullable(),
