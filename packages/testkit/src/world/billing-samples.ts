@@ -28,6 +28,7 @@ const newSentChange = (world: World) => world.job.sendChange(markers.price, aCha
 export const billingSamples = {
   listJobs: noInput,
   getJob: ({ job }) => about(job),
+  getJobProfit: ({ job }) => about(job),
   updateJob: ({ job, field }) => ({
     ...about(job),
     body: { status: 'in_progress', assignedMemberIds: [field.memberId] },
