@@ -1,7 +1,6 @@
 import { expenseForm } from '@crm/domain/expenses/records';
 import type { Expense } from '@crm/domain/expenses/records';
 import * as f from '@crm/domain/fields';
-import { isActive, jobStatusLabels } from '@crm/domain/jobs/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { DateField } from '@/components/DateField';
@@ -12,7 +11,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { RefusedBanner } from '@/components/RefusedBanner';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
-import { useClientNames, useJobs } from '@/jobs/hooks/useJobs';
+import { useJobChoices } from '@/jobs/hooks/useJobChoices';
 import { PhotoGrid } from '@/media/PhotoGrid';
 import { useToday } from '@/session/company';
 import { categoryChoices } from '../categories';
@@ -23,18 +22,6 @@ interface ExpenseSheetProps {
   expense?: Expense;
   jobId?: string;
   onClose: () => void;
-}
-
-/** Open jobs first, since most spending is on those. */
-function useJobChoices() {
-  const clientNames = useClientNames();
-  return [...useJobs()]
-    .sort((a, b) => Number(isActive(b.status)) - Number(isActive(a.status)))
-    .map(({ id, title, clientId, status }) => ({
-      value: id,
-      label: title,
-      detail: [clientNames.get(clientId), jobStatusLabels[status]].filter(Boolean).join(' · '),
-    }));
 }
 
 export function ExpenseSheet({ expense, jobId, onClose }: ExpenseSheetProps) {
