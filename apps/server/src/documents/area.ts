@@ -1,7 +1,6 @@
 import { endpoints } from '@crm/contract/areas/documents';
 import { eq } from 'drizzle-orm';
 import { defineArea } from '../area';
-import { confineUpload } from '../media/links';
 import { listPage } from '../sync/list-page';
 import { getRow, removeRows } from '../sync/source';
 import { clientDocumentFile } from './portal-documents';
@@ -21,12 +20,6 @@ export const area = defineArea(endpoints, {
       await removeRows(ctx, source, [params.id]);
       return { ok: true };
     },
-    getPortalDocument: {
-      async staged(stages, { params, reply }) {
-        const file = await clientDocumentFile(stages, params.id);
-        confineUpload(reply);
-        return file;
-      },
-    },
+    getPortalDocument: { staged: (stages, { params }) => clientDocumentFile(stages, params.id) },
   },
 });

@@ -1,6 +1,6 @@
 import type { MediaLinks } from '@crm/contract/areas/media';
 import { inArray } from 'drizzle-orm';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { CompanyContext } from '../context';
 import { sendFile } from '../http/files';
 import { Refusal } from '../http/refusal';
@@ -45,14 +45,6 @@ export async function loadMedia(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** For a reply that carries a user's file: the browser may show it, and it may load and run nothing. */
-export function confineUpload(reply: FastifyReply): void {
-  reply.header(
-    'content-security-policy',
-    "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'",
-  );
-}
-
 export function serveMedia(app: FastifyInstance, services: Services): void {
   app.get<{ Params: { grant: string } }>('/files/:grant', async (request, reply) => {
     const grant = services.sealer.open<Grant>('media', request.params.grant);
@@ -60,7 +52,6 @@ export function serveMedia(app: FastifyInstance, services: Services): void {
     const [fileId, size, mime] = grant;
     const bytes = await services.mediaStore.read(fileId, size);
     reply.header('cache-control', `private, max-age=${WINDOW / 1000}`);
-    confineUpload(reply);
     return sendFile(reply, { bytes, mime, name: mime === 'image/jpeg' ? 'photo.jpg' : 'document.pdf' });
   });
 }
