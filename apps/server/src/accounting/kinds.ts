@@ -1,6 +1,7 @@
 // What differs between the four kinds of record: how ours are read, and which use case a pull goes through.
 import type { Values } from '@crm/domain/accounting/columns';
 import type { Entity } from '@crm/domain/accounting/records';
+import { formatDay } from '@crm/domain/calendar';
 import { expenseInput } from '@crm/domain/expenses/records';
 import { jobInput } from '@crm/domain/jobs/records';
 import { formatMoney } from '@crm/domain/money';
@@ -65,7 +66,8 @@ export const kinds: Record<Entity, Kind> = {
   expenses: {
     source: expenseSource,
     load: loadExpenses,
-    nameOf: ({ vendor, amount, date }) => joined(vendor, amount && formatMoney(amount), date),
+    nameOf: ({ vendor, amount, date }) =>
+      joined(vendor, amount && formatMoney(amount), date && formatDay(date)),
     async create(ctx, id, values) {
       const { currency } = ctx.company;
       const lacking = Object.entries({

@@ -77,6 +77,8 @@ export async function pull(
       await writeLog(ctx, run, taken.flatMap(entriesOf));
       all.push(...taken);
     });
+    // Statements that were planned for a nearly empty table would otherwise slow down with every row.
+    if (all.length === UPKEEP_ROWS) await stages.services.upkeep.run();
   }
 
   const count = (outcome: Taken['outcome']) => all.filter((taken) => taken.outcome === outcome).length;

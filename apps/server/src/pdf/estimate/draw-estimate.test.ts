@@ -82,6 +82,17 @@ it('shows a line’s photo beside it, with its caption and marks', async () => {
   expect(page).toMatch(/Sill.*Crack <b>.*North window.*Paint/);
 });
 
+it('numbers a label that needs another font, and puts its words in the caption', async () => {
+  const [page] = await pdfPages(
+    await draw(async (api) => {
+      const key = await addPhoto(api);
+      const marks = [{ kind: 'label', at: { x: 0.5, y: 0.5 }, text: '漏水' }];
+      return { photoKeys: [key], photoNotes: [{ key, caption: 'Cellar', aspect: 1.33, marks }] };
+    }),
+  );
+  expect(page).toMatch(/1 Cellar 1: 漏 ?水/);
+});
+
 it('fits eight lines with a photo each on the first page', async () => {
   const [page] = await pdfPages(
     await draw(async (api) => {

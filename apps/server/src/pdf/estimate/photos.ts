@@ -7,6 +7,7 @@ import type { MediaRow } from '../../media/links';
 import type { MediaSize } from '../../ports/media-store';
 import { TEXT_FONT } from '../fonts';
 import { column, GAP, muted } from '../parts';
+import { withPrintableMarks } from './printable-marks';
 
 /** Up to this width, a thumbnail prints at 170 dots an inch or more. */
 const THUMBNAIL_POINTS = 175;
@@ -26,13 +27,14 @@ export function photoAlbum(pictures: Map<string, MediaRow>) {
     const aspect = (picture.width ?? 1) / (picture.height ?? 1);
     const width = Math.min(boxWidth, boxWidth * 0.75 * aspect);
     const height = width / aspect;
-    const svg = marksSvg(photo.marks, aspect, { fontFamily: TEXT_FONT });
+    const { marks, caption } = withPrintableMarks(photo);
+    const svg = marksSvg(marks, aspect, { fontFamily: TEXT_FONT });
     // Upright photos stand close together, unless a caption needs the width.
     return column(
-      photo.caption ? boxWidth : width,
+      caption ? boxWidth : width,
       { image: imageOf(picture, Math.max(width, height)), width, height },
       svg ? { svg, width, height, margin: [0, -height, 0, 0] } : [],
-      photo.caption ? muted(photo.caption, { fontSize: 8, margin: [0, 3, 0, 0] }) : [],
+      caption ? muted(caption, { fontSize: 8, margin: [0, 3, 0, 0] }) : [],
     );
   }
 
