@@ -86,7 +86,7 @@ it('numbers a label that needs another font, and puts its words in the caption',
   const [page] = await pdfPages(
     await draw(async (api) => {
       const key = await addPhoto(api);
-      const marks = [{ kind: 'label', at: { x: 0.5, y: 0.5 }, text: '漏水' }];
+      const marks = [{ kind: 'text', at: { x: 0.5, y: 0.5 }, text: '漏水' }];
       return { photoKeys: [key], photoNotes: [{ key, caption: 'Cellar', aspect: 1.33, marks }] };
     }),
   );
