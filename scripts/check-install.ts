@@ -5,6 +5,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { lineFromItem } from '@crm/domain/estimates/editing/picks';
 import { addPhoto, anOption, newId } from '@crm/testkit/builders';
@@ -17,6 +18,7 @@ import type { Page } from '@playwright/test';
 import { launchOptions } from '../e2e/support/chromium';
 import { drawOn } from '../e2e/support/offers';
 
+const PATIENCE_MS = 60_000;
 const checkout = fileURLToPath(new URL('..', import.meta.url));
 const npm = (cwd: string, ...args: string[]) =>
   execFileSync('npm', [...args, '--loglevel=error'], { cwd, stdio: 'inherit' });
@@ -79,8 +81,9 @@ async function check(way: (folder: string) => Launch, page: Page): Promise<void>
     const [program, args, cwd] = way(folder);
     const started = spawnWithSettings(program, args, { DATA_DIR: path.join(folder, 'data') }, cwd);
     const { url, stop, output } = await whenServing(started);
-    await sellAJob(url, page).finally(stop);
-    assert.equal(await started.exited, 0);
+    await sellAJob(url, page).finally(() => void stop());
+    const overdue = setTimeout(PATIENCE_MS, 'still running after SIGTERM', { ref: false });
+    assert.equal(await Promise.race([started.exited, overdue]), 0);
     assert.match(output(), /\nStopped\n$/);
   } finally {
     rmSync(folder, { recursive: true, force: true });
@@ -94,7 +97,7 @@ try {
     const way = ways[name];
     assert(way, `Choose among ${Object.keys(ways).join(', ')}`);
     const context = await browser.newContext({ viewport: { width: 390, height: 844 } });
-    context.setDefaultTimeout(60_000);
+    context.setDefaultTimeout(PATIENCE_MS);
     await check(way, await context.newPage());
     console.log(`${name}: served the app, took a signature and stopped cleanly`);
   }

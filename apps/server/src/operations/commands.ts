@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { signUpPolicy } from '../accounts/sign-up';
 import { SetupError } from '../config';
@@ -9,6 +10,9 @@ import { openData } from './open-data';
 import { restoreBackup } from './restore';
 
 export async function start(config: Config): Promise<void> {
+  // On PostgreSQL nothing else would touch the folder before the first upload.
+  await mkdir(config.mediaDir, { recursive: true, mode: 0o700 });
+  await access(config.mediaDir, constants.W_OK);
   const database = await openData(config);
   const { url, services, close } = await startServer({ config, database });
   await announceControl(config, url);
