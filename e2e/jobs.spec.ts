@@ -119,7 +119,7 @@ test('payments are disabled offline, with the reason, until the connection is ba
   await expect(page.getByText('Needs a connection', { exact: true })).toBeHidden();
 });
 
-test('an invoice 7 days past due is overdue with one reminder, and can be written off', async ({
+test('acceptance 12: an invoice 7 days past due is overdue with one reminder, and can be written off', async ({
   page,
   server,
   owner,

@@ -14,7 +14,7 @@ async function payWith(page: Page, card: string) {
   await button(page, 'Pay by card').click();
 }
 
-test('the test card pays a deposit of 500.00, and revenue rises by as much', async ({
+test('acceptance 6: the test card pays a deposit of 500.00, and revenue rises by as much', async ({
   page,
   owner,
   open,
@@ -38,7 +38,10 @@ test('the test card pays a deposit of 500.00, and revenue rises by as much', asy
   await expect(button(page, /this month/i)).toContainText('$500');
 });
 
-test('a declined card shows its reason and leaves the invoice as it was', async ({ page, owner }) => {
+test('acceptance 7: a declined card shows its reason and leaves the invoice as it was', async ({
+  page,
+  owner,
+}) => {
   await connectCards(owner.api);
   const job = await addSignedJob(owner.api);
   await page.goto(`${job.portalUrl}?tab=invoices`);
@@ -86,7 +89,11 @@ test('without cards, the portal shows the company’s instructions and pay link'
   await expect(button(page, 'Pay by card')).toHaveCount(0);
 });
 
-test('two stars show no review link and alert the owner; five show it', async ({ page, owner, open }) => {
+test('acceptance 11: two stars show no review link and alert the owner; five show it', async ({
+  page,
+  owner,
+  open,
+}) => {
   await owner.api.updateCompany({ body: { reviewUrl: 'https://reviews.example.com/hale' } });
   for (const stars of [5, 2]) {
     const job = await addSignedJob(owner.api);

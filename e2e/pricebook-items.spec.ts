@@ -33,7 +33,7 @@ async function openPicker(page: Page, { api }: Owner, bundleCount = 0) {
   await page.goto(`/estimates/${id}`);
 }
 
-test('an item added to an empty pricebook is in the grid, and can be picked for an estimate', async ({
+test('acceptance 2: an item added to an empty pricebook is in the grid, and can be picked for an estimate', async ({
   page,
   owner,
   open,
