@@ -35,7 +35,7 @@ export async function revenueFrom(ctx: CompanyContext, starts: readonly Day[]): 
   const [first] = bounds;
   if (!first) return [];
   const byPeriod = ({ at, amount }: typeof payments | typeof refunds) => ({
-    period: sql<number>`width_bucket(${at}, ${`{${bounds.join()}}`}::text::timestamptz[])`.as('period'),
+    period: sql<number>`width_bucket(${at}, ${`{${bounds.join()}}`}::timestamptz[])`.as('period'),
     total: sql<Decimal>`sum(${amount})`,
   });
   const wasReceived = inArray(payments.status, receivedStatuses);

@@ -98,7 +98,9 @@ export async function readChanges(ctx: StaffContext, token: string | undefined):
   const { id, role, epoch } = ctx.member;
   // A cursor from before a change of access or a restore, or from a release with other collections, no longer opens.
   const purpose = `sync ${historyId} ${id} ${epoch} ${Object.keys(collections).join()}`;
-  const cursor = token ? sealer.open<Cursor>(purpose, token) : null;
+  const opened = token ? sealer.open<Cursor>(purpose, token) : null;
+  // A device is ahead of the server when the operator has gone back to a copy of the database.
+  const cursor = opened && (opened.round?.through ?? opened.since) <= ctx.revision ? opened : null;
   const { since, round }: Cursor = cursor ?? { since: 0 };
 
   const isCurrent = !round && since === ctx.revision;

@@ -3,6 +3,7 @@ import { serverForSuite } from '@crm/testkit/vitest';
 import { expect, it } from 'vitest';
 import { inCompany } from '../context';
 import { clients } from '../people/tables';
+import { counters } from '../team/tables';
 
 const server = serverForSuite();
 const putClient = (api, id, name, options?) => api.putClient({ params: { id }, body: { name } }, options);
@@ -33,6 +34,17 @@ it('pages through one large write, and brings a row that changes meanwhile', asy
     for (const { id, name } of page.changed.clients ?? []) mirror.set(id, name);
   }
   expect([mirror.size, mirror.get(changedId)]).toEqual([4100, 'Changed']);
+});
+
+it('starts a device afresh when the database has gone back to before its cursor', async () => {
+  const { api, companyId } = await server.newCompany();
+  await putClient(api, newId(), 'First');
+  const { cursor } = await api.sync();
+  expect((await api.sync({ query: { cursor } })).reset).toBe(false);
+  await inCompany(server.services, companyId, 'read', ({ tx, revision }) =>
+    tx.update(counters).set({ rev: revision - 1 }),
+  );
+  expect((await api.sync({ query: { cursor } })).reset).toBe(true);
 });
 
 it('misses no row while 8 writers race', async () => {
