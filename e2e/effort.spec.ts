@@ -20,6 +20,12 @@ async function countEffort(page: Page) {
   return effort;
 }
 
+/** The benchmark reads the count from the annotation. */
+function expectEffort(effort: Awaited<ReturnType<typeof countEffort>>, taps: number, typedIn: string[] = []) {
+  test.info().annotations.push({ type: 'taps', description: String(effort.taps) });
+  expect(effort).toEqual({ taps, typedIn: new Set(typedIn) });
+}
+
 /** A finger has to reach a field before it can type there. */
 async function type(page: Page, label: string, text: string) {
   const input = field(page, label);
@@ -89,7 +95,7 @@ test('three options from a pricebook of over 200 items take at most 15 taps and 
   await confirmSending(page);
 
   await expectSentWithThreeOptions(owner.api);
-  expect(effort).toEqual({ taps: 12, typedIn: new Set() });
+  expectEffort(effort, 12);
 });
 
 test('the same from a template takes at most 7 taps', async ({ page, owner, open }) => {
@@ -103,7 +109,7 @@ test('the same from a template takes at most 7 taps', async ({ page, owner, open
   await confirmSending(page);
 
   await expectSentWithThreeOptions(owner.api);
-  expect(effort).toEqual({ taps: 5, typedIn: new Set() });
+  expectEffort(effort, 5);
 });
 
 test('a new company sends its first three-option estimate in at most 22 taps', async ({ page, server }) => {
@@ -133,5 +139,5 @@ test('a new company sends its first three-option estimate in at most 22 taps', a
   const { token } = await httpClient(server.url).signIn({ body: account });
   const { taxes } = await expectSentWithThreeOptions(httpClient(server.url, token));
   expect(taxes).toEqual([{ name: 'Sales tax', ratePercent: '8.25' }]);
-  expect(effort).toEqual({ taps: 18, typedIn: new Set(['Name', 'Email', 'Tax rate']) });
+  expectEffort(effort, 18, ['Name', 'Email', 'Tax rate']);
 });
