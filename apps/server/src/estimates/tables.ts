@@ -62,8 +62,9 @@ export const estimates = pgTable(
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.companyId, table.leadId),
     index().on(table.companyId, table.clientId),
+    // With the total, so that the dashboard's sum reads only the index.
     index()
-      .on(table.companyId, table.validThrough)
+      .on(table.companyId, table.validThrough, table.total)
       .where(sql`status in ('sent', 'viewed')`),
     belongsTo('estimates_lead', table, table.leadId, leads),
     belongsTo('estimates_client', table, table.clientId, clients),

@@ -64,7 +64,8 @@ export const invoices = pgTable(
       .on(table.companyId, table.jobId, table.milestoneId)
       .where(sql`status <> 'void'`),
     index().on(table.companyId, table.jobId),
-    index().on(table.companyId, table.status, table.dueDate),
+    // With the amount, here and on payments, so that the dashboard's sums read only the index.
+    index().on(table.companyId, table.status, table.dueDate, table.balance),
     belongsTo('invoices_job', table, table.jobId, jobs),
     belongsTo('invoices_client', table, table.clientId, clients),
   ],
@@ -86,7 +87,7 @@ export const payments = pgTable(
   (table) => [
     companyKey(table),
     index().on(table.companyId, table.invoiceId),
-    index().on(table.companyId, table.at),
+    index().on(table.companyId, table.at, table.status, table.amount),
     uniqueIndex('payments_one_pending').on(table.companyId, table.invoiceId).where(isPending),
     belongsTo('payments_invoice', table, table.invoiceId, invoices),
   ],

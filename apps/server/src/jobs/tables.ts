@@ -39,7 +39,8 @@ export const jobs = pgTable(
     unique().on(table.companyId, table.estimateId),
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.companyId, table.clientId),
-    index().on(table.companyId, table.status),
+    // With the value, so that the dashboard's sum reads only the index.
+    index().on(table.companyId, table.status, table.contractValue),
     belongsTo('jobs_estimate', table, table.estimateId, estimates),
     belongsTo('jobs_client', table, table.clientId, clients),
     belongsTo('jobs_author', table, table.authorId, members),
