@@ -624,7 +624,7 @@ CREATE INDEX "estimates_company_id_rev_id_index" ON "estimates" USING btree ("co
 CREATE INDEX "estimates_company_id_created_at_id_index" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_lead_id_index" ON "estimates" USING btree ("company_id","lead_id");--> statement-breakpoint
 CREATE INDEX "estimates_company_id_client_id_index" ON "estimates" USING btree ("company_id","client_id");--> statement-breakpoint
-CREATE INDEX "estimates_company_id_valid_through_index" ON "estimates" USING btree ("company_id","valid_through") WHERE status in ('sent', 'viewed');--> statement-breakpoint
+CREATE INDEX "estimates_company_id_valid_through_total_index" ON "estimates" USING btree ("company_id","valid_through","total") WHERE status in ('sent', 'viewed');--> statement-breakpoint
 CREATE INDEX "templates_company_id_rev_id_index" ON "templates" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_rev_id_index" ON "expenses" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_job_id_index" ON "expenses" USING btree ("company_id","job_id");--> statement-breakpoint
@@ -632,16 +632,16 @@ CREATE INDEX "expenses_company_id_date_id_index" ON "expenses" USING btree ("com
 CREATE INDEX "invoices_company_id_rev_id_index" ON "invoices" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_per_milestone" ON "invoices" USING btree ("company_id","job_id","milestone_id") WHERE status <> 'void';--> statement-breakpoint
 CREATE INDEX "invoices_company_id_job_id_index" ON "invoices" USING btree ("company_id","job_id");--> statement-breakpoint
-CREATE INDEX "invoices_company_id_status_due_date_index" ON "invoices" USING btree ("company_id","status","due_date");--> statement-breakpoint
+CREATE INDEX "invoices_company_id_status_due_date_balance_index" ON "invoices" USING btree ("company_id","status","due_date","balance");--> statement-breakpoint
 CREATE INDEX "payments_company_id_invoice_id_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
-CREATE INDEX "payments_company_id_at_index" ON "payments" USING btree ("company_id","at");--> statement-breakpoint
+CREATE INDEX "payments_company_id_at_status_amount_index" ON "payments" USING btree ("company_id","at","status","amount");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending" ON "payments" USING btree ("company_id","invoice_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "refunds_company_id_payment_id_index" ON "refunds" USING btree ("company_id","payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_company_id_at_index" ON "refunds" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_rev_id_index" ON "jobs" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_created_at_id_index" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_client_id_index" ON "jobs" USING btree ("company_id","client_id");--> statement-breakpoint
-CREATE INDEX "jobs_company_id_status_index" ON "jobs" USING btree ("company_id","status");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_status_contract_value_index" ON "jobs" USING btree ("company_id","status","contract_value");--> statement-breakpoint
 CREATE INDEX "notices_company_id_rev_id_index" ON "notices" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "notices_company_id_member_id_created_at_index" ON "notices" USING btree ("company_id","member_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_company_id_created_at_id_index" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
