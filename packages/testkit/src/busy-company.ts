@@ -1,4 +1,5 @@
 // A company that has used every part of the product once, for tests of what holds all of its data.
+import { defaultSettings } from '@crm/domain/company/records';
 import { contentFromDefaults } from '@crm/domain/estimates/editing/new-content';
 import { lineFromItem } from '@crm/domain/estimates/editing/picks';
 import { addEstimate, addPhoto, anOption, aPicture, newId } from './builders';
@@ -26,7 +27,7 @@ export async function fillBusyCompany(owner: Owner) {
   const photoKey = await addPhoto(api, await aPicture('#b45309', 64, 48));
   const item = await addItem(api, 'Drywall patch', '0.8750', { description: AWKWARD_TEXT, photoKey });
   await addBundle(api, 'kit', 'Patch kit', [item, await addItem(api, 'Primer', '12.50')]);
-  const content = contentFromDefaults(await api.getCompany(), newId);
+  const content = contentFromDefaults(defaultSettings, newId);
   await api.putTemplate({ params: { id: newId() }, body: { name: 'Patching', content } });
   await api.deleteEstimate({ params: await addEstimate(api) }, { idempotencyKey: newId() });
 

@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 import { signUpPolicy } from '../accounts/sign-up';
 import { SetupError } from '../config';
 import type { Config } from '../config';
+import { collectGarbageEarly } from '../runtime/heap';
 import { startServer } from '../server';
 import { saveBackup } from './backup';
 import { announceControl, perform } from './control';
@@ -10,6 +11,7 @@ import { openData } from './open-data';
 import { restoreBackup } from './restore';
 
 export async function start(config: Config): Promise<void> {
+  collectGarbageEarly();
   // On PostgreSQL nothing else would touch the folder before the first upload.
   await mkdir(config.mediaDir, { recursive: true, mode: 0o700 });
   await access(config.mediaDir, constants.W_OK);

@@ -41,7 +41,8 @@ it(
     onTestFinished(processor.remove);
     const site = await newInstallation({ PAYMENT_GATEWAY: processor.file });
     let server = await site.start();
-    let { api, refreshToken, companyId } = await newCompany(server.url);
+    const { refreshToken, companyId, ...owner } = await newCompany(server.url);
+    let { api } = owner;
     await connectCards(api, 'live');
     const deals = [];
     let startMs = 0;
