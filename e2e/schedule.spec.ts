@@ -1,9 +1,9 @@
 import { addLead } from '@crm/testkit/builders';
 import { addSignedJob } from '@crm/testkit/jobs';
 import { addTask, addVisit } from '@crm/testkit/visits';
-import type { Locator, Page } from '@playwright/test';
+import type { Browser, Locator, Page } from '@playwright/test';
 import { button, dialog, field, heading, radio } from './support/controls';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, openAs, test } from './support/fixtures';
 
 // The company is in Chicago, where it is 8:00 on Tuesday, March 5. Its clocks go forward on the 10th.
 const NOW = '2030-03-05T14:00:00Z';
@@ -17,6 +17,13 @@ test.beforeEach(async ({ page, server }) => {
 
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+async function phoneOf(person, browser: Browser, server) {
+  const phone = await (await browser.newContext()).newPage();
+  await phone.clock.setSystemTime(NOW);
+  await openAs(phone, server, person);
+  return phone;
+}
 
 async function centreOf(target: Locator) {
   const { x, y, width, height } = await target.boundingBox();
@@ -107,6 +114,7 @@ test('a mouse drags a visit to another hour, member and day, also offline, and U
 
   await tab(page, 'Week').click();
   await drag(page, block, () => centreOf(button(page, 'Book Thursday, Unassigned')));
+  await expect(block).toHaveAccessibleName(/Thu, Mar 7, 10:30 am – 12:30 pm, Unassigned/);
   await button(page, 'Undo').click();
   await expect(block).toHaveAccessibleName(/Tue, Mar 5, 10:30 am – 12:30 pm, Luis Ortega$/);
 
@@ -159,6 +167,7 @@ test('a night visit shows on both days, and overlapping visits stand side by sid
 
   await button(page, 'Open Sunday, Mar 10').click();
   await expect(night).toHaveCount(1);
+  await expect(button(page, /^Ana Reyes/)).toBeInViewport();
   const [left, right] = [await night.boundingBox(), await button(page, /^Ana Reyes/).boundingBox()];
   expect(right.x).toBeGreaterThanOrEqual(left.x + left.width);
   expect(right.y - left.y).toBe(5 * HOUR_HEIGHT);
@@ -167,6 +176,8 @@ test('a night visit shows on both days, and overlapping visits stand side by sid
 
 test('sales book a site visit from a lead, and the field worker finds it on Today', async ({
   page,
+  browser,
+  server,
   owner,
   open,
 }) => {
@@ -182,16 +193,23 @@ test('sales book a site visit from a lead, and the field worker finds it on Toda
   await expect.poll(async () => (await worker.api.listVisits()).items).toHaveLength(1);
   await addVisit(sales.api, { leadId: lead.id, start: '2030-03-06T06:00:00Z', memberIds: [worker.memberId] });
 
-  await open('/', worker);
-  const card = page.getByTestId('visit');
+  const phone = await phoneOf(worker, browser, server);
+  const card = phone.getByTestId('visit');
   await expect(card).toHaveCount(1);
   await expect(card).toContainText(/11:30 pm – Wed, Mar 6, 12:30 am.*Dana Whitfield.*18 Alder Street/);
   await expect(button(card, 'Call')).toBeVisible();
   await expect(button(card, 'Open lead')).toBeHidden();
-  await expectAccessible(page);
+  await expectAccessible(phone);
+  await phone.context().close();
 });
 
-test('a task is assigned in the job, and ticked offline on Today', async ({ page, context, owner, open }) => {
+test('a task is assigned in the job, and ticked offline on Today', async ({
+  page,
+  browser,
+  server,
+  owner,
+  open,
+}) => {
   const worker = await owner.hire('field', 'Luis Ortega');
   const job = await addSignedJob(owner.api);
   const tasks = async () => (await owner.api.listTasks()).items;
@@ -205,13 +223,14 @@ test('a task is assigned in the job, and ticked offline on Today', async ({ page
   await button(page, 'Save').click();
   await expect.poll(tasks).toMatchObject([{ assigneeId: worker.memberId, done: false }]);
 
-  await open('/', worker);
-  await expect(checkbox(page, 'Shut off the water')).toBeVisible();
-  await context.setOffline(true);
-  await checkbox(page, 'Shut off the water').click();
-  await expect(page.getByText('Nothing to tick off')).toBeVisible();
-  await context.setOffline(false);
+  const phone = await phoneOf(worker, browser, server);
+  await expect(checkbox(phone, 'Shut off the water')).toBeVisible();
+  await phone.context().setOffline(true);
+  await checkbox(phone, 'Shut off the water').click();
+  await expect(phone.getByText('Nothing to tick off')).toBeVisible();
+  await phone.context().setOffline(false);
   await expect.poll(tasks).toMatchObject([{ done: true }]);
+  await phone.context().close();
 });
 
 test('a job’s nine tabs work on the narrowest phone, and a link shows its tab', async ({

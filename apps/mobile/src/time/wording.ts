@@ -1,5 +1,6 @@
-import { dayIn, formatClock, formatIn } from '@crm/domain/calendar';
+import { formatIn } from '@crm/domain/calendar';
 import type { Shift } from '@crm/domain/time/records';
+import { describeSpan } from '@crm/domain/visits/times';
 
 export const NO_JOB = 'No job';
 
@@ -8,6 +9,5 @@ export const dayAndClock = (at: string, zone: string): string => formatIn(at, zo
 /** "Mon, Jun 9, 8:00 am – 4:30 pm". The end names its day when that is another. */
 export function describeTimes({ clockIn, clockOut }: Shift, zone: string): string {
   if (!clockOut) return `Since ${dayAndClock(clockIn, zone)}`;
-  const isSameDay = dayIn(clockIn, zone) === dayIn(clockOut, zone);
-  return `${dayAndClock(clockIn, zone)} – ${(isSameDay ? formatClock : dayAndClock)(clockOut, zone)}`;
+  return describeSpan({ start: clockIn, end: clockOut }, zone);
 }

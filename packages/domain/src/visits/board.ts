@@ -6,6 +6,8 @@ import type { Span, Visit } from './records';
 import { byStart, MINUTES_A_DAY, minutesInto, overlaps, shiftSpan, spanOfDays, USUAL_START } from './times';
 
 export const HOUR_HEIGHT = 64;
+/** Where a day opens. */
+export const WORKDAY_TOP = 7 * HOUR_HEIGHT;
 export const MIN_BLOCK_WIDTH = 132;
 export const MIN_BLOCK_HEIGHT = 48;
 const WEEK_BLOCK_HEIGHT = 60;

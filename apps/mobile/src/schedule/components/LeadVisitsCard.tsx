@@ -1,4 +1,5 @@
 import type { Lead } from '@crm/domain/people/leads';
+import type { Visit } from '@crm/domain/visits/records';
 import { useState } from 'react';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -6,17 +7,21 @@ import { isOpenLead } from '@/leads/stages';
 import { useMember } from '@/session/company';
 import { useVisitsOf } from '../hooks/useVisits';
 import { VisitFormSheet } from './VisitFormSheet';
-import { VisitRows } from './VisitRows';
+import { VisitRow } from './VisitRow';
+import { VisitSheet } from './VisitSheet';
 
 export function LeadVisitsCard({ lead }: { lead: Lead }) {
   const visits = useVisitsOf('leadId', lead.id);
   const me = useMember();
   const [adding, setAdding] = useState(false);
+  const [opened, setOpened] = useState<Visit | null>(null);
   if (visits.length === 0 && !isOpenLead(lead)) return null;
 
   return (
     <Card flush title={visits.length > 0 ? 'Site visits' : undefined}>
-      <VisitRows visits={visits} />
+      {visits.map((visit) => (
+        <VisitRow key={visit.id} visit={visit} onPress={() => setOpened(visit)} />
+      ))}
       {isOpenLead(lead) && (
         <ListRow
           divider={visits.length > 0}
@@ -26,6 +31,7 @@ export function LeadVisitsCard({ lead }: { lead: Lead }) {
           onPress={() => setAdding(true)}
         />
       )}
+      {opened && <VisitSheet visit={opened} onClose={() => setOpened(null)} />}
       {adding && (
         <VisitFormSheet
           preset={{ subjectId: lead.id, memberIds: [me.id] }}

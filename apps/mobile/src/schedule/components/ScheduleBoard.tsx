@@ -1,9 +1,9 @@
 import type { Day } from '@crm/domain/calendar';
-import { HOUR_HEIGHT } from '@crm/domain/visits/board';
+import { HOUR_HEIGHT, WORKDAY_TOP } from '@crm/domain/visits/board';
 import type { Board, BoardRow, LaneId } from '@crm/domain/visits/board';
 import type { Visit } from '@crm/domain/visits/records';
 import { MINUTES_A_DAY, minutesInto } from '@crm/domain/visits/times';
-import { use, useRef, useState } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { ChromeContext } from '@/components/chrome';
@@ -20,7 +20,6 @@ import { VisitBlock } from './VisitBlock';
 
 const LABELS_WIDTH = 52;
 const NAMES_HEIGHT = 44;
-const WORKDAY_TOP = 7 * HOUR_HEIGHT;
 
 interface ScheduleBoardProps {
   view: Board['view'];
@@ -41,11 +40,13 @@ export function ScheduleBoard({ view, day, onSlot, onVisit, onOpenDay }: Schedul
   const [scrolled] = useState(() => new Animated.Value(0));
 
   // A day opens at its working hours, or at a visit that starts before them.
-  function showStart() {
+  const showStart = useEffectEvent(() => {
     const starts = board.blocks.filter(({ visit }) => minutesInto(day, visit.start, board.zone) >= 0);
     const y = view === 'day' ? Math.min(WORKDAY_TOP, ...starts.map(({ top }) => top)) : 0;
     scroller.current?.scrollTo({ y, animated: false });
-  }
+  });
+  const isMeasured = room > 0;
+  useEffect(() => showStart(), [day, isMeasured]);
 
   return (
     <DragArea style={[styles.frame, { marginBottom: clearance }]}>
@@ -81,7 +82,6 @@ export function ScheduleBoard({ view, day, onSlot, onVisit, onOpenDay }: Schedul
             style={styles.fill}
             showsVerticalScrollIndicator={false}
             scrollEventThrottle={16}
-            onLayout={showStart}
             onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
               useNativeDriver: Platform.OS !== 'web',
             })}

@@ -68,7 +68,7 @@ export function ScheduleToolbar(props: Position & { onChange: (next: Partial<Pos
         </Row>
       </Row>
       <Text variant="caption" color="muted">
-        Tap a free slot to book it. Hold and drag a visit to move it.
+        Tap a slot to book it. Hold a visit to drag it.
         {!seesAll && ' Only your own leads and jobs show here.'}
       </Text>
       <ZoneNote />

@@ -1,4 +1,4 @@
-import { dropBlock } from '@crm/domain/visits/board';
+import { dropBlock, MIN_BLOCK_HEIGHT, WORKDAY_TOP } from '@crm/domain/visits/board';
 import type { Block, Board, Offset } from '@crm/domain/visits/board';
 import { visitKindLabels } from '@crm/domain/visits/records';
 import type { Visit } from '@crm/domain/visits/records';
@@ -39,7 +39,9 @@ export function VisitBlock({ board, block, laneName, onPress }: VisitBlockProps)
 
   const preview = (offset: Offset | null) =>
     setLanding(offset && describeHours(dropBlock(board, block, offset), board.zone));
-  const lineCount = Math.floor((height - PADDING) / LINE_HEIGHT) - 1;
+  // The words of a visit that runs on from the night stand where the day opens.
+  const indent = top === 0 && height >= WORKDAY_TOP + MIN_BLOCK_HEIGHT ? WORKDAY_TOP : 0;
+  const lineCount = Math.floor((height - indent - PADDING) / LINE_HEIGHT) - 1;
   const details = [landing ?? describeHours(visit, board.zone), client, address].filter(Boolean);
   const line = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
   const state = pending && (pending.state === 'attention' ? 'needs attention' : 'not synced yet');
@@ -58,7 +60,7 @@ export function VisitBlock({ board, block, laneName, onPress }: VisitBlockProps)
         style={[styles.block, { backgroundColor: fill, borderColor: ink }, landing !== null && styles.lifted]}
         onPress={onPress}
       >
-        <Row gap="xs">
+        <Row gap="xs" style={{ marginTop: indent }}>
           <Text {...line} variant="label" style={[styles.title, { color: ink }]}>
             {title}
           </Text>

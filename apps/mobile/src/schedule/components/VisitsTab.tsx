@@ -1,5 +1,6 @@
 import type { Job } from '@crm/domain/jobs/records';
 import { maySchedule } from '@crm/domain/visits/records';
+import type { Visit } from '@crm/domain/visits/records';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,13 +10,15 @@ import { useMember } from '@/session/company';
 import { useNow } from '@/time/hooks/useNow';
 import { useVisitsOf } from '../hooks/useVisits';
 import { VisitFormSheet } from './VisitFormSheet';
-import { VisitRows } from './VisitRows';
+import { VisitRow } from './VisitRow';
+import { VisitSheet } from './VisitSheet';
 import { ZoneNote } from './ZoneNote';
 
 export function VisitsTab({ job }: { job: Job }) {
   const visits = useVisitsOf('jobId', job.id);
   const now = useNow().toISOString();
   const [adding, setAdding] = useState(false);
+  const [opened, setOpened] = useState<Visit | null>(null);
   const mayAdd = maySchedule(useMember(), { jobId: job.id }) && job.status !== 'cancelled';
   const add = { label: 'New visit', icon: 'plus', onPress: () => setAdding(true) } as const;
   const crew = useTeam().filter(({ id, active }) => active && job.assignedMemberIds.includes(id));
@@ -41,12 +44,15 @@ export function VisitsTab({ job }: { job: Job }) {
           {mayAdd && <Button {...add} />}
           {groups.map(({ title, rows }) => (
             <Card key={title} flush title={title}>
-              <VisitRows visits={rows} />
+              {rows.map((visit) => (
+                <VisitRow key={visit.id} visit={visit} onPress={() => setOpened(visit)} />
+              ))}
             </Card>
           ))}
           <ZoneNote />
         </>
       )}
+      {opened && <VisitSheet visit={opened} onClose={() => setOpened(null)} />}
       {adding && (
         <VisitFormSheet
           preset={{ subjectId: job.id, memberIds: crew.map(({ id }) => id) }}
