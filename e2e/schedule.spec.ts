@@ -115,6 +115,7 @@ test('a mouse drags a visit to another hour, member and day, also offline, and U
   await tab(page, 'Week').click();
   await drag(page, block, () => centreOf(button(page, 'Book Thursday, Unassigned')));
   await expect(block).toHaveAccessibleName(/Thu, Mar 7, 10:30 am – 12:30 pm, Unassigned/);
+  await expect(page.getByText('Moved to Thu, Mar 7').first()).toBeVisible();
   await button(page, 'Undo').click();
   await expect(block).toHaveAccessibleName(/Tue, Mar 5, 10:30 am – 12:30 pm, Luis Ortega$/);
 
