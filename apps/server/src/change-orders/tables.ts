@@ -1,7 +1,7 @@
 import type { ChangeOrderStatus } from '@crm/domain/change-orders/records';
 import type { Line } from '@crm/domain/estimates/content';
 import type { TaxShare } from '@crm/domain/estimates/schedule';
-import { integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, syncedColumns, syncedKeys } from '../db/columns';
 import { jobs } from '../jobs/tables';
 import { members } from '../team/tables';
@@ -29,6 +29,7 @@ export const changeOrders = pgTable(
   (table) => [
     ...syncedKeys(table),
     unique().on(table.companyId, table.jobId, table.number),
+    index().on(table.companyId, table.createdAt, table.id),
     belongsTo('change_orders_job', table, table.jobId, jobs),
     belongsTo('change_orders_author', table, table.authorId, members),
   ],

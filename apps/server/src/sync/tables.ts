@@ -1,5 +1,5 @@
 import type { CollectionName } from '@crm/contract/table';
-import { json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { companyColumns, companyKey, syncedColumns, syncedKeys } from '../db/columns';
 
 export const tombstones = pgTable(
@@ -12,5 +12,6 @@ export const tombstones = pgTable(
 export const receipts = pgTable(
   'receipts',
   { ...companyColumns(), memberId: uuid().notNull(), call: text().notNull(), response: json().notNull() },
-  (table) => [companyKey(table)],
+  // Upkeep deletes the old ones of all companies at once.
+  (table) => [companyKey(table), index().on(table.createdAt)],
 );
