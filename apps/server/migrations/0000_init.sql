@@ -617,6 +617,7 @@ CREATE UNIQUE INDEX "accounting_links_company_id_entity_accounting_id_index" ON 
 CREATE INDEX "sync_logs_company_id_position_id_index" ON "sync_logs" USING btree ("company_id","position","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "change_orders_company_id_rev_id_index" ON "change_orders" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "change_orders_company_id_created_at_id_index" ON "change_orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_company_id_rev_id_index" ON "documents" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "documents_company_id_job_id_index" ON "documents" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "documents_company_id_created_at_id_index" ON "documents" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -656,6 +657,7 @@ CREATE INDEX "photos_company_id_created_at_id_index" ON "photos" USING btree ("c
 CREATE INDEX "bundles_company_id_rev_id_index" ON "bundles" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "items_company_id_rev_id_index" ON "items" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "items_company_id_name_id_index" ON "items" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "receipts_created_at_index" ON "receipts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "tombstones_company_id_rev_id_index" ON "tombstones" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "tasks_company_id_rev_id_index" ON "tasks" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "tasks_company_id_created_at_id_index" ON "tasks" USING btree ("company_id","created_at","id");--> statement-breakpoint
