@@ -84,7 +84,8 @@ test('a manager is kept out', async ({ page, open, owner }) => {
 });
 
 const withPackage = test.extend({
-  async env({}, use) {
+  // Playwright wants a pattern here, though this fixture needs no other.
+  async env({ browserName: _unused }, use) {
     const sample = samplePackage();
     await use({ ACCOUNTING_SYNC: sample.file });
     sample.remove();

@@ -119,8 +119,8 @@ it.each([
   expect(rowsOf(await downloadCsv(api, 'customers', 'changed'))).toEqual([]);
 
   const [pat, , wen] = await clients();
-  await api.putClient({ params: pat!, body: { name: 'Patricia Lee' } });
-  await api.deleteClient({ params: wen! });
+  await api.putClient({ params: pat, body: { name: 'Patricia Lee' } });
+  await api.deleteClient({ params: wen });
   await connectAccounting(api, false);
   await connectAccounting(api);
   const again = await uploadCsv(api, 'customers', file);
@@ -153,7 +153,7 @@ it('adds equal expenses with no id once each, and recognises one that staff logg
   };
   expect((await expenses()).slice(2)).toMatchObject([acme, acme]);
 
-  await api.putExpense({ params: (await expenses())[3]!, body: { amount: '1025' } });
+  await api.putExpense({ params: (await expenses())[3], body: { amount: '1025' } });
   await api.deleteExpense({ params });
   expect(await uploadCsv(api, 'expenses', file)).toMatchObject({ created: 0, updated: 0 });
   expect((await expenses()).map(({ amount }) => amount).sort()).toEqual(['1020.00', '1025.00', '80.00']);

@@ -42,7 +42,7 @@ it('syncs every kind both ways, twice, without duplicates or test payments', asy
   };
   expect(sample.booksOf(companyId).invoices).toMatchObject([{ paid: '20.00', balance: '480.00', details }]);
 
-  const [theirs] = sample.booksOf(companyId).expenses!;
+  const [theirs] = sample.booksOf(companyId).expenses;
   const added = { accountingId: 'bill-2', jobId: 'jobs-1', date: '2026-03-04', amount: '30' };
   sample.change(companyId, {
     expenses: [{ ...theirs, amount: '9.50' }, added, { ...added, accountingId: 'x', date: '4/3' }],

@@ -61,7 +61,7 @@ export function KindCard({ entity, hasPackage, exchange }: KindCardProps) {
               grow
               disabled={disabled}
               loading={isPending && step?.action === action}
-              onPress={() => attempt(() => start(action))}
+              onPress={() => void attempt(() => start(action))}
             />
           ))}
         </Row>
