@@ -9,5 +9,6 @@ export const changeOrderSource = defineSource('changeOrders', {
   visible: (ctx) => onVisibleJob(ctx, changeOrders.jobId, 'changeOrders.read'),
   workingSet: (ctx) => onWorkingJob(ctx, changeOrders.jobId),
   mediaKeys: changeOrders.mediaKeys,
+  mediaPermission: 'prices',
   present: (_ctx, rows) => rows,
 });

@@ -1,4 +1,4 @@
-import { audienceOf } from '@crm/domain/permissions';
+import { audienceOf, can } from '@crm/domain/permissions';
 import { and, sql } from 'drizzle-orm';
 import type { StaffContext } from '../context';
 import { Refusal } from '../http/refusal';
@@ -15,6 +15,7 @@ export async function visibleMedia(ctx: StaffContext, keys: readonly string[]): 
   const unproven = new Set(rows.filter((row) => !isOwnUpload(row)).map(({ id }) => id));
   for (const source of ctx.services.areas.flatMap((area) => area.sources ?? [])) {
     if (!source.mediaKeys || unproven.size === 0) continue;
+    if (!can(ctx.member.role, source.mediaPermission ?? 'member')) continue;
     const shown = await ctx.tx
       .selectDistinct({ key: sql<string>`unnest(${source.mediaKeys})` })
       .from(source.table)

@@ -27,6 +27,8 @@ export interface Source<Table extends SyncedTable, Item> {
   workingSet?(ctx: StaffContext): SQL | undefined;
   /** A text[] of the media keys that a row shows. Whoever sees the row may see them. */
   mediaKeys?: SQLWrapper;
+  /** Needed as well, where some roles get the record without its media. */
+  mediaPermission?: Permission;
   /** Rows in one page of the sync feed; fewer for large records. */
   syncPageSize?: number;
 }

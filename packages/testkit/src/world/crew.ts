@@ -59,7 +59,8 @@ export async function addCrew(shop: Shop) {
     params: await job.invoice(),
     body: { amount: markers.payment, method: 'check', note: markers.paymentNote },
   });
-  const lines = [aLine({ name: crewTag, unitPrice: markers.price, unitCost: markers.cost })];
+  const photoKeys = [sold.estimatePhotoKey];
+  const lines = [aLine({ name: crewTag, unitPrice: markers.price, unitCost: markers.cost, photoKeys })];
   const sentChange = await job.sendChange(markers.price, { description: crewTag, lines });
   const draftChange = await sales.api.putChangeOrder({
     params: { id: newId() },
