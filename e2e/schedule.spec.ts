@@ -258,6 +258,25 @@ test('a job’s nine tabs work on the narrowest phone, and a link shows its tab'
   await expect(button(page, /Wed, Mar 6, 9:00 am – 10:00 am/)).toBeVisible();
 });
 
+test('a job that closed long ago fetches its visits and tasks', async ({ page, server, owner, open }) => {
+  server.clock.set('2028-03-01T14:00:00Z');
+  const job = await addSignedJob(owner.api);
+  await addVisit(owner.api, { jobId: job.id, start: '2028-02-28T15:00:00Z' });
+  await addTask(owner.api, { jobId: job.id });
+  await job.record(await job.invoice(), '500.00');
+  await job.update({ status: 'cancelled' });
+  server.clock.set(NOW);
+  await open('/today');
+  await expect(page.getByText('No visits today')).toBeVisible();
+
+  // The change brings the job to the device, without what hangs from it.
+  await job.update({ status: 'on_hold' });
+  await page.goto(`/jobs/${job.id}?tab=schedule`);
+  await expect(button(page, /Mon, Feb 28, 9:00 am – 11:00 am.*2028/)).toBeVisible();
+  await tab(page, 'Tasks').click();
+  await expect(checkbox(page, 'Protect the floor')).toBeVisible();
+});
+
 test('acceptance 8: a field worker sees only assigned jobs, and no price', async ({ page, owner, open }) => {
   const worker = await owner.hire('field');
   const job = await addSignedJob(owner.api);

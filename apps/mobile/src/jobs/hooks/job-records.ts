@@ -1,4 +1,4 @@
-// A job's photos, documents and expenses. Those of work that closed long ago are fetched when the job is opened.
+// What hangs from a job. The records of work that closed long ago are fetched when the job is opened.
 import type { RecordOf } from '@crm/contract/table';
 import { addDays } from '@crm/domain/calendar';
 import { MIRRORED_DAYS } from '@crm/domain/jobs/records';
@@ -16,6 +16,8 @@ import { dropRefusedChanges } from '@/offline/removal';
 import { useToday } from '@/session/company';
 
 const calls = {
+  visits: { list: 'listVisits', remove: 'deleteVisit' },
+  tasks: { list: 'listTasks', remove: 'deleteTask' },
   photos: { list: 'listPhotos', remove: 'deletePhoto' },
   documents: { list: 'listDocuments', remove: 'deleteDocument' },
   expenses: { list: 'listExpenses', remove: 'deleteExpense' },
@@ -30,7 +32,7 @@ export interface OlderRecords {
   retry: () => void;
 }
 
-const olderKey = (kind: Kind, jobId: string) => ['older-job-records', kind, jobId];
+const olderKey = (kind: Kind, jobId: string | null) => ['older-job-records', kind, jobId];
 
 async function fetchOlder(kind: Kind, jobId: string): Promise<OnJob[]> {
   const all = await everyPage<OnJob>(({ query }) => api[calls[kind].list]({ query: { ...query, jobId } }));
@@ -58,7 +60,7 @@ export function useJobRecords<Name extends Kind>(kind: Name, job: Job) {
 export async function deleteJobRecord(
   kind: Kind,
   { id, jobId }: OnJob,
-  { label, mediaKey }: { label: string; mediaKey: string | null },
+  { label, mediaKey }: { label: string; mediaKey?: string | null },
 ): Promise<void> {
   const isOlder = !getRecord(kind, id);
   if (mediaKey) await discardUpload(mediaKey);

@@ -5,13 +5,13 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { isOpenLead } from '@/leads/stages';
 import { useMember } from '@/session/company';
-import { useVisitsOf } from '../hooks/useVisits';
+import { useVisitsOfLead } from '../hooks/useVisits';
 import { VisitFormSheet } from './VisitFormSheet';
 import { VisitRow } from './VisitRow';
 import { VisitSheet } from './VisitSheet';
 
 export function LeadVisitsCard({ lead }: { lead: Lead }) {
-  const visits = useVisitsOf('leadId', lead.id);
+  const visits = useVisitsOfLead(lead.id);
   const me = useMember();
   const [adding, setAdding] = useState(false);
   const [opened, setOpened] = useState<Visit | null>(null);

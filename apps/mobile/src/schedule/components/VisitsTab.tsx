@@ -1,21 +1,24 @@
 import type { Job } from '@crm/domain/jobs/records';
 import { maySchedule } from '@crm/domain/visits/records';
 import type { Visit } from '@crm/domain/visits/records';
+import { byStart } from '@crm/domain/visits/times';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { OlderRecordsNote } from '@/jobs/components/OlderRecordsNote';
+import { useJobRecords } from '@/jobs/hooks/job-records';
 import { useTeam } from '@/jobs/hooks/useJobs';
 import { useMember } from '@/session/company';
 import { useNow } from '@/time/hooks/useNow';
-import { useVisitsOf } from '../hooks/useVisits';
 import { VisitFormSheet } from './VisitFormSheet';
 import { VisitRow } from './VisitRow';
 import { VisitSheet } from './VisitSheet';
 import { ZoneNote } from './ZoneNote';
 
 export function VisitsTab({ job }: { job: Job }) {
-  const visits = useVisitsOf('jobId', job.id);
+  const { records, older } = useJobRecords('visits', job);
+  const visits = records.sort(byStart);
   const now = useNow().toISOString();
   const [adding, setAdding] = useState(false);
   const [opened, setOpened] = useState<Visit | null>(null);
@@ -29,7 +32,8 @@ export function VisitsTab({ job }: { job: Job }) {
 
   return (
     <>
-      {visits.length === 0 ? (
+      <OlderRecordsNote noun="visits" older={older} />
+      {visits.length === 0 && !older.loading ? (
         <EmptyState
           icon="calendar-month-outline"
           tone="info"

@@ -16,9 +16,9 @@ export function useVisitsBetween(first: Day, last: Day): Visit[] {
   }, [visits, first, last, timezone]);
 }
 
-export const useVisitsOf = (parent: 'jobId' | 'leadId', id: string): Visit[] =>
+export const useVisitsOfLead = (id: string): Visit[] =>
   useRecords('visits')
-    .filter((visit) => visit[parent] === id)
+    .filter((visit) => visit.leadId === id)
     .sort(byStart);
 
 /** What a visit is for and where, from its job when the member can see that, or else from its lead. */

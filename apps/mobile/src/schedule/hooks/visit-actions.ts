@@ -5,6 +5,7 @@ import { describeSpan } from '@crm/domain/visits/times';
 import { attempt } from '@/components/attempt';
 import { changedFields } from '@/components/changed-fields';
 import { toast } from '@/components/toast';
+import { deleteJobRecord } from '@/jobs/hooks/job-records';
 import { newId } from '@/offline/ids';
 import { enqueue } from '@/offline/outbox';
 import { getRecord } from '@/offline/records';
@@ -46,14 +47,7 @@ export async function changeVisit(visit: Visit, values: Partial<Details>): Promi
 }
 
 export const cancelVisit = (visit: Visit): Promise<void> =>
-  enqueue(
-    'deleteVisit',
-    { params: { id: visit.id } },
-    {
-      label: `Cancel a visit for ${nameOf(visit)}`,
-      effects: [{ collection: 'visits', id: visit.id, remove: true }],
-    },
-  );
+  deleteJobRecord('visits', visit, { label: `Cancel a visit for ${nameOf(visit)}` });
 
 /** A drag is easily made by mistake, so its toast can undo it. */
 export async function moveVisit(visit: Visit, placement: Placement): Promise<void> {

@@ -6,13 +6,16 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { OlderRecordsNote } from '@/jobs/components/OlderRecordsNote';
+import { useJobRecords } from '@/jobs/hooks/job-records';
 import { useTeam } from '@/jobs/hooks/useJobs';
-import { useTasks } from '../hooks/useTasks';
+import { inTaskOrder } from '../task-order';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
 
 export function TasksTab({ job }: { job: Job }) {
-  const tasks = useTasks(({ jobId }) => jobId === job.id);
+  const { records, older } = useJobRecords('tasks', job);
+  const tasks = inTaskOrder(records);
   const team = useTeam();
   const mayEdit = useCan('tasks.edit');
   const [sheet, setSheet] = useState<{ task?: Task } | null>(null);
@@ -20,14 +23,16 @@ export function TasksTab({ job }: { job: Job }) {
 
   return (
     <>
-      {tasks.length === 0 ? (
+      <OlderRecordsNote noun="tasks" older={older} />
+      {tasks.length === 0 && !older.loading && (
         <EmptyState
           icon="checkbox-marked-outline"
           title="No tasks yet"
           message={mayEdit ? 'List what needs doing, and the crew ticks it off.' : 'The office adds them.'}
           action={mayEdit ? add : undefined}
         />
-      ) : (
+      )}
+      {tasks.length > 0 && (
         <>
           {mayEdit && <Button {...add} />}
           <Card flush title={`${tasks.filter(({ done }) => done).length} of ${tasks.length} done`}>

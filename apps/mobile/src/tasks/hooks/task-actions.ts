@@ -1,5 +1,6 @@
 import type { Task, TaskInput } from '@crm/domain/tasks/records';
 import { changedFields } from '@/components/changed-fields';
+import { deleteJobRecord } from '@/jobs/hooks/job-records';
 import { newId } from '@/offline/ids';
 import { enqueue } from '@/offline/outbox';
 
@@ -25,9 +26,5 @@ export async function changeTask(task: Task, values: TaskInput): Promise<void> {
   );
 }
 
-export const deleteTask = ({ id, text }: Task): Promise<void> =>
-  enqueue(
-    'deleteTask',
-    { params: { id } },
-    { label: `Delete task “${text}”`, effects: [{ collection: 'tasks', id, remove: true }] },
-  );
+export const deleteTask = (task: Task): Promise<void> =>
+  deleteJobRecord('tasks', task, { label: `Delete task “${task.text}”` });

@@ -6,10 +6,11 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { toast } from '@/components/toast';
 import { useJobs } from '@/jobs/hooks/useJobs';
+import { useRecords } from '@/offline/records';
 import { useMember } from '@/session/company';
 import { TaskRow } from '@/tasks/components/TaskRow';
 import { changeTask } from '@/tasks/hooks/task-actions';
-import { useTasks } from '@/tasks/hooks/useTasks';
+import { inTaskOrder } from '@/tasks/task-order';
 
 /** A ticked task leaves this list, so its toast can bring it back. */
 function offerUndo(task: Task) {
@@ -21,7 +22,11 @@ export function OpenTasksCard() {
   const me = useMember();
   const liveJobs = useJobs().filter(({ status }) => status !== 'cancelled');
   const titles = new Map(liveJobs.map(({ id, title }) => [id, title]));
-  const tasks = useTasks(({ done, assigneeId, jobId }) => !done && assigneeId === me.id && titles.has(jobId));
+  const tasks = inTaskOrder(
+    useRecords('tasks').filter(
+      ({ done, assigneeId, jobId }) => !done && assigneeId === me.id && titles.has(jobId),
+    ),
+  );
 
   return (
     <Card flush title="Open tasks">
