@@ -13,8 +13,9 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const { colors, type } = useTheme();
+  const { type } = useTheme();
   const styles = useStyles();
+  const inks = useInks();
   const roomFor = Math.min(use(TextScaleLimit), largestScaleOf(type[variant].fontSize));
   const limit = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? roomFor);
   return (
@@ -23,7 +24,8 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       style={[
         styles[variant],
         atBrowserSize(type[variant], limit),
-        { color: colors[color], textAlign: align },
+        inks[color],
+        align && { textAlign: align },
         style,
       ]}
       {...props}
@@ -32,3 +34,8 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
 }
 
 const useStyles = makeStyles((theme) => theme.type);
+
+// From a sheet, because the web converts an inline style again at every render.
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,3 +1,8 @@
+const thousands = new Intl.NumberFormat('en-US');
+
+/** "12,500". */
+export const figure = (count: number): string => thousands.format(count);
+
 /** "1 job", "3 jobs". */
 export const countOf = (count: number, noun: string): string =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -19,7 +19,7 @@ import { newId } from './ids';
 
 const POLL_MS = 4000;
 /** The editor stores every keystroke. Its saves wait this long, so that a burst of them is one request. */
-const GATHER_SAVES_MS = 400;
+const GATHER_SAVES_MS = 800;
 
 export interface Workspace {
   scope: string;

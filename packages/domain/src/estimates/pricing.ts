@@ -89,8 +89,9 @@ export function optionMargin(option: Option): Margin {
 /** An open estimate is worth its recommended option, else its lowest, never the sum. */
 export function estimateValue(
   content: Pick<EstimateContent, 'options' | 'taxes' | 'recommendedOptionId'>,
+  price: (option: Option, taxes: readonly Tax[]) => Pricing = priceOption,
 ): Decimal {
   const recommended = content.options.filter(({ id }) => id === content.recommendedOptionId);
   const candidates = recommended.length > 0 ? recommended : content.options;
-  return candidates.map((option) => priceOption(option, content.taxes).total).sort(compare)[0] ?? ZERO;
+  return candidates.map((option) => price(option, content.taxes).total).sort(compare)[0] ?? ZERO;
 }

@@ -7,7 +7,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { StarterOffer } from '@/imports/components/StarterOffer';
 import { CategoryPills } from '@/pricebook/components/CategoryPills';
-import { TILE_WIDTH } from '@/pricebook/components/EntryTile';
+import { TILE_WIDTH, tileRows } from '@/pricebook/components/EntryTile';
 import { useCatalogue } from '@/pricebook/hooks/useCatalogue';
 import { PickedLines, PickerTile } from './PickerTile';
 import type { PickerProps } from './picking';
@@ -56,7 +56,7 @@ const Tiles = memo(function Tiles(props: TilesProps) {
   return (
     <List
       data={entries}
-      drawDistance={120}
+      {...tileRows}
       keyExtractor={({ id }) => id}
       minColumnWidth={props.tileWidth ?? TILE_WIDTH}
       resetKey={`${category}/${query}`}

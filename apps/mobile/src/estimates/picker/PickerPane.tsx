@@ -20,7 +20,7 @@ export function PickerPane({ searchRef, ...picker }: PickerProps & { searchRef: 
   return (
     <View role="region" aria-label="Pricebook" style={styles.pane}>
       <Stack gap="xs" style={styles.top}>
-        <PickerSearchBar search={search} inputRef={searchRef} onEnter={search.submit} />
+        <PickerSearchBar {...search} inputRef={searchRef} onEnter={search.submit} />
         <DestinationBar {...picker} />
         {search.isSearching && (
           <Text variant="caption" color="muted" numberOfLines={1}>

@@ -6,18 +6,13 @@ import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import type { PickerSearch } from './usePickerSearch';
 
-interface PickerSearchBarProps {
-  search: PickerSearch;
+interface PickerSearchBarProps extends Pick<PickerSearch, 'query' | 'setQuery' | 'typeLine'> {
   inputRef?: Ref<TextInput>;
   /** For a real keyboard. On a phone the search key only puts the keyboard away, to show the results. */
   onEnter?: () => void;
 }
 
-export function PickerSearchBar({
-  search: { query, setQuery, typeLine },
-  inputRef,
-  onEnter,
-}: PickerSearchBarProps) {
+export function PickerSearchBar({ query, setQuery, typeLine, inputRef, onEnter }: PickerSearchBarProps) {
   return (
     <Row>
       <SearchField

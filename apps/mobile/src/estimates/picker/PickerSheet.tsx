@@ -84,7 +84,7 @@ function Top() {
   const { picker, search, places } = usePicking();
   return (
     <>
-      <PickerSearchBar search={search} />
+      <PickerSearchBar query={search.query} setQuery={search.setQuery} typeLine={search.typeLine} />
       {places.destination === 'still' ? <DestinationBar {...picker} /> : <View />}
     </>
   );

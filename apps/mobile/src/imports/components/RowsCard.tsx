@@ -2,11 +2,11 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { figure } from '@/components/count-of';
 import { Chip } from '@/components/Chip';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/theme/tokens';
-import { figure } from '../figure';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;

@@ -1,9 +1,9 @@
 import type { ImportResult } from '@crm/domain/imports/records';
 import { Card } from '@/components/Card';
+import { figure } from '@/components/count-of';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { figure } from '../figure';
 
 type Counted = Pick<ImportResult, 'created' | 'updated' | 'unchanged'> & { problems: { refused: boolean }[] };
 

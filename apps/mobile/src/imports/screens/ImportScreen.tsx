@@ -12,7 +12,6 @@ import type { PickedFile } from '@/media/pick-file';
 import { StarterOffer } from '../components/StarterOffer';
 import { TaskCard } from '../components/TaskCard';
 import { useExportPricebook } from '../hooks/useExportPricebook';
-import { figure } from '../figure';
 import { pickSpreadsheet } from '../spreadsheet-file';
 import { AttachPhotosScreen } from './AttachPhotosScreen';
 import { PriceListScreen } from './PriceListScreen';

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { makeStyles } from '@/theme/makeStyles';
 import { useIsWide } from '@/theme/useIsWide';
 import type { GridRow, Heading } from '../models/grid-rows';
-import { EntryTile, TILE_WIDTH, WIDE_TILE_WIDTH } from './EntryTile';
+import { EntryTile, TILE_WIDTH, tileRows, WIDE_TILE_WIDTH } from './EntryTile';
 
 interface EntryGridProps {
   rows: GridRow[];
@@ -22,9 +22,6 @@ interface EntryGridProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-/** About one row past the screen. Each further row is more to redraw at every keystroke of a search. */
-const DRAW_AHEAD = 120;
-
 const idOf = (row: GridRow) => row.id;
 const typeOf = (row: GridRow) => (row.kind === 'heading' ? 'heading' : 'tile');
 
@@ -37,7 +34,7 @@ export function EntryGrid({ rows, ticked, onToggle, onOpen, ...list }: EntryGrid
     <List
       data={rows}
       minColumnWidth={useIsWide() ? WIDE_TILE_WIDTH : TILE_WIDTH}
-      drawDistance={DRAW_AHEAD}
+      {...tileRows}
       keyExtractor={idOf}
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}

@@ -15,6 +15,8 @@ import { PictureTag } from './PictureTag';
 /** Pass it to `List` as `minColumnWidth`. Two columns fit the narrowest phone. */
 export const TILE_WIDTH = 136;
 export const WIDE_TILE_WIDTH = 184;
+/** More props for that `List`. It draws about one row past the screen, since each further row is more to redraw. */
+export const tileRows = { rowHeight: 210, drawDistance: 120 };
 
 const LONG_PRICE = 16;
 /** Large text widens a tile, and its picture keeps its height. */

@@ -1,9 +1,9 @@
 import { tileLook } from '@crm/domain/pricebook/look';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Photo } from '@/media/Photo';
 import { useTheme } from '@/theme/useTheme';
+import { Tint } from './Tint';
 
 /** An item, a level set, a kit, or an estimate's line. */
 export interface Pictured {
@@ -24,9 +24,6 @@ interface ItemPictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const TOP_LEFT = { x: 0, y: 0 };
-const BOTTOM_RIGHT = { x: 1, y: 1 };
-
 /** The cover photo, or else a fitting glyph on a tint. */
 export function ItemPicture({
   thing,
@@ -42,14 +39,9 @@ export function ItemPicture({
   const isSquare = size !== undefined;
 
   const glyph = (
-    <LinearGradient
-      colors={[from, to]}
-      start={TOP_LEFT}
-      end={BOTTOM_RIGHT}
-      style={[StyleSheet.absoluteFill, styles.centre]}
-    >
+    <Tint from={from} to={to} style={[StyleSheet.absoluteFill, styles.centre]}>
       <Icon name={icon} size={glyphSize} tint={ink} />
-    </LinearGradient>
+    </Tint>
   );
 
   return (

@@ -2,7 +2,7 @@ import { MOST_LEVELS } from '@crm/domain/pricebook/edits';
 import { MOST_PARTS } from '@crm/domain/pricebook/records';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { countOf } from '@/components/count-of';
+import { countOf, figure } from '@/components/count-of';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { useBulkEdits } from '../hooks/useBulkEdits';
@@ -69,7 +69,7 @@ export function SelectionBar({ selection, onReprice }: { selection: Selection; o
       )}
       {sheet === 'more' && (
         <ActionSheet
-          title={`${entries.length.toLocaleString('en-US')} selected`}
+          title={`${figure(entries.length)} selected`}
           onClose={close}
           actions={[
             canGroup &&

@@ -4,7 +4,7 @@ import type { Entry } from '@crm/domain/pricebook/entries';
 import { useState } from 'react';
 import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
-import { countOf } from '@/components/count-of';
+import { countOf, figure } from '@/components/count-of';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -98,7 +98,7 @@ export function PricebookScreen() {
 
   return (
     <Screen
-      title={isSelecting ? `${selection.entries.length.toLocaleString('en-US')} selected` : 'Pricebook'}
+      title={isSelecting ? `${figure(selection.entries.length)} selected` : 'Pricebook'}
       scroll={false}
       width={tiles.length > 0 ? 'full' : 'form'}
       actions={actions}

@@ -13,6 +13,7 @@ import { errorMessage } from '@/api/errors';
 import { enqueue, getPending } from '@/offline/outbox';
 import { getRecord } from '@/offline/records';
 import { useWorkspace } from '@/offline/workspace';
+import { pricingOf } from '../option-pricing';
 
 export interface Draft {
   history: History;
@@ -65,7 +66,7 @@ async function write(id: string): Promise<void> {
     const content = tidyContent(present);
     const patch = {
       ...content,
-      total: estimateValue(content),
+      total: estimateValue(present, pricingOf),
       hasUnsentChanges: record.revision > 0,
       updatedAt: new Date().toISOString(),
     };
