@@ -103,7 +103,7 @@ test('an estimate is saved as a template and duplicated, and the copy is deleted
   expect(await count()).toBe(2);
 
   await fromMenu(page, 'Delete draft');
-  await expect(page.getByText('Delete this draft?')).toBeVisible();
+  await expect(page.getByText('It can’t be brought back.')).toBeVisible();
   await button(page, 'Delete draft').click();
   await expect.poll(count).toBe(1);
 

@@ -1,17 +1,15 @@
 // Who is signed in on this device, and every way that changes.
 import type { Identity, Session } from '@crm/contract/areas/accounts';
-import { ApiError, createClient } from '@crm/contract/client';
+import { ApiError } from '@crm/contract/client';
 import type { CallInput } from '@crm/contract/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { serverAddress } from '@/api/address';
 import { api, setCredentials } from '@/api/client';
-import { setOnline, useOnline } from '@/api/connection';
+import { useOnline } from '@/api/connection';
 import { errorMessage, isTimeout, isUnreachable } from '@/api/errors';
 import { watchNetwork } from '@/api/network';
 import { queryClient } from '@/api/query-client';
-import { getServerAddress, restoreServerAddress, saveServerAddress } from '@/api/server';
-import { createTransport } from '@/api/transport';
+import { getServerAddress, restoreServerAddress } from '@/api/server';
 import type { Credentials } from '@/api/transport';
 import { keepThumbnails } from '@/media/thumbnails';
 import { prepareOfflineStart } from '@/offline/offline-start';
@@ -138,25 +136,6 @@ export async function signOut(): Promise<void> {
   const refreshToken = await readRefreshToken();
   setSignOutOwed(true);
   await Promise.all([tellServerOfSignOut(refreshToken), leave(null)]);
-}
-
-/** Checks that a server answers at the typed address, and keeps it. Rejects with a message for the field. */
-export async function chooseServer(typed: string): Promise<void> {
-  const parsed = serverAddress.safeParse(typed);
-  if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
-  const address = parsed.data;
-  if (active && address !== getServerAddress()) throw new Error('Sign out before changing the server.');
-  const candidate = createTransport({
-    address: () => address,
-    credentials: () => null,
-    onContact: () => undefined,
-  });
-  await createClient(candidate)
-    .health()
-    .catch(() => Promise.reject(new Error(`No Contractor CRM server answers at ${address}`)));
-  await saveServerAddress(address);
-  setOnline(true);
-  void queryClient.resetQueries();
 }
 
 async function restore(): Promise<void> {

@@ -1,6 +1,6 @@
 // What the user can do about unsent work. Anything that loses work asks first.
 import { router } from 'expo-router';
-import { errorMessage } from '@/api/errors';
+import { reportFailure } from '@/components/attempt';
 import { confirm } from '@/components/dialog';
 import { toast } from '@/components/toast';
 import { discardUpload } from '@/media/uploads';
@@ -14,9 +14,7 @@ import type { Conflict } from './hooks/useSyncQueue';
 const reporting =
   <Args extends unknown[]>(action: (device: Device, ...args: Args) => Promise<unknown>) =>
   (...args: Args) =>
-    void action(currentWorkspace().device, ...args).catch((error: unknown) =>
-      toast.error(errorMessage(error)),
-    );
+    void action(currentWorkspace().device, ...args).catch(reportFailure);
 
 export const retryChange = reporting((device, { id }: Operation) => device.commit([{ type: 'retried', id }]));
 export const retryFile = reporting((device, { key }: Upload) =>
@@ -46,7 +44,7 @@ export const discardChange = reporting(async (device, { id, label, state }: Oper
 });
 
 export const discardFile = reporting(async (_, { key, name }: Upload) => {
-  const message = `${name} will be removed from this device. Whatever it was added to is saved without it.`;
+  const message = `${name} will be removed from this device. A job photo or document made of it goes too; anything else is saved without it.`;
   if (
     await confirm({ title: 'Discard this file?', message, confirmLabel: 'Discard file', destructive: true })
   ) {

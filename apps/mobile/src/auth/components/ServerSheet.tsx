@@ -3,7 +3,8 @@ import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/components/useSubmit';
-import { chooseServer, useServerAddress } from '@/session/session';
+import { chooseServer } from '@/session/choose-server';
+import { useServerAddress } from '@/session/session';
 
 export function ServerSheet({ onClose }: { onClose: () => void }) {
   const form = useForm({ defaultValues: { address: useServerAddress() } });

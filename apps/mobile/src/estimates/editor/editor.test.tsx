@@ -2,8 +2,10 @@ import { addEstimate, aLine, anOption } from '@crm/testkit/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newCompany, openApp, restartApp, setConnected, synced } from '@testing/app';
 import { press } from '@testing/controls';
+import { network } from '@testing/network';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { unsentCount } from '@/offline/outbox';
+import { getRecords } from '@/offline/records';
 
 const type = (label, text) => {
   for (let length = 1; length <= text.length; length++) {
@@ -70,8 +72,24 @@ test('an edit goes to storage after its frame, with no wait for more edits', asy
   await press(/^Drywall patch/);
   await setConnected(false);
   type('Quantity', '3');
-  await act(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+  await act(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
   expect(unsentCount()).toBe(1);
+});
+
+test('a draft whose save was refused can still be deleted', async () => {
+  await openDraft([aLine()]);
+  network.failNext(/^PUT/, { status: 422, message: 'Not this time' });
+  await press(/^Drywall patch/);
+  type('Quantity', '3');
+  await press('Done');
+  await screen.findByText('Needs attention');
+  await press('More');
+  await press('Delete draft');
+  await screen.findByText('It can’t be brought back.');
+  await press('Delete draft');
+  await screen.findByText('Draft deleted');
+  await synced();
+  expect(getRecords('estimates')).toEqual([]);
 });
 
 test('a line is dragged to a new place', async () => {

@@ -2,11 +2,12 @@ import { limits } from '@crm/domain/limits';
 import { useState } from 'react';
 import { NEEDS_CONNECTION, useOnline } from '@/api/connection';
 import { errorMessage } from '@/api/errors';
+import { reportFailure } from '@/components/attempt';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { figure } from '@/components/count-of';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { toast } from '@/components/toast';
 import { pickFiles } from '@/media/pick-file';
 import type { PickedFile } from '@/media/pick-file';
 import { StarterOffer } from '../components/StarterOffer';
@@ -16,17 +17,15 @@ import { pickSpreadsheet } from '../spreadsheet-file';
 import { AttachPhotosScreen } from './AttachPhotosScreen';
 import { PriceListScreen } from './PriceListScreen';
 
-const showError = (error: unknown) => toast.error(errorMessage(error));
-
 export function ImportScreen() {
   const online = useOnline();
   const exporting = useExportPricebook();
   const [priceList, setPriceList] = useState<PickedFile | null>(null);
   const [photos, setPhotos] = useState<PickedFile[]>([]);
 
-  const choosePriceList = () => void pickSpreadsheet().then(setPriceList, showError);
+  const choosePriceList = () => void pickSpreadsheet().then(setPriceList, reportFailure);
   // The file picker keeps files' names, which a phone's photo library does not.
-  const choosePhotos = () => void pickFiles(['image/*', 'image/heic']).then(setPhotos, showError);
+  const choosePhotos = () => void pickFiles(['image/*', 'image/heic']).then(setPhotos, reportFailure);
 
   if (priceList) {
     return (

@@ -1,5 +1,5 @@
 import { distinctItems } from '@crm/domain/pricebook/entries';
-import { errorMessage } from '@/api/errors';
+import { reportFailure } from '@/components/attempt';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { countOf } from '@/components/count-of';
@@ -58,7 +58,7 @@ export function UndoPricesNotice() {
         toast.success(
           `Put back ${countOf(count, 'price')}${count < undoable ? '. Later edits were kept.' : ''}`,
         ),
-      (error: unknown) => toast.error(errorMessage(error)),
+      reportFailure,
     );
 
   return (

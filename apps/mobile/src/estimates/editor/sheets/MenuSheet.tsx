@@ -2,7 +2,7 @@ import type { Estimate } from '@crm/domain/estimates/records';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { attempt } from '@/components/attempt';
-import { choose, confirm } from '@/components/dialog';
+import { choose } from '@/components/dialog';
 import { Divider } from '@/components/Divider';
 import { goBack } from '@/components/go-back';
 import type { IconName } from '@/components/Icon';
@@ -12,10 +12,10 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { toast } from '@/components/toast';
 import { useCostsHidden } from '@/pricebook/hooks/useCostsHidden';
 import { useEstimateDocument } from '../../sending/hooks/useEstimateDocument';
+import { deleteDraft } from '../../shared/delete-draft';
 import { useRecipient } from '../../shared/useRecipient';
 import type { SheetProps } from '../editing';
 import { useCreateEstimate } from '../hooks/useCreateEstimate';
-import { deleteDraft } from '../store/drafts';
 
 interface Action {
   icon: IconName;
@@ -49,14 +49,7 @@ export function MenuSheet({ estimate, content, show, onClose }: SheetProps & { e
   }
 
   async function remove() {
-    const question = {
-      title: 'Delete this draft?',
-      message: 'This can’t be undone.',
-      confirmLabel: 'Delete draft',
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    await deleteDraft(estimate);
-    goBack('/estimates');
+    if (await deleteDraft(estimate)) goBack('/estimates');
   }
 
   const actions: Action[] = [

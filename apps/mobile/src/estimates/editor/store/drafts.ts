@@ -109,16 +109,11 @@ export function changeDraft(id: string, change: (history: History) => History): 
   const history = change(draft.history);
   if (history === draft.history) return;
   setDraft(id, { ...draft, history, problem: history.present === draft.stored ? null : draft.problem });
-  // Straight after the frame that shows the edit. Edits made during a write go together in the next.
-  requestAnimationFrame(() => setTimeout(saveDraft, 0, id));
+  // In the frame after the one that shows the edit. Edits made during a write go together in the next.
+  requestAnimationFrame(() => requestAnimationFrame(() => saveDraft(id)));
 }
 
 const discardDraft = (id: string): void => setDraft(id, undefined);
-
-export function deleteDraft({ id, title }: Estimate): Promise<void> {
-  const effects = [{ collection: 'estimates', id, remove: true } as const];
-  return enqueue('deleteEstimate', { params: { id } }, { label: `Delete draft ${title}`.trim(), effects });
-}
 
 const compared = new WeakSet<Estimate>();
 

@@ -3,11 +3,11 @@ import type { EstimateSummary } from '@crm/domain/estimates/records';
 import { router } from 'expo-router';
 import { api } from '@/api/client';
 import { attempt } from '@/components/attempt';
-import { choose, confirm } from '@/components/dialog';
+import { choose } from '@/components/dialog';
 import { getRecord } from '@/offline/records';
 import { useCreateEstimate } from '../../editor/hooks/useCreateEstimate';
-import { deleteDraft } from '../../editor/store/drafts';
 import { openEstimatePdf } from '../../sending/hooks/useEstimateDocument';
+import { deleteDraft } from '../../shared/delete-draft';
 
 const show = (id: string) => router.push({ pathname: '/estimates/[id]', params: { id } });
 
@@ -18,17 +18,6 @@ export function useEstimateMenu({ id, title, status, leadId, clientId }: Estimat
   async function duplicate() {
     const source = getRecord('estimates', id) ?? (await api.getEstimate({ params: { id } }));
     show(await create({ leadId, clientId, duplicateOf: contentOf(source) }));
-  }
-
-  async function remove() {
-    const draft = getRecord('estimates', id);
-    const sure = await confirm({
-      title: `Delete ${title ? `“${title}”` : 'this draft'}?`,
-      message: 'It can’t be brought back.',
-      confirmLabel: 'Delete draft',
-      destructive: true,
-    });
-    if (draft && sure) await attempt(() => deleteDraft(draft), 'Draft deleted');
   }
 
   async function showMenu() {
@@ -48,7 +37,7 @@ export function useEstimateMenu({ id, title, status, leadId, clientId }: Estimat
     });
     if (action === 'duplicate') await attempt(duplicate);
     if (action === 'other') router.push({ pathname: '/estimates/new', params: { duplicateOf: id } });
-    if (action === 'delete') await remove();
+    if (action === 'delete') await deleteDraft({ id, title });
   }
 
   return {

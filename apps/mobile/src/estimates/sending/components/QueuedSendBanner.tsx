@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useOnline } from '@/api/connection';
+import { reportFailure } from '@/components/attempt';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { cancelSend } from '@/offline/outbox';
 import type { Pending } from '@/offline/outbox';
-import { reportFailure } from '../../shared/report-failure';
 
 export function queuedTitle({ state }: Pending, online: boolean): string {
   if (state === 'attention') return 'Not sent';

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useCan } from '@/authorization/useCan';
 import { saveCompany } from '@/company/hooks/save-company';
+import { reportFailure } from '@/components/attempt';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Checkbox } from '@/components/Checkbox';
 import { Text } from '@/components/Text';
 import { TaxesEditor } from '../../editor/components/TaxesEditor';
 import type { Editing } from '../../editor/editing';
-import { reportFailure } from '../../shared/report-failure';
 import { isZero } from '@crm/domain/money';
 import type { Tax } from '@crm/domain/estimates/content';
 

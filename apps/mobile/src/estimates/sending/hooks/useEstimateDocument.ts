@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { rebaseUrl } from '@/api/server';
+import { reportFailure } from '@/components/attempt';
 import { openInBrowser } from '@/components/open-in-browser';
 import { shareFile } from '@/components/share-file';
 import { getRecord } from '@/offline/records';
-import { reportFailure } from '../../shared/report-failure';
 import { savedEstimate } from '../../shared/saved-estimate';
 
 async function linkTo(id: string, call: 'getEstimatePdfUrl' | 'getEstimatePreviewUrl'): Promise<string> {
