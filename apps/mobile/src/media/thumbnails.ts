@@ -1,5 +1,6 @@
 // Keeps the thumbnails that estimating and open jobs need on the device, and lets go of files that have been uploaded.
 import type { EstimateContent } from '@crm/domain/estimates/content';
+import { shownPhotoKeys } from '@crm/domain/estimates/photo-keys';
 import { isOpen } from '@crm/domain/estimates/records';
 import { isActive } from '@crm/domain/jobs/records';
 import { isOnline, useOnline } from '@/api/connection';
@@ -18,12 +19,7 @@ const KEYS_PER_ROUND = 100;
 const SPARE_THUMBNAILS = 500;
 const JOB_THUMBNAILS = 1000;
 
-const photosOf = ({ photoKeys, options }: EstimateContent) => [
-  ...photoKeys,
-  ...options.flatMap((option) =>
-    [option, ...option.lines, ...option.addOns].flatMap((part) => part.photoKeys ?? []),
-  ),
-];
+const photosOf = (content: EstimateContent) => [...shownPhotoKeys(content)];
 
 function latestJobPhotos(): string[] {
   const openJobIds = new Set(getRecords('jobs').flatMap(({ id, status }) => (isActive(status) ? id : [])));

@@ -1,9 +1,6 @@
 // Our records as accounting sees them.
-import { dayIn } from '@crm/domain/calendar';
-import { invoiceStatusLabel } from '@crm/domain/invoices/labels';
-import { isReceived, refundedOf, standingOf } from '@crm/domain/invoices/standing';
+import { invoiceFigures } from '@crm/domain/accounting/invoice-figures';
 import { jobStatusLabels } from '@crm/domain/jobs/records';
-import { sum } from '@crm/domain/money';
 import { eq, sql } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { expenses } from '../expenses/tables';
@@ -55,16 +52,7 @@ async function loadParents(ctx: CompanyContext) {
 
 function invoiceRecord(ctx: CompanyContext, invoice: LoadedInvoice, parent: Omit<PushedRecord, 'id'> = {}) {
   const { id, accountingId, dueDate, currency, subtotal, tax, total, lines, taxes } = invoice;
-  // The stored balance and status count Test mode's payments, in which no money moved.
-  const real = invoice.payments.filter((payment) => isReceived(payment) && !payment.test);
-  const { paid, balance, status } = standingOf(invoice, real, ctx.today);
-  const payments = real.map((payment) => ({
-    id: payment.id,
-    date: dayIn(payment.at, ctx.company.timezone),
-    method: payment.method,
-    amount: payment.amount,
-    refunded: refundedOf(payment),
-  }));
+  const { payments, ...figures } = invoiceFigures(invoice, ctx.today, ctx.company.timezone);
   return {
     ...parent,
     id,
@@ -77,16 +65,7 @@ function invoiceRecord(ctx: CompanyContext, invoice: LoadedInvoice, parent: Omit
     subtotal,
     tax,
     total,
-    credits: sum(invoice.credits.map((credit) => credit.total)),
-    paid,
-    lastPaidOn:
-      payments
-        .map(({ date }) => date)
-        .sort()
-        .at(-1) ?? null,
-    refunded: sum(payments.map(({ refunded }) => refunded)),
-    balance,
-    status: invoiceStatusLabel({ status, paid, payments: real }),
+    ...figures,
     details: { customerAccountingId: null, ...parent.details, lines, taxes, payments },
   };
 }

@@ -3,6 +3,7 @@ import { httpClient } from '@crm/testkit/http-client';
 import { serverForSuite } from '@crm/testkit/vitest';
 import { describe, expect, it, vi } from 'vitest';
 import { DAY, HOUR } from '../runtime/durations';
+import { passwordResetUrl } from './reset-password';
 
 const account = (email, more = {}) => ({ body: { name: 'Robin', email, password: PASSWORD, ...more } });
 const company = { body: { name: 'Hale', trade: 'Roofing', currency: 'CAD', timezone: 'America/Toronto' } };
@@ -94,6 +95,18 @@ describe('sessions', () => {
     await expect(server.visitor.resetPassword({ body })).rejects.toMatchObject({ status: 404 });
     await expect(owner.api.getCompany()).rejects.toMatchObject({ status: 401 });
     expect((await signIn({ ...owner, password: 'a new password' })).identity.member.role).toBe('owner');
+  });
+
+  it('confirms only the password that it sets when one link is used twice at once', async () => {
+    const owner = await server.newCompany();
+    const resetToken = (await passwordResetUrl(server.services, owner.email)).split('/').pop();
+    const passwords = ['the first password', 'the second password'];
+    const outcomes = await Promise.allSettled(
+      passwords.map((password) => server.visitor.resetPassword({ body: { resetToken, password } })),
+    );
+    const confirmed = passwords.filter((_, index) => outcomes[index].status === 'fulfilled');
+    expect(confirmed).toHaveLength(1);
+    expect((await signIn({ ...owner, password: confirmed[0] })).identity.member.role).toBe('owner');
   });
 
   it('accepts an invitation once, while it lasts', async () => {

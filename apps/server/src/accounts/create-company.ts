@@ -5,6 +5,7 @@ import type { UserContext } from '../area';
 import { companyOf, enterCompany } from '../context';
 import { onlyRow } from '../db/database';
 import type { Db } from '../db/database';
+import { insertRow } from '../db/rows';
 import { conflict } from '../http/refusal';
 import { companies, counters, members } from '../team/tables';
 import { userIdOf } from './sessions';
@@ -24,7 +25,7 @@ export async function joinCompany(
 ) {
   await tx.update(sessions).set({ companyId: member.companyId }).where(eq(sessions.userId, member.userId));
   await enterCompany(tx, member.companyId, now, 'write');
-  return onlyRow(await tx.insert(members).values(member).returning());
+  return insertRow(tx, members, member);
 }
 
 export async function createCompany(
@@ -38,12 +39,11 @@ export async function createCompany(
     if (!(await signUpPolicy(services, tx)).open) throw signUpClosed();
 
     const { name, email } = onlyRow(await tx.select().from(users).where(eq(users.id, userId)));
-    const company = onlyRow(
-      await tx
-        .insert(companies)
-        .values({ ...input, rev: 1, createdAt: services.now().toISOString() })
-        .returning(),
-    );
+    const company = await insertRow(tx, companies, {
+      ...input,
+      rev: 1,
+      createdAt: services.now().toISOString(),
+    });
     await tx.insert(counters).values({ companyId: company.id });
     await joinCompany(tx, services.now(), { companyId: company.id, userId, name, email, role: 'owner' });
     return companyOf(company);

@@ -46,16 +46,20 @@ export async function emailPasswordReset(services: Services, email: string): Pro
   return true;
 }
 
+const wrongResetLink = () =>
+  new Refusal(404, WRONG_LINK, 'This link is wrong, used or expired. Ask for a new one.');
+
 export async function resetPassword(services: Services, token: string, password: string): Promise<void> {
   const db = services.database.unsafe;
   const hasToken = eq(users.resetTokenHash, sha256(token));
   const [user] = await db.select().from(users).where(hasToken);
-  if (!user?.resetExpiresAt || new Date(user.resetExpiresAt) <= services.now()) {
-    throw new Refusal(404, WRONG_LINK, 'This link is wrong, used or expired. Ask for a new one.');
-  }
+  if (!user?.resetExpiresAt || new Date(user.resetExpiresAt) <= services.now()) throw wrongResetLink();
   const passwordHash = await hash(password);
   await db.transaction(async (tx) => {
-    await tx.update(users).set({ passwordHash, resetTokenHash: null, resetExpiresAt: null }).where(hasToken);
+    const changes = { passwordHash, resetTokenHash: null, resetExpiresAt: null };
+    const changed = await tx.update(users).set(changes).where(hasToken).returning({ id: users.id });
+    // Another request used the link while this password was being hashed.
+    if (changed.length === 0) throw wrongResetLink();
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
   });
 }

@@ -3,6 +3,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { Refusal, signedOut } from '../http/refusal';
 import { DAY, HOUR, later } from '../runtime/durations';
 import { randomToken, sha256 } from '../runtime/seal';
@@ -78,17 +79,14 @@ export async function openSession(
 ) {
   const identity = await identityOf(services, userId);
   const refreshToken = randomToken();
-  const opened = await services.database.unsafe
-    .insert(sessions)
-    .values({
-      userId,
-      cookieOnly,
-      companyId: identity.member?.companyId,
-      refreshTokenHash: sha256(refreshToken),
-      expiresAt: later(services.now(), SESSION_LIFE).toISOString(),
-    })
-    .returning();
-  return answer(services, reply, onlyRow(opened), identity, refreshToken);
+  const opened = await insertRow(services.database.unsafe, sessions, {
+    userId,
+    cookieOnly,
+    companyId: identity.member?.companyId,
+    refreshTokenHash: sha256(refreshToken),
+    expiresAt: later(services.now(), SESSION_LIFE).toISOString(),
+  });
+  return answer(services, reply, opened, identity, refreshToken);
 }
 
 interface Presented {

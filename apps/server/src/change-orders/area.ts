@@ -1,6 +1,6 @@
 import { endpoints } from '@crm/contract/areas/change-orders';
-import { eq } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
 import { getRow } from '../sync/source';
 import { decideChangeOrder } from './decide';
@@ -15,7 +15,7 @@ export const area = defineArea(endpoints, {
   handlers: {
     listChangeOrders: (ctx, { query }) =>
       listPage(ctx, source, query, {
-        where: query.jobId ? eq(changeOrders.jobId, query.jobId) : undefined,
+        where: eqIfGiven(changeOrders.jobId, query.jobId),
         order: { by: changeOrders.createdAt },
       }),
     getChangeOrder: (ctx, { params }) => getRow(ctx, source, params.id),

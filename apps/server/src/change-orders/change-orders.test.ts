@@ -97,6 +97,16 @@ it('edits and deletes drafts alone, and refuses a page from before an edit', asy
   expect(await job.sendChange('5.00')).toMatchObject({ number: 2 });
 });
 
+it('does not bring a deleted draft back for an edit that waited on a device', async () => {
+  const { api, job } = await taxedJob();
+  const { id, jobId } = await job.sendChange('200.00');
+  await api.withdrawChangeOrder({ params: { id } });
+  await api.deleteChangeOrder({ params: { id } });
+  const late = api.putChangeOrder({ params: { id }, body: { jobId, daysAdded: 2 } });
+  await expect(late).rejects.toMatchObject({ status: 404, code: 'deleted' });
+  expect((await api.listChangeOrders()).items).toEqual([]);
+});
+
 it('needs a description, and cannot take off more than the contract', async () => {
   const { job } = await taxedJob();
   await expect(job.sendChange('5.00', { description: ' ' })).rejects.toMatchObject({ field: 'description' });

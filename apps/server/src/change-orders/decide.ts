@@ -1,10 +1,9 @@
-import { applyChange } from '@crm/domain/change-orders/apply';
+import { amend } from '@crm/domain/change-orders/apply';
 import { whyNotWithinContract } from '@crm/domain/change-orders/pricing';
 import { changeOrderName } from '@crm/domain/change-orders/records';
 import type { ChangeOrderDecision } from '@crm/domain/change-orders/records';
-import { addUp } from '@crm/domain/invoices/amounts';
 import { CARD_IN_PROGRESS, hasPendingPayment } from '@crm/domain/invoices/standing';
-import { formatMoney, subtract, sum, ZERO } from '@crm/domain/money';
+import { formatMoney } from '@crm/domain/money';
 import { and, eq, ne } from 'drizzle-orm';
 import type { CompanyContext, PortalContext } from '../context';
 import { conflict } from '../http/refusal';
@@ -25,19 +24,12 @@ async function amendContract(ctx: CompanyContext, job: JobRow, order: ChangeOrde
   if (tooLarge) throw conflict('exceeds_contract', `${tooLarge} Please contact ${ctx.company.name}.`);
 
   const issued = await loadInvoices(ctx, eq(invoices.jobId, job.id));
-  const change = { name: changeOrderName(order), changeOrderId: order.id, ...addUp([order]) };
-  const { milestones, credits, surplus } = applyChange(change, job.milestones, issued);
+  const { contract, credits } = amend(job, order, issued);
   for (const { invoice, credit } of credits) {
     if (hasPendingPayment(invoice)) throw conflict('card_in_progress', CARD_IN_PROGRESS);
     await restate(ctx, invoice.id, { credits: [...invoice.credits, credit] });
   }
-  const amended = await saveJob(ctx, job.id, {
-    milestones,
-    contractValue: sum([job.contractValue, order.amount]),
-    daysAdded: job.daysAdded + order.daysAdded,
-    surplus: surplus ? addUp([job.surplus, surplus]) : job.surplus,
-    owedToClient: subtract(job.owedToClient, surplus?.total ?? ZERO),
-  });
+  const amended = await saveJob(ctx, job.id, contract);
   await billMilestones(ctx, amended, ({ id }) => id === order.id);
 }
 

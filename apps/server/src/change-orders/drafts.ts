@@ -2,10 +2,11 @@ import { priceChange } from '@crm/domain/change-orders/pricing';
 import type { changeOrderInput } from '@crm/domain/change-orders/records';
 import type * as z from 'zod';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { conflict, invalid } from '../http/refusal';
 import { saveJob } from '../jobs/rows';
 import { jobSource } from '../jobs/source';
+import { assertNotDeleted } from '../sync/deleted';
 import { findForPut, getRow, removeRows } from '../sync/source';
 import { saveChangeOrder } from './rows';
 import { changeOrderSource } from './source';
@@ -19,6 +20,7 @@ function assertDraft(row: ChangeOrderRow | undefined): void {
 
 export async function saveDraft(ctx: StaffContext, id: string, input: z.output<typeof changeOrderInput>) {
   const before = await findForPut(ctx, changeOrderSource, id);
+  if (!before) await assertNotDeleted(ctx, changeOrderSource, id);
   assertDraft(before);
   const jobId = before?.jobId ?? input.jobId;
   if (!jobId) throw invalid('Choose a job', 'jobId');
@@ -35,7 +37,7 @@ export async function saveDraft(ctx: StaffContext, id: string, input: z.output<t
   const number = job.lastChangeOrderNumber + 1;
   await saveJob(ctx, jobId, { lastChangeOrderNumber: number });
   const values = { ...content, id, jobId, number, authorId: ctx.member.id };
-  return onlyRow(await ctx.tx.insert(changeOrders).values(values).returning());
+  return insertRow(ctx.tx, changeOrders, values);
 }
 
 export async function deleteDraft(ctx: StaffContext, id: string): Promise<void> {

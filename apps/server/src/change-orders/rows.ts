@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
-import { onlyRow } from '../db/database';
+import { updateRow } from '../db/rows';
 import { changeOrders } from './tables';
 import type { ChangeOrderRow } from './tables';
 
-export const saveChangeOrder = async (ctx: CompanyContext, id: string, changes: Partial<ChangeOrderRow>) =>
-  onlyRow(await ctx.tx.update(changeOrders).set(changes).where(eq(changeOrders.id, id)).returning());
+export const saveChangeOrder = (ctx: CompanyContext, id: string, changes: Partial<ChangeOrderRow>) =>
+  updateRow(ctx.tx, changeOrders, id, changes);

@@ -1,8 +1,7 @@
 import { documentForm } from '@crm/domain/documents/records';
 import type { DocumentInput } from '@crm/domain/documents/records';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { parseInput } from '../http/refusal';
 import { admitJobFile, assertSameFile, demandToShowOrHide } from '../jobs/job-files';
 import { findForPut } from '../sync/source';
@@ -14,7 +13,7 @@ async function addDocument(ctx: StaffContext, id: string, input: DocumentInput) 
   const { name } = parseInput(documentForm, { name: '', ...input });
   const { id: key, mime, priced } = file;
   const row = { id, jobId: job.id, name, key, mime, priced, clientVisible: input.clientVisible };
-  return onlyRow(await ctx.tx.insert(documents).values(row).returning());
+  return insertRow(ctx.tx, documents, row);
 }
 
 export async function saveDocument(ctx: StaffContext, id: string, input: DocumentInput) {
@@ -24,7 +23,5 @@ export async function saveDocument(ctx: StaffContext, id: string, input: Documen
 
   assertSameFile(documentSource.noun, before, input);
   const { name, clientVisible } = { ...before, ...input };
-  return onlyRow(
-    await ctx.tx.update(documents).set({ name, clientVisible }).where(eq(documents.id, id)).returning(),
-  );
+  return updateRow(ctx.tx, documents, id, { name, clientVisible });
 }

@@ -3,7 +3,7 @@ import { defineArea } from '../area';
 import type { StaffContext } from '../context';
 import { staffLink } from '../http/staff-links';
 import { listPage } from '../sync/list-page';
-import { getRecord, getRow, presentRow, removeRows } from '../sync/source';
+import { getRecord, getRow, presentRow, removeVisibleRow } from '../sync/source';
 import { acceptEstimate } from './accept-estimate';
 import { currentDocument } from './document';
 import { currentPdf, estimatePdf, PDF_ROUTE, PREVIEW_ROUTE, serveEstimatePdfs } from './estimate-pdf';
@@ -67,8 +67,7 @@ export const area = defineArea(endpoints, {
     getTemplate: (ctx, { params }) => getRecord(ctx, templateSource, params.id),
     putTemplate: (ctx, { params, body }) => saveTemplate(ctx, params.id, body),
     async deleteTemplate(ctx, { params }) {
-      await getRow(ctx, templateSource, params.id);
-      await removeRows(ctx, templateSource, [params.id]);
+      await removeVisibleRow(ctx, templateSource, params.id);
       return { ok: true };
     },
   },

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Stages } from '../area';
 import type { CompanyContext } from '../context';
 import { updateEstimate } from './rows';
@@ -14,6 +15,6 @@ export async function expireEstimates({ read, write }: Stages<CompanyContext>): 
         await updateEstimate(ctx, row, { status: 'expired' }, { kind: 'expired' });
       }
     });
-    await new Promise(setImmediate);
+    await letOthersRun();
   }
 }

@@ -3,6 +3,7 @@ import { dayIn, formatDay } from '@crm/domain/calendar';
 import { followUpsDue } from '@crm/domain/messages/follow-ups';
 import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Stages } from '../area';
 import type { CompanyContext } from '../context';
 import type { MessageContent, MessageKind } from '../messages/content';
@@ -66,7 +67,7 @@ export async function followUpEstimates({ read, write }: Stages<CompanyContext>)
         .set({ followUpsSent: sql`${leads.followUpsSent} + 1` })
         .where(eq(leads.id, leadId));
     });
-    await new Promise(setImmediate);
+    await letOthersRun();
   }
 }
 

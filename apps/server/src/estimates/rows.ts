@@ -1,13 +1,13 @@
 // Reading and changing an estimate's row.
 import { offeredOptions } from '@crm/domain/estimates/client-view';
 import type { EstimateContent } from '@crm/domain/estimates/content';
+import { mediaKeysOf } from '@crm/domain/estimates/photo-keys';
 import { estimateValue, priceOption } from '@crm/domain/estimates/pricing';
 import type { EstimateEvent } from '@crm/domain/estimates/records';
 import { eq } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
-import { onlyRow } from '../db/database';
+import { updateRow } from '../db/rows';
 import { conflict, notFound } from '../http/refusal';
-import { mediaKeysOf } from './media-keys';
 import { estimates } from './tables';
 import type { EstimateRow } from './tables';
 
@@ -44,12 +44,7 @@ export async function updateEstimate(
     ...row.timeline,
     { kind: event.kind, detail: event.detail ?? null, revision, at: ctx.now.toISOString() },
   ];
-  const updated = await ctx.tx
-    .update(estimates)
-    .set({ ...changes, timeline })
-    .where(eq(estimates.id, row.id))
-    .returning();
-  return onlyRow(updated);
+  return updateRow(ctx.tx, estimates, row.id, { ...changes, timeline });
 }
 
 export const versionConflict = () =>

@@ -1,11 +1,11 @@
 import { blankContent } from '@crm/domain/estimates/content';
 import type { EstimateContent } from '@crm/domain/estimates/content';
+import { mediaKeysOf } from '@crm/domain/estimates/photo-keys';
 import type { Template } from '@crm/domain/estimates/records';
 import { eq } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { onlyRow } from '../db/database';
 import { invalid } from '../http/refusal';
-import { mediaKeysOf } from './media-keys';
 import { templates } from './tables';
 
 export async function saveTemplate(

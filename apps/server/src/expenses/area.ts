@@ -1,8 +1,8 @@
 import { endpoints } from '@crm/contract/areas/expenses';
-import { eq } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
-import { getRow, removeRows } from '../sync/source';
+import { getRow, removeVisibleRow } from '../sync/source';
 import { saveExpense } from './save-expense';
 import { expenseSource as source } from './source';
 import { expenses } from './tables';
@@ -12,14 +12,13 @@ export const area = defineArea(endpoints, {
   handlers: {
     listExpenses: (ctx, { query }) =>
       listPage(ctx, source, query, {
-        where: query.jobId ? eq(expenses.jobId, query.jobId) : undefined,
+        where: eqIfGiven(expenses.jobId, query.jobId),
         order: { by: expenses.date, descending: true },
       }),
     getExpense: (ctx, { params }) => getRow(ctx, source, params.id),
     putExpense: (ctx, { params, body }) => saveExpense(ctx, params.id, body),
     async deleteExpense(ctx, { params }) {
-      await getRow(ctx, source, params.id);
-      await removeRows(ctx, source, [params.id]);
+      await removeVisibleRow(ctx, source, params.id);
       return { ok: true };
     },
   },

@@ -1,8 +1,7 @@
 import { expenseForm } from '@crm/domain/expenses/records';
 import type { ExpenseInput } from '@crm/domain/expenses/records';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { parseInput } from '../http/refusal';
 import { jobSource } from '../jobs/source';
 import { assertPicture, fileAs } from '../media/filing';
@@ -30,9 +29,9 @@ export async function saveExpense(
   const values = { ...fields, accountingId };
   if (!before) {
     const row = { ...values, id, memberId: ctx.member.id };
-    return onlyRow(await ctx.tx.insert(expenses).values(row).returning());
+    return insertRow(ctx.tx, expenses, row);
   }
   // Whoever logged it may not see the job that the office moves it to.
   if (isOnNewJob && before.memberId !== ctx.member.id) await accessChanged(ctx, [before.memberId]);
-  return onlyRow(await ctx.tx.update(expenses).set(values).where(eq(expenses.id, id)).returning());
+  return updateRow(ctx.tx, expenses, id, values);
 }

@@ -1,7 +1,8 @@
 import { endpoints } from '@crm/contract/areas/invoices';
 import { unpaidStatuses } from '@crm/domain/invoices/records';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { staffLink } from '../http/staff-links';
 import { processorOf, setUpGateways } from '../payments/gateways';
 import { payByCard } from '../payments/pay-by-card';
@@ -30,8 +31,8 @@ export const area = defineArea(endpoints, {
     listInvoices(ctx, { query }) {
       const { jobId, clientId, status } = query;
       const where = and(
-        jobId ? eq(invoices.jobId, jobId) : undefined,
-        clientId ? eq(invoices.clientId, clientId) : undefined,
+        eqIfGiven(invoices.jobId, jobId),
+        eqIfGiven(invoices.clientId, clientId),
         status && inArray(invoices.status, status === 'unpaid' ? unpaidStatuses : [status]),
       );
       return listPage(ctx, invoiceSource, query, { where, order: { by: invoices.number } });

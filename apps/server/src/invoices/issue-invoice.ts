@@ -3,7 +3,7 @@ import { amountsOf, dueDateOf } from '@crm/domain/jobs/milestones';
 import type { JobMilestone } from '@crm/domain/jobs/milestones';
 import { isPositive } from '@crm/domain/money';
 import type { CompanyContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { jobContact } from '../jobs/rows';
 import type { JobRow } from '../jobs/tables';
 import type { MessageKind } from '../messages/content';
@@ -17,23 +17,20 @@ import { invoices } from './tables';
 export async function issueInvoice(ctx: CompanyContext, job: JobRow, milestone: JobMilestone): Promise<void> {
   const amounts = amountsOf(milestone);
   if (!isPositive(amounts.total)) return;
-  const issued = await ctx.tx
-    .insert(invoices)
-    .values({
-      ...amounts,
-      jobId: job.id,
-      clientId: job.clientId,
-      milestoneId: milestone.id,
-      number: await nextNumber(ctx, 'lastInvoiceNumber'),
-      title: milestone.name,
-      lines: milestone.lines,
-      balance: amounts.total,
-      currency: ctx.company.currency,
-      issueDate: ctx.today,
-      dueDate: dueDateOf(milestone, ctx.today, ctx.company.invoiceTermsDays),
-    })
-    .returning();
-  await sendInvoice(ctx, onlyRow(issued));
+  const issued = await insertRow(ctx.tx, invoices, {
+    ...amounts,
+    jobId: job.id,
+    clientId: job.clientId,
+    milestoneId: milestone.id,
+    number: await nextNumber(ctx, 'lastInvoiceNumber'),
+    title: milestone.name,
+    lines: milestone.lines,
+    balance: amounts.total,
+    currency: ctx.company.currency,
+    issueDate: ctx.today,
+    dueDate: dueDateOf(milestone, ctx.today, ctx.company.invoiceTermsDays),
+  });
+  await sendInvoice(ctx, issued);
 }
 
 export const invoiceKind: MessageKind = {

@@ -2,8 +2,10 @@ import { addDays } from '@crm/domain/calendar';
 import { isUnpaid, unpaidStatuses } from '@crm/domain/invoices/records';
 import { latestReminderStep } from '@crm/domain/invoices/reminders';
 import { and, eq, inArray, lt, lte, ne } from 'drizzle-orm';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Stages } from '../area';
 import type { CompanyContext } from '../context';
+import { eqIfGiven } from '../db/rows';
 import { conflict } from '../http/refusal';
 import { jobContact } from '../jobs/rows';
 import { jobs } from '../jobs/tables';
@@ -57,7 +59,7 @@ async function findDue(ctx: CompanyContext, id?: string) {
     .innerJoin(jobs, eq(jobs.id, invoices.jobId))
     .where(
       and(
-        id ? eq(invoices.id, id) : undefined,
+        eqIfGiven(invoices.id, id),
         inArray(invoices.status, unpaidStatuses),
         lte(invoices.dueDate, addDays(ctx.today, -Math.min(...reminderDays))),
         ne(jobs.status, 'cancelled'),
@@ -76,7 +78,7 @@ export async function queueReminders(stages: Stages<CompanyContext>): Promise<vo
       for (const { invoice, step } of await findDue(ctx, candidate.invoice.id))
         await remind(ctx, invoice, step);
     });
-    await new Promise(setImmediate);
+    await letOthersRun();
   }
 }
 

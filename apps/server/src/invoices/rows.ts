@@ -5,7 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { CompanyContext, PortalContext } from '../context';
 import { isAnyOf } from '../db/bulk';
-import { onlyRow } from '../db/database';
+import { updateRow } from '../db/rows';
 import { notFound } from '../http/refusal';
 import { jobs } from '../jobs/tables';
 import { invoices, payments, refunds } from './tables';
@@ -61,12 +61,8 @@ export async function restate(
 ): Promise<LoadedInvoice> {
   const before = await loadInvoice(ctx, id);
   const standing = standingOf({ ...before, ...changes }, before.payments, ctx.today);
-  const saved = await ctx.tx
-    .update(invoices)
-    .set({ ...changes, ...standing })
-    .where(eq(invoices.id, id))
-    .returning();
-  return { ...onlyRow(saved), payments: before.payments };
+  const saved = await updateRow(ctx.tx, invoices, id, { ...changes, ...standing });
+  return { ...saved, payments: before.payments };
 }
 
 /** One of the invoices of the link's own job. */

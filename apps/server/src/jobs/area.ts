@@ -2,6 +2,7 @@ import { endpoints } from '@crm/contract/areas/jobs';
 import { activeStatuses } from '@crm/domain/jobs/records';
 import { and, eq, inArray } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { replacePortalLink } from '../portal/links';
 import { listPage } from '../sync/list-page';
 import { getRecord, getRow, presentRow, touchRows } from '../sync/source';
@@ -18,7 +19,7 @@ export const area = defineArea(endpoints, {
       const { status, clientId } = query;
       const where = and(
         status && inArray(jobs.status, status === 'active' ? activeStatuses : [status]),
-        clientId ? eq(jobs.clientId, clientId) : undefined,
+        eqIfGiven(jobs.clientId, clientId),
       );
       return listPage(ctx, jobSource, query, { where });
     },

@@ -3,7 +3,7 @@ import type { Pricing } from '@crm/domain/estimates/pricing';
 import { billSchedule } from '@crm/domain/estimates/schedule';
 import { freezeMilestones } from '@crm/domain/jobs/milestones';
 import type { CompanyContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { billMilestones } from './bill-milestones';
 import { jobs } from './tables';
 
@@ -22,17 +22,12 @@ export async function openJob(
   ctx: CompanyContext,
   { pricing, paymentSchedule, ...contract }: SignedContract,
 ): Promise<{ jobId: string }> {
-  const job = onlyRow(
-    await ctx.tx
-      .insert(jobs)
-      .values({
-        ...contract,
-        contractValue: pricing.contractValue,
-        taxes: pricing.taxes.map(({ name, ratePercent }) => ({ name, ratePercent })),
-        milestones: freezeMilestones(billSchedule(paymentSchedule, pricing)),
-      })
-      .returning(),
-  );
+  const job = await insertRow(ctx.tx, jobs, {
+    ...contract,
+    contractValue: pricing.contractValue,
+    taxes: pricing.taxes.map(({ name, ratePercent }) => ({ name, ratePercent })),
+    milestones: freezeMilestones(billSchedule(paymentSchedule, pricing)),
+  });
   await billMilestones(ctx, job, ({ trigger }) => trigger === 'on_sign');
   return { jobId: job.id };
 }

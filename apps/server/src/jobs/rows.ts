@@ -4,6 +4,7 @@ import type { PortalTab } from '@crm/domain/jobs/portal-tabs';
 import { eq } from 'drizzle-orm';
 import type { CompanyContext, PortalContext } from '../context';
 import { onlyRow } from '../db/database';
+import { updateRow } from '../db/rows';
 import { notFound } from '../http/refusal';
 import { clients } from '../people/tables';
 import { portalUrlOf } from '../portal/links';
@@ -27,8 +28,8 @@ export async function jobOfLink(ctx: PortalContext): Promise<JobRow> {
   return job;
 }
 
-export const saveJob = async (ctx: CompanyContext, id: string, changes: Partial<JobRow>): Promise<JobRow> =>
-  onlyRow(await ctx.tx.update(jobs).set(changes).where(eq(jobs.id, id)).returning());
+export const saveJob = (ctx: CompanyContext, id: string, changes: Partial<JobRow>): Promise<JobRow> =>
+  updateRow(ctx.tx, jobs, id, changes);
 
 /** A job with whom to write to about it, and where to send them. */
 export async function jobContact(ctx: CompanyContext, jobId: string) {

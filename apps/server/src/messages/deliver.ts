@@ -1,6 +1,7 @@
 // The courier: takes due messages from the queue one at a time and records what became of each.
 import { nextDaytime } from '@crm/domain/messages/daytime';
 import { and, eq, lte, sql } from 'drizzle-orm';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { companyStages } from '../stages';
 import type { CompanyContext } from '../context';
 import { HOUR, later, MINUTE } from '../runtime/durations';
@@ -79,6 +80,6 @@ export async function deliverDue(services: Services, isStopping: () => boolean):
       .update(notifications)
       .set(outcome)
       .where(and(eq(notifications.companyId, row.companyId), eq(notifications.id, row.id)));
-    await new Promise(setImmediate);
+    await letOthersRun();
   }
 }

@@ -3,6 +3,7 @@ import type { Notification } from '@crm/domain/messages/records';
 import { and, eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
 import { onlyRow } from '../db/database';
+import { eqIfGiven } from '../db/rows';
 import { conflict, notFound } from '../http/refusal';
 import { noTransportReason } from '../ports/messenger';
 import { pageOfRows } from '../sync/list-page';
@@ -18,7 +19,7 @@ export async function listNotifications(
 ) {
   const where = and(
     visible(ctx),
-    query.aboutId ? eq(notifications.aboutId, query.aboutId) : undefined,
+    eqIfGiven(notifications.aboutId, query.aboutId),
     query.status && eq(notifications.status, query.status),
   );
   const page = await pageOfRows<typeof notifications.$inferSelect>(ctx, notifications, query, { where });

@@ -5,7 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Stages } from '../area';
 import type { CompanyContext, StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { conflict, invalid } from '../http/refusal';
 import { sendRefundNotice } from '../invoices/messages';
 import { loadPayment } from '../invoices/rows';
@@ -55,7 +55,7 @@ async function begin(ctx: StaffContext, paymentId: string, input: RefundInput) {
     throw conflict('no_processor', 'The processor that took this payment is no longer set up on the server.');
   }
   const values = { ...input, paymentId, status: 'pending' as const, at: ctx.now.toISOString() };
-  const { id, companyId, amount } = onlyRow(await ctx.tx.insert(refunds).values(values).returning());
+  const { id, companyId, amount } = await insertRow(ctx.tx, refunds, values);
   if (payment.providerRef === null) {
     await settleRefund(ctx, id, { status: 'succeeded', reference: null });
     return { id };

@@ -49,6 +49,14 @@ it('pages a list without gaps or repeats', async () => {
   expect((await api.listClients({ query: { since: first.revision } })).items).toMatchObject([{ name: 'Bo' }]);
 });
 
+it('does not bring a deleted client back for an edit that waited on a device', async () => {
+  const { api } = await server.newCompany();
+  const client = await api.putClient({ params: { id: newId() }, body: { name: 'Al' } });
+  await api.deleteClient({ params: client });
+  const late = api.putClient({ params: client, body: { name: 'Alan' } });
+  await expect(late).rejects.toMatchObject({ status: 404, code: 'deleted' });
+});
+
 it('deletes an unused client and tells devices', async () => {
   const { api } = await server.newCompany();
   const client = await api.putClient({ params: { id: newId() }, body: { name: 'Al' } });

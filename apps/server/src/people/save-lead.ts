@@ -1,9 +1,8 @@
 import { wholeLead } from '@crm/domain/people/leads';
 import type { Lead, LeadInput } from '@crm/domain/people/leads';
 import { reachOf } from '@crm/domain/permissions';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { forbidden, parseInput } from '../http/refusal';
 import { findForPut, getRow } from '../sync/source';
 import { accessChanged, assertMembers } from '../team/members';
@@ -27,12 +26,9 @@ export async function saveLead(ctx: StaffContext, id: string, input: LeadInput):
   const isLost = (input.stage ?? before?.stage) === 'lost';
   const values = { ...input, name, ownerMemberId, ...(!isLost && { lostReason: null }) };
   const saved = before
-    ? await ctx.tx.update(leads).set(values).where(eq(leads.id, id)).returning()
-    : await ctx.tx
-        .insert(leads)
-        .values({ ...values, id })
-        .returning();
+    ? await updateRow(ctx.tx, leads, id, values)
+    : await insertRow(ctx.tx, leads, { ...values, id });
   if (before) await resendVisitsOfLead(ctx, id);
   if (before && isLost) await cancelVisitsOfLead(ctx, id);
-  return onlyRow(saved);
+  return saved;
 }

@@ -1,6 +1,6 @@
 import { endpoints } from '@crm/contract/areas/photos';
-import { eq } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
 import { getRow } from '../sync/source';
 import { clientPhotoFile } from './portal-photos';
@@ -12,7 +12,7 @@ export const area = defineArea(endpoints, {
   sources: [source],
   handlers: {
     listPhotos: (ctx, { query }) =>
-      listPage(ctx, source, query, { where: query.jobId ? eq(photos.jobId, query.jobId) : undefined }),
+      listPage(ctx, source, query, { where: eqIfGiven(photos.jobId, query.jobId) }),
     getPhoto: (ctx, { params }) => getRow(ctx, source, params.id),
     putPhoto: (ctx, { params, body }) => savePhoto(ctx, params.id, body),
     async deletePhoto(ctx, { params }) {

@@ -1,8 +1,7 @@
 import { likelyPhase, mayChangePhoto } from '@crm/domain/photos/records';
 import type { PhotoInput } from '@crm/domain/photos/records';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { forbidden } from '../http/refusal';
 import { admitJobFile, assertSameFile, demandToShowOrHide } from '../jobs/job-files';
 import { assertPicture } from '../media/filing';
@@ -15,7 +14,7 @@ async function addPhoto(ctx: StaffContext, id: string, input: PhotoInput) {
   assertPicture(file, 'key');
   const { phase = likelyPhase(job.status), takenAt = ctx.now.toISOString(), clientVisible } = input;
   const row = { id, jobId: job.id, key: file.id, phase, takenAt, clientVisible, byMemberId: ctx.member.id };
-  return onlyRow(await ctx.tx.insert(photos).values(row).returning());
+  return insertRow(ctx.tx, photos, row);
 }
 
 export async function savePhoto(ctx: StaffContext, id: string, input: PhotoInput) {
@@ -27,9 +26,7 @@ export async function savePhoto(ctx: StaffContext, id: string, input: PhotoInput
   const { phase, takenAt, clientVisible } = { ...before, ...input };
   const isRelabelled = phase !== before.phase || takenAt !== before.takenAt;
   if (isRelabelled && !mayChangePhoto(ctx.member, before)) throw forbidden();
-  return onlyRow(
-    await ctx.tx.update(photos).set({ phase, takenAt, clientVisible }).where(eq(photos.id, id)).returning(),
-  );
+  return updateRow(ctx.tx, photos, id, { phase, takenAt, clientVisible });
 }
 
 export async function deletePhoto(ctx: StaffContext, id: string): Promise<void> {

@@ -1,8 +1,7 @@
 import { bundleChanges, partsProblem } from '@crm/domain/pricebook/edits';
 import type { Bundle, BundleInput } from '@crm/domain/pricebook/records';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { invalid } from '../http/refusal';
 import { findRow } from '../sync/source';
 import { kindsOf, otherKind } from './kinds';
@@ -22,11 +21,5 @@ export async function saveBundle(ctx: StaffContext, id: string, input: BundleInp
   if (problem) throw invalid(problem, 'parts');
 
   const values = { ...changes, name, kind, parts };
-  const saved = before
-    ? await ctx.tx.update(bundles).set(values).where(eq(bundles.id, id)).returning()
-    : await ctx.tx
-        .insert(bundles)
-        .values({ ...values, id })
-        .returning();
-  return onlyRow(saved);
+  return before ? updateRow(ctx.tx, bundles, id, values) : insertRow(ctx.tx, bundles, { ...values, id });
 }

@@ -1,8 +1,7 @@
 import { blankItem, itemChanges } from '@crm/domain/pricebook/edits';
 import type { Item, ItemInput } from '@crm/domain/pricebook/records';
-import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { invalid } from '../http/refusal';
 import { findRow } from '../sync/source';
 import { kindsOf, otherKind } from './kinds';
@@ -24,10 +23,7 @@ export async function saveItem(ctx: StaffContext, id: string, input: ItemInput):
 
   const values = { ...changes, name, price };
   const saved = before
-    ? await ctx.tx.update(items).set(values).where(eq(items.id, id)).returning()
-    : await ctx.tx
-        .insert(items)
-        .values({ ...values, id })
-        .returning();
-  return itemOf(onlyRow(saved));
+    ? await updateRow(ctx.tx, items, id, values)
+    : await insertRow(ctx.tx, items, { ...values, id });
+  return itemOf(saved);
 }

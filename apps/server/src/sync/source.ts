@@ -119,6 +119,12 @@ export async function removeRows(
     .values(ids.map((recordId) => ({ collection: source.collection, recordId })));
 }
 
+/** Answers 404 when the row does not exist or is not the member's to see. */
+export async function removeVisibleRow(ctx: StaffContext, source: AnySource, id: string): Promise<void> {
+  await getRow(ctx, source, id);
+  await removeRows(ctx, source, [id]);
+}
+
 /** Sends rows to devices again, when their record or who may see them changed through another table. */
 export async function touchRows(
   ctx: CompanyContext,

@@ -3,7 +3,7 @@ import { roleLabels } from '@crm/domain/permissions';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow } from '../db/rows';
 import { Refusal } from '../http/refusal';
 import { queueMessage } from '../messages/queue';
 import { DAY, later } from '../runtime/durations';
@@ -20,12 +20,7 @@ export async function createInvite(ctx: StaffContext, { email, role }: z.output<
   const url = `${ctx.services.publicUrl()}/invite/${inviteToken}`;
   const expiresAt = later(ctx.now, INVITE_DAYS * DAY).toISOString();
   await ctx.tx.delete(invites).where(eq(invites.email, email));
-  const invite = onlyRow(
-    await ctx.tx
-      .insert(invites)
-      .values({ email, role, expiresAt, tokenHash: sha256(inviteToken) })
-      .returning(),
-  );
+  const invite = await insertRow(ctx.tx, invites, { email, role, expiresAt, tokenHash: sha256(inviteToken) });
 
   await queueMessage(ctx, {
     channel: 'email',

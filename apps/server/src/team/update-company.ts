@@ -1,5 +1,5 @@
-import { billingSettings } from '@crm/domain/company/records';
 import type { Company, CompanyInput, CompanySettings } from '@crm/domain/company/records';
+import { changesBilling } from '@crm/domain/company/records';
 import { scheduleShapeProblem } from '@crm/domain/estimates/blockers';
 import { sql } from 'drizzle-orm';
 import { companyOf, demand } from '../context';
@@ -36,9 +36,7 @@ async function assertCurrencyUnlocked(ctx: CompanyContext): Promise<void> {
 
 export async function updateCompany(ctx: StaffContext, input: CompanyInput): Promise<Company> {
   const { name, trade, currency, timezone, ...settings } = input;
-  const ownersAlone = [...billingSettings.keyof().options, 'currency'] as const;
-  if (ownersAlone.some((key) => input[key] !== undefined && input[key] !== ctx.company[key]))
-    demand(ctx, 'billing');
+  if (changesBilling(ctx.company, input)) demand(ctx, 'billing');
 
   if (currency && currency !== ctx.company.currency) await assertCurrencyUnlocked(ctx);
   const problem = settings.paymentSchedule && scheduleShapeProblem(settings.paymentSchedule);

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { sessions } from '../accounts/tables';
 import { demand } from '../context';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { updateRow } from '../db/rows';
 import { conflict } from '../http/refusal';
 import { getRow } from '../sync/source';
 import { endOpenEntry, fillUnknownCosts } from '../time/member-changes';
@@ -19,13 +19,7 @@ export async function updateMember(ctx: StaffContext, id: string, input: z.outpu
   const changesAccess = role !== before.role || active !== before.active;
   if (changesAccess) demand(ctx, 'team.manage');
 
-  const member = onlyRow(
-    await ctx.tx
-      .update(members)
-      .set({ ...input, role })
-      .where(eq(members.id, id))
-      .returning(),
-  );
+  const member = await updateRow(ctx.tx, members, id, { ...input, role });
   if (before.hourlyCost === null && member.hourlyCost) await fillUnknownCosts(ctx, id, member.hourlyCost);
   if (changesAccess) {
     if ((await ownerIds(ctx)).length === 0) {

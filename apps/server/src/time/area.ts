@@ -1,7 +1,8 @@
 import { endpoints } from '@crm/contract/areas/time';
 import { periodOf } from '@crm/domain/time/hours';
-import { and, eq, gt, gte, lt, or } from 'drizzle-orm';
+import { and, gt, gte, lt, or } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
 import { askForReviews } from './ask-for-reviews';
 import { clockIn, clockOut } from './clock';
@@ -18,8 +19,8 @@ export const area = defineArea(endpoints, {
       const start = from && periodOf(from, 1, ctx.company.timezone).start.toISOString();
       const end = to && periodOf(to, 1, ctx.company.timezone).end.toISOString();
       const where = and(
-        jobId ? eq(timeEntries.jobId, jobId) : undefined,
-        memberId ? eq(timeEntries.memberId, memberId) : undefined,
+        eqIfGiven(timeEntries.jobId, jobId),
+        eqIfGiven(timeEntries.memberId, memberId),
         start ? or(gte(timeEntries.clockIn, start), gt(timeEntries.clockOut, start)) : undefined,
         end ? lt(timeEntries.clockIn, end) : undefined,
       );

@@ -1,6 +1,6 @@
 import { and, eq, gte, ne, or } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { invalid } from '../http/refusal';
 import { members } from '../team/tables';
 import { isOpenRow, timeEntries } from './tables';
@@ -27,8 +27,8 @@ export async function addEntry(ctx: CompanyContext, entry: typeof timeEntries.$i
   const [member] = await ctx.tx.select().from(members).where(eq(members.id, entry.memberId));
   if (!member) throw invalid('Choose someone on your team', 'memberId');
   const values = { ...entry, hourlyCost: member.hourlyCost };
-  return onlyRow(await ctx.tx.insert(timeEntries).values(values).returning());
+  return insertRow(ctx.tx, timeEntries, values);
 }
 
-export const saveEntry = async (ctx: CompanyContext, id: string, changes: Partial<TimeEntryRow>) =>
-  onlyRow(await ctx.tx.update(timeEntries).set(changes).where(eq(timeEntries.id, id)).returning());
+export const saveEntry = (ctx: CompanyContext, id: string, changes: Partial<TimeEntryRow>) =>
+  updateRow(ctx.tx, timeEntries, id, changes);

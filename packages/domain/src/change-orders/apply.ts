@@ -1,11 +1,13 @@
 // Where the money of an approved change order goes.
-import { stretchOf } from '../invoices/amounts';
+import { addUp, stretchOf } from '../invoices/amounts';
 import type { Amounts, BillLine } from '../invoices/amounts';
 import type { Invoice } from '../invoices/records';
 import { amountsOf, isUnbilled } from '../jobs/milestones';
 import type { JobMilestone } from '../jobs/milestones';
-import { greater, isNegative, isPositive, isZero, lesser, negate, subtract, ZERO } from '../money';
+import { greater, isNegative, isPositive, isZero, lesser, negate, subtract, sum, ZERO } from '../money';
 import type { Decimal } from '../money';
+import { changeOrderName } from './records';
+import type { PricedChangeOrder } from './records';
 
 export type ChangeLine = BillLine & { changeOrderId: string };
 
@@ -60,6 +62,33 @@ export function applyChange<Issued extends Pick<Invoice, 'balance'>>(
     return credit ? [{ invoice, credit }] : [];
   });
   return { milestones: reduced.reverse(), credits, surplus: takeUpTo(negate(change.total)) };
+}
+
+/** What a job has agreed to pay. */
+interface Contract {
+  milestones: JobMilestone[];
+  contractValue: Decimal;
+  daysAdded: number;
+  surplus: Amounts;
+  owedToClient: Decimal;
+}
+
+/** The contract once the client has approved a change order, and the credits that its invoices get. */
+export function amend<Issued extends Pick<Invoice, 'balance'>>(
+  before: Contract,
+  order: PricedChangeOrder,
+  invoices: readonly Issued[],
+): { contract: Contract; credits: AppliedChange<Issued>['credits'] } {
+  const change = { name: changeOrderName(order), changeOrderId: order.id, ...addUp([order]) };
+  const { milestones, credits, surplus } = applyChange(change, before.milestones, invoices);
+  const contract = {
+    milestones,
+    contractValue: sum([before.contractValue, order.amount]),
+    daysAdded: before.daysAdded + order.daysAdded,
+    surplus: surplus ? addUp([before.surplus, surplus]) : before.surplus,
+    owedToClient: subtract(before.owedToClient, surplus?.total ?? ZERO),
+  };
+  return { contract, credits };
 }
 
 /** When a payment is reversed, what seemed owed to the client first goes to the balance that reopens. */

@@ -112,3 +112,9 @@ export const company = z.object({ ...companyForField.shape, ...settings.shape })
 
 /** Field workers get the profile alone; the app fills in the rest from `defaultSettings`. */
 export type Company = z.infer<typeof company>;
+
+const ownersAlone = [...billingSettings.keyof().options, 'currency'] as const;
+
+/** Whether an edit needs the billing permission. Restating a present value does not. */
+export const changesBilling = (before: Company, input: CompanyInput): boolean =>
+  ownersAlone.some((key) => input[key] !== undefined && input[key] !== before[key]);

@@ -6,7 +6,8 @@ import { offeredOptions } from './client-view';
 import { compareOptions } from './compare';
 import { defaultOptionLabels } from './content';
 import type { EstimateContent, Line, Option } from './content';
-import { distinctLines, holds, linesOf } from './editing/lines';
+import { distinctLines, holds } from './editing/lines';
+import { shownPhotoKeys } from './photo-keys';
 import { lineAmount, optionMargin, priceOption } from './pricing';
 
 export interface Warning {
@@ -93,8 +94,7 @@ function taxWarnings(content: EstimateContent, companyTaxes: Surroundings['taxes
 }
 
 function deliveryWarnings(content: EstimateContent, { waitingKeys, linksAreLocal }: Surroundings): Warning[] {
-  const holders = [content, ...content.options, ...content.options.flatMap(linesOf)];
-  const shown = new Set(holders.flatMap(({ photoKeys }) => photoKeys ?? []));
+  const shown = shownPhotoKeys(content);
   const waiting = waitingKeys.filter((key) => shown.has(key)).length;
   const warnings: Warning[] = [];
   if (waiting > 0) {

@@ -10,10 +10,11 @@ import { invoiceStatusLabel, paymentLabel, statementOf } from '../invoices/label
 import type { StatementRow } from '../invoices/labels';
 import type { Invoice, Payment } from '../invoices/records';
 import { hasPendingPayment, isReceived, statusOn } from '../invoices/standing';
-import { negate } from '../money';
+import { isPositive, negate } from '../money';
 import type { Decimal } from '../money';
 import type { JobPhoto } from '../photos/records';
-import type { JobStatus } from './records';
+import { amountsOf, isUnbilled } from './milestones';
+import type { JobStatus, OfficeJob } from './records';
 
 export interface ClientInvoice extends Pick<
   Invoice,
@@ -84,6 +85,17 @@ export function clientChangeOrder(order: PricedChangeOrder, priceDisplay: PriceD
     decidedAt,
     lines,
   };
+}
+
+export function stillToBill({
+  status,
+  milestones,
+}: Pick<OfficeJob, 'status' | 'milestones'>): StatementRow[] {
+  if (status === 'cancelled') return [];
+  return milestones
+    .filter(isUnbilled)
+    .map((milestone) => ({ label: milestone.name, amount: amountsOf(milestone).total }))
+    .filter(({ amount }) => isPositive(amount));
 }
 
 export interface TimelineEntry {

@@ -8,6 +8,7 @@ import * as f from '../fields';
 import { addUp, billLine } from '../invoices/amounts';
 import type { Amounts } from '../invoices/amounts';
 import type { Invoice, VoidOutcome } from '../invoices/records';
+import { sum, type Decimal } from '../money';
 
 export const jobMilestone = z.object({
   id: f.out.text,
@@ -23,6 +24,10 @@ export type JobMilestone = z.infer<typeof jobMilestone>;
 export const isUnbilled = ({ state }: JobMilestone): boolean => state === 'unbilled';
 
 export const amountsOf = ({ lines }: JobMilestone): Amounts => addUp(lines);
+
+/** What completing the job would invoice. */
+export const unbilledTotal = (milestones: readonly JobMilestone[]): Decimal =>
+  sum(milestones.filter(isUnbilled).map((milestone) => amountsOf(milestone).total));
 
 export function freezeMilestones(bills: readonly MilestoneBill[]): JobMilestone[] {
   return bills.map(({ milestoneId, name: typedName, trigger, ...amounts }, index) => {

@@ -1,7 +1,7 @@
-import { amountsOf, isUnbilled } from '@crm/domain/jobs/milestones';
+import { unbilledTotal } from '@crm/domain/jobs/milestones';
 import { activeStatuses, isActive, jobStatusLabels } from '@crm/domain/jobs/records';
 import type { Job, JobStatus } from '@crm/domain/jobs/records';
-import { formatMoney, isPositive, sum } from '@crm/domain/money';
+import { formatMoney, isPositive } from '@crm/domain/money';
 import { useState } from 'react';
 import { useOnline } from '@/api/connection';
 import { attempt } from '@/components/attempt';
@@ -24,9 +24,7 @@ export function StatusCard({ job }: { job: Job }) {
   const moveTo = (status: JobStatus) => attempt(() => changeJob(job, { status }));
 
   async function complete() {
-    const left = sum(
-      (job.milestones ?? []).filter(isUnbilled).map((milestone) => amountsOf(milestone).total),
-    );
+    const left = unbilledTotal(job.milestones ?? []);
     const billing = isPositive(left)
       ? `The remaining ${formatMoney(left)} is invoiced to the client now.`
       : 'Nothing is left to invoice.';

@@ -1,9 +1,6 @@
 import type { PriceDisplay } from '@crm/domain/estimates/content';
-import type { StatementRow } from '@crm/domain/invoices/labels';
-import { clientChangeOrder, clientInvoice } from '@crm/domain/jobs/client-view';
+import { clientChangeOrder, clientInvoice, stillToBill } from '@crm/domain/jobs/client-view';
 import type { ClientChangeOrder, JobView, WaysToPay } from '@crm/domain/jobs/client-view';
-import { amountsOf, isUnbilled } from '@crm/domain/jobs/milestones';
-import { isPositive } from '@crm/domain/money';
 import { reviewLinkFor } from '@crm/domain/ratings/records';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { changeOrders } from '../../change-orders/tables';
@@ -38,14 +35,6 @@ async function sentChangeOrders(ctx: PortalContext, job: JobRow): Promise<Client
     .where(and(eq(changeOrders.jobId, job.id), ne(changeOrders.status, 'draft')))
     .orderBy(changeOrders.number);
   return rows.map(({ order, priceDisplay }) => clientChangeOrder(order, priceDisplay));
-}
-
-function stillToBill({ status, milestones }: JobRow): StatementRow[] {
-  if (status === 'cancelled') return [];
-  return milestones
-    .filter(isUnbilled)
-    .map((milestone) => ({ label: milestone.name, amount: amountsOf(milestone).total }))
-    .filter(({ amount }) => isPositive(amount));
 }
 
 /** Null until the estimate is signed. */

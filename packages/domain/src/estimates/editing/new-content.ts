@@ -2,7 +2,7 @@
 import type { CompanySettings } from '../../company/records';
 import { blankContent, contentOf } from '../content';
 import type { EstimateContent, Line } from '../content';
-import { linesOf } from './lines';
+import { shownPhotoKeys } from '../photo-keys';
 import type { NewId } from './lines';
 import { growTo } from './options';
 
@@ -11,8 +11,7 @@ export type EstimateDefaults = Pick<CompanySettings, 'terms' | 'taxes' | 'paymen
 /** Drops the captions and marks of photos that the estimate no longer shows. */
 export function withoutStrayNotes(content: EstimateContent): EstimateContent {
   if (content.photoNotes.length === 0) return content;
-  const holders = [content, ...content.options, ...content.options.flatMap(linesOf)];
-  const shown = new Set(holders.flatMap(({ photoKeys }) => photoKeys ?? []));
+  const shown = shownPhotoKeys(content);
   const photoNotes = content.photoNotes.filter(({ key }) => shown.has(key));
   return photoNotes.length === content.photoNotes.length ? content : { ...content, photoNotes };
 }
