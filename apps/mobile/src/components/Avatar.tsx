@@ -6,7 +6,7 @@ import { Text } from './Text';
 const palette: Tone[] = ['success', 'info', 'warning', 'purple', 'cyan', 'pink'];
 
 /** The same name always gets the same tone. */
-export function toneOfName(name: string): Tone {
+function toneOfName(name: string): Tone {
   const total = [...name].reduce((sum, letter) => sum + (letter.codePointAt(0) ?? 0), 0);
   return palette[total % palette.length] ?? 'success';
 }

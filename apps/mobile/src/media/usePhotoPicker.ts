@@ -1,9 +1,8 @@
 import { limits } from '@crm/domain/limits';
-import { useState } from 'react';
-import { errorMessage } from '@/api/errors';
 import { choosePhotos, preparePhoto } from './photo-source';
 import type { Candidate, PhotoSource } from './photo-source';
 import { queueFile } from './uploads';
+import { useFileIntake } from './useFileIntake';
 
 interface PickOptions {
   /** How many more photos there is room for. */
@@ -20,22 +19,15 @@ async function queuePhoto(candidate: Candidate): Promise<string> {
 
 /** `pick` resolves to the keys of the photos that were taken in, and never rejects. Show `error` beside the button. */
 export function usePhotoPicker() {
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+  const { takeEach, busy, error } = useFileIntake();
 
   async function pick({ max = limits.photosPerEstimate, source }: PickOptions = {}): Promise<string[]> {
     const keys: string[] = [];
-    const problems = new Set<string>();
-    const note = (problem: unknown) => void problems.add(errorMessage(problem));
-    setError(null);
-    const candidates = (await choosePhotos(max, source).catch(note)) ?? [];
-    setBusy(true);
-    for (const candidate of candidates) {
-      if (keys.length < max) await queuePhoto(candidate).then((key) => keys.push(key), note);
-      else problems.add(`There was room for only ${max} more, so the rest were left out.`);
-    }
-    setBusy(false);
-    setError([...problems].join('\n') || null);
+    await takeEach(choosePhotos(max, source), async (candidate) => {
+      if (keys.length >= max)
+        throw new Error(`There was room for only ${max} more, so the rest were left out.`);
+      keys.push(await queuePhoto(candidate));
+    });
     return keys;
   }
 

@@ -13,7 +13,7 @@ export const changeOrderStatusLabels: Record<ChangeOrderStatus, string> = {
   declined: 'Declined',
 };
 
-export const MAX_DAYS_CHANGED = 3650;
+const MAX_DAYS_CHANGED = 3650;
 
 export const changeOrderContent = z.object({
   description: f.longText,

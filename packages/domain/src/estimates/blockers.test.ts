@@ -17,7 +17,7 @@ function blockersOf({ option = {}, ...content }) {
   return sendBlockers({ ...blankContent, title: 'Job', options, ...content }, '2027-03-15');
 }
 
-it('names the spec’s message when percentages miss 100', () => {
+it('says that milestones must total 100% when percentages miss it', () => {
   const [blocker] = blockersOf({ paymentSchedule: Array(3).fill(part('percent', '30')) });
   expect(blocker.message).toBe('Milestones must total 100%');
 });

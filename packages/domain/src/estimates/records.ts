@@ -16,7 +16,7 @@ export const estimateStatuses = [
 export type EstimateStatus = (typeof estimateStatuses)[number];
 
 /** The client can still sign an estimate in one of these. */
-export const openStatuses = ['sent', 'viewed'] as const satisfies readonly EstimateStatus[];
+const openStatuses = ['sent', 'viewed'] as const satisfies readonly EstimateStatus[];
 export const isOpen = (status: EstimateStatus): boolean => openStatuses.some((open) => open === status);
 
 export const estimateInput = estimateContent.partial().extend({
@@ -34,7 +34,7 @@ export const totals = z.object({
 });
 export type Totals = z.infer<typeof totals>;
 
-export const estimateEventKinds = [
+const estimateEventKinds = [
   'sent',
   'resent',
   'viewed',

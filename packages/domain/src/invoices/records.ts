@@ -22,7 +22,7 @@ export type PaymentStatus = (typeof paymentStatuses)[number];
 /** The money arrived. A refund does not undo that, so it does not reopen the invoice. */
 export const receivedStatuses = ['succeeded', 'refunded'] as const satisfies PaymentStatus[];
 
-export const refundStatuses = ['pending', 'succeeded', 'failed'] as const;
+const refundStatuses = ['pending', 'succeeded', 'failed'] as const;
 
 export const voidOutcomes = ['bill_again', 'write_off'] as const;
 export type VoidOutcome = (typeof voidOutcomes)[number];

@@ -5,7 +5,7 @@ import type { Decimal } from '../money';
 import { isUnpaid, receivedStatuses } from './records';
 import type { Invoice, InvoiceStatus, Payment } from './records';
 
-export const MINIMUM_CARD_PAYMENT: Decimal = '1.00';
+const MINIMUM_CARD_PAYMENT: Decimal = '1.00';
 
 export const CARD_IN_PROGRESS = 'A card payment is going through. Try again in a moment.';
 

@@ -4,7 +4,7 @@ import * as f from '../fields';
 export const leadStages = ['new', 'contacted', 'estimate_sent', 'won', 'lost'] as const;
 export type LeadStage = (typeof leadStages)[number];
 
-export const leadForm = z.object({
+const leadForm = z.object({
   name: f.requiredText('Enter a name'),
   phone: f.clearable(f.phone),
   email: f.clearable(f.email),

@@ -17,7 +17,7 @@ export function priceAtMargin(cost: Decimal, margin: Decimal): Decimal | null {
   return roundLike(new Big(cost).times(100).div(new Big(100).minus(margin)), cost);
 }
 
-export function costAtMargin(price: Decimal, margin: Decimal): Decimal | null {
+function costAtMargin(price: Decimal, margin: Decimal): Decimal | null {
   if (!isReachableMargin(margin)) return null;
   return roundLike(new Big(price).times(new Big(100).minus(margin)).div(100), price);
 }

@@ -72,7 +72,7 @@ export const item = z.object({
 });
 export type Item = z.infer<typeof item>;
 
-export const bundleKinds = ['levels', 'kit'] as const;
+const bundleKinds = ['levels', 'kit'] as const;
 
 /** A level set's parts are two or three items, lowest first. A kit's parts are items and level sets. */
 export const bundlePart = z.object({ id: f.id, qty: f.positiveQuantity });

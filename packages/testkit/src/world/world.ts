@@ -26,5 +26,5 @@ export const withAnotherCrew = async (world: World): Promise<World> => ({
   ...(await addCrew(world)),
 });
 
-export const staffOf = ({ owner, manager, sales, field }: World) =>
+const staffOf = ({ owner, manager, sales, field }: World) =>
   ({ owner, manager, sales, field }) satisfies Record<string, Person>;

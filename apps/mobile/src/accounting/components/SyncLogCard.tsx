@@ -3,12 +3,12 @@ import { formatInstant } from '@crm/domain/calendar';
 import { useState } from 'react';
 import { useOnline } from '@/api/connection';
 import { errorMessage } from '@/api/errors';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Loading } from '@/components/Loading';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
@@ -42,9 +42,12 @@ export function SyncLogCard() {
         <Entry key={entry.id} entry={entry} />
       ))}
       {log.error && (
-        <Banner tone="danger" title="The log didn’t load" message={errorMessage(log.error)}>
-          <Button label="Try again" variant="secondary" size="small" onPress={() => log.refetch()} />
-        </Banner>
+        <RetryBanner
+          tone="danger"
+          title="The log didn’t load"
+          message={errorMessage(log.error)}
+          onRetry={log.refetch}
+        />
       )}
       {log.hasNextPage && (
         <Button

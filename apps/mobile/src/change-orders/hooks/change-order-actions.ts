@@ -4,6 +4,7 @@ import type { Job } from '@crm/domain/jobs/records';
 import { api } from '@/api/client';
 import { changedFields } from '@/components/changed-fields';
 import { enqueue } from '@/offline/outbox';
+import { newStamps, queueDeletion } from '@/offline/record-writes';
 import { getRecord } from '@/offline/records';
 import { applyRecord, whenSent } from '@/offline/sync';
 
@@ -12,8 +13,7 @@ export async function saveChangeOrder(job: Job, id: string, content: ChangeOrder
   const { subtotal: amount, taxes, total } = priceChange(content.lines, job.taxes ?? []);
   const changes = before ? changedFields(before, content) : content;
   if (Object.keys(changes).length === 0) return;
-  const now = new Date().toISOString();
-  const fresh = { id, jobId: job.id, number: null, status: 'draft' as const, createdAt: now, updatedAt: now };
+  const fresh = { ...newStamps(id), jobId: job.id, number: null, status: 'draft' as const };
   const priced = { ...content, amount, taxes, total };
   const effect = before ? { patch: priced } : { create: { ...fresh, ...priced } };
   await enqueue(
@@ -24,14 +24,7 @@ export async function saveChangeOrder(job: Job, id: string, content: ChangeOrder
 }
 
 export const deleteChangeOrder = (job: Job, id: string): Promise<void> =>
-  enqueue(
-    'deleteChangeOrder',
-    { params: { id } },
-    {
-      label: `Delete a change order on ${job.title}`,
-      effects: [{ collection: 'changeOrders', id, remove: true }],
-    },
-  );
+  queueDeletion('changeOrders', { id, label: `Delete a change order on ${job.title}` });
 
 export async function sendChangeOrder(id: string): Promise<void> {
   await whenSent('changeOrders', id);

@@ -5,21 +5,14 @@ import { changedFields } from '@/components/changed-fields';
 import { openInBrowser } from '@/components/open-in-browser';
 import { deleteJobRecord } from '@/jobs/hooks/job-records';
 import { linksOf } from '@/media/links';
-import { newId } from '@/offline/ids';
-import { enqueue } from '@/offline/outbox';
+import { newStamps, queueChanges, queueNew } from '@/offline/record-writes';
 
 export const isPdf = ({ mime }: { mime: string }): boolean => mime === PDF_MIME;
 
 export async function addDocument(job: Job, { key, name, mime }: Pick<JobDocument, 'key' | 'name' | 'mime'>) {
-  const id = newId();
-  const now = new Date().toISOString();
   const body = { jobId: job.id, key, name };
-  const create = { ...body, id, createdAt: now, updatedAt: now, mime, clientVisible: false, priced: false };
-  await enqueue(
-    'putDocument',
-    { params: { id }, body },
-    { label: `Document ${name} on ${job.title}`, effects: [{ collection: 'documents', id, create }] },
-  );
+  const record = { ...newStamps(), ...body, mime, clientVisible: false, priced: false };
+  await queueNew('documents', { record, body, label: `Document ${name} on ${job.title}` });
 }
 
 export async function changeDocument(
@@ -27,13 +20,11 @@ export async function changeDocument(
   values: Pick<JobDocument, 'name' | 'clientVisible'>,
 ): Promise<void> {
   const { id, name } = document;
-  const body = changedFields(document, values);
-  if (Object.keys(body).length === 0) return;
-  await enqueue(
-    'putDocument',
-    { params: { id }, body },
-    { label: `Changes to document ${name}`, effects: [{ collection: 'documents', id, patch: body }] },
-  );
+  await queueChanges('documents', {
+    id,
+    changes: changedFields(document, values),
+    label: `Changes to document ${name}`,
+  });
 }
 
 export const deleteDocument = (document: JobDocument): Promise<void> =>

@@ -2,12 +2,11 @@ import { formatInstant } from '@crm/domain/calendar';
 import { PDF_MIME } from '@crm/domain/documents/records';
 import type { Job } from '@crm/domain/jobs/records';
 import { limits } from '@crm/domain/limits';
-import { useState } from 'react';
-import { errorMessage } from '@/api/errors';
 import { choosePhotos, preparePhoto } from '@/media/photo-source';
 import type { Candidate } from '@/media/photo-source';
 import { pickFiles } from '@/media/pick-file';
 import { queueFile } from '@/media/uploads';
+import { useFileIntake } from '@/media/useFileIntake';
 import { getCompany } from '@/session/company';
 import { addDocument, isPdf } from './document-actions';
 
@@ -31,19 +30,8 @@ async function choosePicture(): Promise<Candidate[]> {
 
 /** Neither function rejects. Show `error` beside the buttons. */
 export function useDocumentPicker(job: Job) {
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-
-  async function add(choosing: Promise<Candidate[]>): Promise<void> {
-    const problems: string[] = [];
-    const note = (problem: unknown) => void problems.push(errorMessage(problem));
-    setError(null);
-    const files = (await choosing.catch(note)) ?? [];
-    setBusy(true);
-    for (const file of files) await takeIn(job, file).catch(note);
-    setBusy(false);
-    setError(problems.join('\n') || null);
-  }
+  const { takeEach, busy, error } = useFileIntake();
+  const add = (choosing: Promise<Candidate[]>) => takeEach(choosing, (file) => takeIn(job, file));
 
   return {
     addFiles: () => add(pickFiles([PDF_MIME, 'image/*'])),

@@ -4,8 +4,7 @@ import { formatMoney } from '@crm/domain/money';
 import type * as z from 'zod';
 import { changedFields } from '@/components/changed-fields';
 import { deleteJobRecord } from '@/jobs/hooks/job-records';
-import { newId } from '@/offline/ids';
-import { enqueue } from '@/offline/outbox';
+import { newStamps, queueChanges, queueNew } from '@/offline/record-writes';
 import { getMember } from '@/session/company';
 
 type ExpenseValues = z.output<typeof expenseForm>;
@@ -13,36 +12,15 @@ type ExpenseValues = z.output<typeof expenseForm>;
 const describe = (expense: Expense) => `${formatMoney(expense.amount)}, ${expenseName(expense)}`;
 
 export async function addExpense(body: ExpenseValues): Promise<void> {
-  const id = newId();
-  const now = new Date().toISOString();
-  const blank = {
-    id,
-    createdAt: now,
-    updatedAt: now,
-    memberId: getMember().id,
-    vendor: null,
-    receiptKey: null,
-  };
-  const create: Expense = { ...blank, ...body };
-  await enqueue(
-    'putExpense',
-    { params: { id }, body },
-    { label: `Expense of ${describe(create)}`, effects: [{ collection: 'expenses', id, create }] },
-  );
+  const blank = { ...newStamps(), memberId: getMember().id, vendor: null, receiptKey: null };
+  const record: Expense = { ...blank, ...body };
+  await queueNew('expenses', { record, body, label: `Expense of ${describe(record)}` });
 }
 
 export async function changeExpense(expense: Expense, values: ExpenseValues): Promise<void> {
-  const { id } = expense;
-  const body = changedFields(expense, values);
-  if (Object.keys(body).length === 0) return;
-  await enqueue(
-    'putExpense',
-    { params: { id }, body },
-    {
-      label: `Changes to the expense of ${describe({ ...expense, ...body })}`,
-      effects: [{ collection: 'expenses', id, patch: body }],
-    },
-  );
+  const changes = changedFields(expense, values);
+  const label = `Changes to the expense of ${describe({ ...expense, ...changes })}`;
+  await queueChanges('expenses', { id: expense.id, changes, label });
 }
 
 export const deleteExpense = (expense: Expense): Promise<void> =>

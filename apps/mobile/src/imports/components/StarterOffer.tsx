@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { Loading } from '@/components/Loading';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Stack } from '@/components/Stack';
 import { useInstallStarter, useStarters } from '../hooks/useStarters';
 import { TaskCard } from './TaskCard';
@@ -38,11 +39,7 @@ function Offer({ quiet }: OfferProps) {
       text={`${contents} with descriptions, Good, Better and Best levels, and an estimate template. The prices are samples, and stay marked until you set your own.`}
     >
       {!starters && !error && <Loading />}
-      {!starters && error && (
-        <Banner tone="warning" message={errorMessage(error)}>
-          <Button label="Try again" size="small" variant="secondary" onPress={() => void refetch()} />
-        </Banner>
-      )}
+      {!starters && error && <RetryBanner tone="warning" message={errorMessage(error)} onRetry={refetch} />}
       {install.error && <Banner tone="danger" message={errorMessage(install.error)} />}
 
       {starters && (

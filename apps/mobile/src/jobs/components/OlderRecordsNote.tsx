@@ -1,6 +1,5 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Loading } from '@/components/Loading';
+import { RetryBanner } from '@/components/RetryBanner';
 import type { OlderRecords } from '../hooks/job-records';
 
 /** Shows only on an old job, while what the device does not keep is on its way or out of reach. */
@@ -8,8 +7,11 @@ export function OlderRecordsNote({ noun, older }: { noun: string; older: OlderRe
   if (older.loading) return <Loading label={`Loading older ${noun}…`} />;
   if (!older.error) return null;
   return (
-    <Banner tone="warning" title={`Older ${noun} may be missing`} message={older.error}>
-      <Button label="Try again" variant="secondary" size="small" onPress={older.retry} />
-    </Banner>
+    <RetryBanner
+      tone="warning"
+      title={`Older ${noun} may be missing`}
+      message={older.error}
+      onRetry={older.retry}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTeam } from '../hooks/useJobs';
@@ -21,13 +22,12 @@ export function ProfitCard({ job }: { job: Job }) {
       {figures && <Figures figures={figures} />}
       {!figures && !error && <Text color="muted">Loading…</Text>}
       {error && (
-        <Banner
+        <RetryBanner
           tone="neutral"
           title={figures && 'These figures may be out of date'}
           message={errorMessage(error)}
-        >
-          <Button label="Try again" variant="secondary" size="small" onPress={retry} />
-        </Banner>
+          onRetry={retry}
+        />
       )}
     </Card>
   );

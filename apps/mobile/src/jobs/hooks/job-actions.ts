@@ -1,16 +1,13 @@
 import type { Job, JobInput } from '@crm/domain/jobs/records';
 import { api } from '@/api/client';
 import { changedFields } from '@/components/changed-fields';
-import { enqueue } from '@/offline/outbox';
+import { queueChanges } from '@/offline/record-writes';
 import { applyRecord, whenSent } from '@/offline/sync';
 
 /** Works offline. Completing does not, since it bills: that is `completeJob`. */
 export async function changeJob(job: Job, values: JobInput): Promise<void> {
   const { id, title } = job;
-  const body = changedFields(job, values);
-  if (Object.keys(body).length === 0) return;
-  const effects = [{ collection: 'jobs' as const, id, patch: body }];
-  await enqueue('updateJob', { params: { id }, body }, { label: `Changes to job ${title}`, effects });
+  await queueChanges('jobs', { id, changes: changedFields(job, values), label: `Changes to job ${title}` });
 }
 
 export async function completeJob({ id }: Job): Promise<void> {

@@ -1,17 +1,12 @@
 import type { Lead, LeadInput } from '@crm/domain/people/leads';
 import { changedFields } from '@/components/changed-fields';
-import { newId } from '@/offline/ids';
-import { enqueue } from '@/offline/outbox';
+import { newStamps, queueChanges, queueNew } from '@/offline/record-writes';
 import { getMember } from '@/session/company';
 
 /** Resolves to the new lead's id. */
 export async function addLead(body: LeadInput & { name: string }): Promise<string> {
-  const id = newId();
-  const now = new Date().toISOString();
-  const create: Lead = {
-    id,
-    createdAt: now,
-    updatedAt: now,
+  const record: Lead = {
+    ...newStamps(),
     phone: null,
     email: null,
     address: null,
@@ -25,21 +20,11 @@ export async function addLead(body: LeadInput & { name: string }): Promise<strin
     ownerMemberId: getMember().id,
     ...body,
   };
-  await enqueue(
-    'putLead',
-    { params: { id }, body },
-    { label: `New lead ${body.name}`, effects: [{ collection: 'leads', id, create }] },
-  );
-  return id;
+  await queueNew('leads', { record, body, label: `New lead ${body.name}` });
+  return record.id;
 }
 
 export async function changeLead(lead: Lead, values: LeadInput): Promise<void> {
   const { id, name } = lead;
-  const body = changedFields(lead, values);
-  if (Object.keys(body).length === 0) return;
-  await enqueue(
-    'putLead',
-    { params: { id }, body },
-    { label: `Changes to lead ${name}`, effects: [{ collection: 'leads', id, patch: body }] },
-  );
+  await queueChanges('leads', { id, changes: changedFields(lead, values), label: `Changes to lead ${name}` });
 }

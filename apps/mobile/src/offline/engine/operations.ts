@@ -68,7 +68,7 @@ export const touches = (operation: Operation, collection: string, id: string): b
   operation.effects.some((effect) => effect.collection === collection && effect.id === id);
 
 /** `later` means nothing unless `earlier` is applied. */
-export const buildsOn = (later: Operation, earlier: Operation): boolean =>
+const buildsOn = (later: Operation, earlier: Operation): boolean =>
   later.lineage?.follows === earlier.id || earlier.creates.some((id) => later.needs.includes(id));
 
 /** `later` may not overtake `earlier`. A refused send holds nothing back, so the estimate can be mended. */

@@ -3,7 +3,7 @@ import { photoPhaseLabels } from '@crm/domain/photos/records';
 import type { JobPhoto, PhotoPhase } from '@crm/domain/photos/records';
 import { deleteJobRecord } from '@/jobs/hooks/job-records';
 import { newId } from '@/offline/ids';
-import { enqueue } from '@/offline/outbox';
+import { queueChanges, queueNew } from '@/offline/record-writes';
 import { getMember } from '@/session/company';
 
 export async function addPhotos(job: Job, phase: PhotoPhase, keys: readonly string[]): Promise<void> {
@@ -15,12 +15,8 @@ export async function addPhotos(job: Job, phase: PhotoPhase, keys: readonly stri
     const takenAt = new Date(start + position).toISOString();
     const body = { jobId: job.id, key, phase, takenAt };
     const fresh = { id, createdAt: takenAt, updatedAt: takenAt, byMemberId: getMember().id };
-    const create = { ...fresh, ...body, clientVisible: false };
-    return enqueue(
-      'putPhoto',
-      { params: { id }, body },
-      { label, effects: [{ collection: 'photos', id, create }] },
-    );
+    const record = { ...fresh, ...body, clientVisible: false };
+    return queueNew('photos', { record, body, label });
   });
   await Promise.all(saves);
 }
@@ -28,13 +24,8 @@ export async function addPhotos(job: Job, phase: PhotoPhase, keys: readonly stri
 export const changePhoto = (
   job: Job,
   { id }: JobPhoto,
-  body: Partial<Pick<JobPhoto, 'phase' | 'clientVisible'>>,
-): Promise<void> =>
-  enqueue(
-    'putPhoto',
-    { params: { id }, body },
-    { label: `Changes to a photo on ${job.title}`, effects: [{ collection: 'photos', id, patch: body }] },
-  );
+  changes: Partial<Pick<JobPhoto, 'phase' | 'clientVisible'>>,
+): Promise<void> => queueChanges('photos', { id, changes, label: `Changes to a photo on ${job.title}` });
 
 export const deletePhoto = (job: Job, photo: JobPhoto): Promise<void> =>
   deleteJobRecord('photos', photo, { label: `Delete a photo on ${job.title}`, mediaKey: photo.key });

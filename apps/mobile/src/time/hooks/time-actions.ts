@@ -2,9 +2,9 @@ import { formatInstant } from '@crm/domain/calendar';
 import type { TimeEntry } from '@crm/domain/time/records';
 import { endOfShift, startOfShift } from '@crm/domain/time/rules';
 import { changedFields } from '@/components/changed-fields';
-import { newId } from '@/offline/ids';
 import { enqueue } from '@/offline/outbox';
 import type { Effect } from '@/offline/outbox';
+import { newStamps } from '@/offline/record-writes';
 import { getRecord, getRecords } from '@/offline/records';
 import { getCompany, getMember } from '@/session/company';
 import type { Correction } from '../entry-form';
@@ -14,18 +14,8 @@ export const otherEntries = (memberId: string, id?: string): TimeEntry[] =>
   getRecords('timeEntries').filter((entry) => entry.memberId === memberId && entry.id !== id);
 
 function newEntry(memberId: string, clockIn: string): TimeEntry {
-  const now = new Date().toISOString();
   const blanks = { jobId: null, clockOut: null, editedNote: null, editedById: null };
-  return {
-    id: newId(),
-    createdAt: now,
-    updatedAt: now,
-    memberId,
-    clockIn,
-    flagged: false,
-    removed: false,
-    ...blanks,
-  };
+  return { ...newStamps(), memberId, clockIn, flagged: false, removed: false, ...blanks };
 }
 
 /** An entry that is new, or older than the mirror, has nothing there to patch. */

@@ -4,7 +4,7 @@ import { applyEdit } from './edits';
 import type { Edit } from './edits';
 import type { NewId } from './lines';
 
-export const UNDO_STEPS = 200;
+const UNDO_STEPS = 200;
 
 export interface History {
   past: EstimateContent[];

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { countOf } from '@/components/count-of';
+import { RetryBanner } from '@/components/RetryBanner';
 import type { EstimateDraft } from '../hooks/useEstimateDraft';
 import { usePriceChanges } from '../hooks/usePriceChanges';
 
@@ -11,9 +12,7 @@ type SaveNoticeProps = Pick<EstimateDraft, 'saveState' | 'saveProblem'> & { onRe
 export function SaveNotice({ saveState, saveProblem, onRetry }: SaveNoticeProps) {
   if (saveProblem === null) return null;
   return saveState === 'failed' ? (
-    <Banner tone="danger" title="Your last change isn’t saved" message={saveProblem}>
-      <Button size="small" variant="secondary" label="Try again" onPress={onRetry} />
-    </Banner>
+    <RetryBanner tone="danger" title="Your last change isn’t saved" message={saveProblem} onRetry={onRetry} />
   ) : (
     <Banner tone="danger" title="Your changes are only on this device" message={saveProblem}>
       <Button size="small" variant="secondary" label="Sort it out" onPress={() => router.push('/sync')} />
