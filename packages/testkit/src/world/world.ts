@@ -1,5 +1,5 @@
 // One company with a record of every kind, built through the API of any server.
-import type { Owner, Person } from '../company';
+import type { Owner } from '../company';
 import type { Mailbox } from '../mailbox';
 import { addCrew } from './crew';
 import type { Crew } from './crew';
@@ -25,6 +25,3 @@ export const withAnotherCrew = async (world: World): Promise<World> => ({
   ...world,
   ...(await addCrew(world)),
 });
-
-const staffOf = ({ owner, manager, sales, field }: World) =>
-  ({ owner, manager, sales, field }) satisfies Record<string, Person>;
