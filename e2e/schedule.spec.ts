@@ -252,7 +252,9 @@ test('a job’s nine tabs work on the narrowest phone, and a link shows its tab'
     await expect(each).toHaveAttribute('aria-selected', 'true');
   }
 
-  await tab(page, 'Schedule').click();
+  await button(page, 'List the tabs').click();
+  await page.getByRole('radio', { name: 'Schedule' }).click();
+  await expect(tab(page, 'Schedule')).toBeInViewport({ ratio: 0.9 });
   await button(page, 'New visit').click();
   await button(page, 'Book visit').click();
   await expect(button(page, /Wed, Mar 6, 9:00 am – 10:00 am/)).toBeVisible();

@@ -1,6 +1,7 @@
 import { addSignedJob } from '@crm/testkit/jobs';
 import { addExpense } from '@crm/testkit/site';
 import { addTimeEntry, clockIn } from '@crm/testkit/time';
+import { addVisit } from '@crm/testkit/visits';
 import { button, dialog, field, heading, radio } from './support/controls';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -45,6 +46,24 @@ test('acceptance 10: a clocked-in user who taps Clock in again is refused', asyn
   await expect(page.getByText('Already clocked in')).toBeHidden();
   await button(page, 'Clock in').click();
   await expect.poll(entries).toContainEqual(expect.objectContaining({ jobId: deck.id, clockOut: null }));
+});
+
+test('the clock starts on the job of the visit under way', async ({ page, open, owner }) => {
+  const worker = await owner.hire('field');
+  const [morning, afternoon] = [
+    await addSignedJob(owner.api),
+    await addSignedJob(owner.api, { title: 'New deck' }),
+  ];
+  const memberIds = [worker.memberId];
+  await addVisit(owner.api, { jobId: morning.id, memberIds, start: '2031-11-05T09:00:00-06:00' });
+  await addVisit(owner.api, { jobId: afternoon.id, memberIds, start: '2031-11-05T14:00:00-06:00' });
+
+  await open('/today', worker);
+  await expect(button(page, 'Job: New deck')).toBeVisible();
+  await button(page, 'Clock in').click();
+  await expect
+    .poll(async () => (await worker.api.listTimeEntries()).items)
+    .toMatchObject([{ jobId: afternoon.id }]);
 });
 
 test('an offline clock-in that another device beat is refused, and says so', async ({

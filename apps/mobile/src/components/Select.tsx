@@ -10,7 +10,7 @@ import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-const SEARCH_ABOVE = 8;
+const SEARCH_ABOVE = 9;
 const SHOWN_AT_MOST = 50;
 
 interface SelectProps<Value extends string> extends FieldFrameProps {
@@ -48,7 +48,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   );
 }
 
-function OptionSheet<Value extends string>(props: SelectProps<Value> & { onClose: () => void }) {
+export function OptionSheet<Value extends string>(props: SelectProps<Value> & { onClose: () => void }) {
   const { label, options, value, onChange, onClose } = props;
   const [query, setQuery] = useState('');
   const searchable = options.length > SEARCH_ABOVE;

@@ -10,8 +10,6 @@ export async function fillSampleCompany(server: TestServer) {
   const office = await openOffice(server);
   await livePastYear(office);
   const jobToken = await runOpenJobs(office);
-
-  server.clock.set(new Date());
   const estimateToken = await fillPipeline(office);
   const { api } = office.team.owner;
   await api.createInvite({ body: { email: 'lee.navarro@example.com', role: 'field' } });

@@ -3,11 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { MissingRecord } from '@/components/MissingRecord';
-import { Pills } from '@/components/Pills';
 import { Screen } from '@/components/Screen';
 import { syncNow } from '@/offline/sync';
 import { useMember } from '@/session/company';
 import { EditJobSheet } from '../components/EditJobSheet';
+import { JobTabBar } from '../components/JobTabBar';
 import { useClientOf, useJob } from '../hooks/useJobs';
 import { jobTabs, overviewTab } from '../tabs';
 
@@ -33,9 +33,7 @@ export function JobScreen() {
         )
       }
       toolbar={
-        <Pills
-          tabs
-          label="Parts of the job"
+        <JobTabBar
           options={tabs.map(({ value, label }) => ({ value, label }))}
           value={value}
           onChange={(next) => router.setParams({ tab: next })}

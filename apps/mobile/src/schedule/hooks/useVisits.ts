@@ -4,7 +4,7 @@ import type { Visit } from '@crm/domain/visits/records';
 import { byStart, overlaps, spanOfDays } from '@crm/domain/visits/times';
 import { useMemo } from 'react';
 import { useRecord, useRecords } from '@/offline/records';
-import { useCompany, useMember } from '@/session/company';
+import { useCompany, useMember, useToday } from '@/session/company';
 
 /** The visits that touch these days in the company's zone, earliest first. */
 export function useVisitsBetween(first: Day, last: Day): Visit[] {
@@ -14,6 +14,11 @@ export function useVisitsBetween(first: Day, last: Day): Visit[] {
     const span = spanOfDays(first, last, timezone);
     return visits.filter((visit) => overlaps(visit, span)).sort(byStart);
   }, [visits, first, last, timezone]);
+}
+
+export function useOwnVisitsToday(): Visit[] {
+  const [today, me] = [useToday(), useMember()];
+  return useVisitsBetween(today, today).filter(({ memberIds }) => memberIds.includes(me.id));
 }
 
 export const useVisitsOfLead = (id: string): Visit[] =>

@@ -11,6 +11,7 @@ import { PendingChip } from '@/components/PendingChip';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useOwnVisitsToday } from '@/schedule/hooks/useVisits';
 import { useCompany, useToday } from '@/session/company';
 import { useClock } from '../hooks/useClock';
 import { useNames } from '../hooks/useNames';
@@ -18,13 +19,14 @@ import { useNow } from '../hooks/useNow';
 import { describeTimes } from '../wording';
 import { JobSelect } from './JobSelect';
 
-/** Clocks in on the given job, or else on one that the member picks. */
+/** Clocks in on the given job, or else on one that the member picks, starting from their next visit's. */
 export function ClockCard({ job }: { job?: Job }) {
   const { own, open, refusal, problem, start, stop } = useClock();
   const { timezone } = useCompany();
   const { jobTitle } = useNames();
   const [today, now] = [useToday(), useNow()];
-  const [pickedJobId, setPickedJobId] = useState<string | null>(null);
+  const nextVisit = useOwnVisitsToday().find(({ end }) => new Date(end) > now);
+  const [pickedJobId = nextVisit?.jobId ?? null, setPickedJobId] = useState<string | null>();
   const workedToday = minutesWorked(own, periodOf(today, 1, timezone));
   const soFar = workedToday > 0 ? `${formatMinutes(workedToday)} worked today` : 'No time yet today';
   const isElsewhere = open && job && open.jobId !== job.id;

@@ -8,17 +8,16 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { syncNow } from '@/offline/sync';
 import { ZoneNote } from '@/schedule/components/ZoneNote';
-import { useVisitsBetween } from '@/schedule/hooks/useVisits';
-import { useMember, useToday } from '@/session/company';
+import { useOwnVisitsToday } from '@/schedule/hooks/useVisits';
+import { useToday } from '@/session/company';
 import { ClockCard } from '@/time/components/ClockCard';
 import { OpenTasksCard } from '../components/OpenTasksCard';
 import { VisitCard } from '../components/VisitCard';
 
 export function TodayScreen() {
   const today = useToday();
-  const me = useMember();
   const schedules = useCan('visits.edit');
-  const visits = useVisitsBetween(today, today).filter(({ memberIds }) => memberIds.includes(me.id));
+  const visits = useOwnVisitsToday();
 
   return (
     <Screen title="Today" subtitle={formatDay(today, 'dddd, MMMM D')} onRefresh={syncNow}>
