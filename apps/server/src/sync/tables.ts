@@ -5,7 +5,7 @@ import { companyColumns, companyKey, syncedColumns, syncedKeys } from '../db/col
 export const tombstones = pgTable(
   'tombstones',
   { ...syncedColumns(), collection: text().$type<CollectionName>().notNull(), recordId: uuid().notNull() },
-  syncedKeys,
+  (table) => [...syncedKeys(table), index().on(table.companyId, table.recordId)],
 );
 
 /** The answer given to a write with an idempotency key, which is the row's id. */
