@@ -659,6 +659,7 @@ CREATE INDEX "items_company_id_rev_id_index" ON "items" USING btree ("company_id
 CREATE INDEX "items_company_id_name_id_index" ON "items" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "receipts_created_at_index" ON "receipts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "tombstones_company_id_rev_id_index" ON "tombstones" USING btree ("company_id","rev","id");--> statement-breakpoint
+CREATE INDEX "tombstones_company_id_record_id_index" ON "tombstones" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "tasks_company_id_rev_id_index" ON "tasks" USING btree ("company_id","rev","id");--> statement-breakpoint
 CREATE INDEX "tasks_company_id_created_at_id_index" ON "tasks" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_company_id_job_id_index" ON "tasks" USING btree ("company_id","job_id");--> statement-breakpoint
