@@ -72,7 +72,7 @@ test('an edit goes to storage after its frame, with no wait for more edits', asy
   await press(/^Drywall patch/);
   await setConnected(false);
   type('Quantity', '3');
-  await act(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
+  await act(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 20))));
   expect(unsentCount()).toBe(1);
 });
 

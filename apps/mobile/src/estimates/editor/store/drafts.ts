@@ -15,6 +15,9 @@ import { getRecord } from '@/offline/records';
 import { useWorkspace } from '@/offline/workspace';
 import { pricingOf } from '../option-pricing';
 
+/** An edit is stored as soon as the frame that shows it is out of the way. */
+const AFTER_FRAME_MS = 20;
+
 export interface Draft {
   history: History;
   /** The last content that is safe on the device. */
@@ -109,8 +112,8 @@ export function changeDraft(id: string, change: (history: History) => History): 
   const history = change(draft.history);
   if (history === draft.history) return;
   setDraft(id, { ...draft, history, problem: history.present === draft.stored ? null : draft.problem });
-  // In the frame after the one that shows the edit. Edits made during a write go together in the next.
-  requestAnimationFrame(() => requestAnimationFrame(() => saveDraft(id)));
+  // Edits made during a write go together in the next.
+  requestAnimationFrame(() => setTimeout(saveDraft, AFTER_FRAME_MS, id));
 }
 
 const discardDraft = (id: string): void => setDraft(id, undefined);
