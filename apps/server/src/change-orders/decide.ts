@@ -13,14 +13,17 @@ import { assertNotCancelled, billMilestones } from '../jobs/bill-milestones';
 import { jobOfLink, saveJob } from '../jobs/rows';
 import type { JobRow } from '../jobs/tables';
 import { notifyStaff } from '../messages/notify-staff';
+import { countEarlierRefunds } from '../payments/count-earlier-refunds';
 import { saveChangeOrder } from './rows';
 import { assertUndecided } from './send';
 import { changeOrders } from './tables';
 import type { ChangeOrderRow } from './tables';
+import { whyNotWithinJobTaxes } from './within-contract';
 
 async function amendContract(ctx: CompanyContext, job: JobRow, order: ChangeOrderRow): Promise<void> {
   assertNotCancelled(job);
-  const tooLarge = whyNotWithinContract(order.amount, job.contractValue);
+  const tooLarge =
+    whyNotWithinContract(order.amount, job.contractValue) ?? (await whyNotWithinJobTaxes(ctx, job, order));
   if (tooLarge) throw conflict('exceeds_contract', `${tooLarge} Please contact ${ctx.company.name}.`);
 
   const issued = await loadInvoices(ctx, eq(invoices.jobId, job.id));
@@ -29,7 +32,8 @@ async function amendContract(ctx: CompanyContext, job: JobRow, order: ChangeOrde
     if (hasPendingPayment(invoice)) throw conflict('card_in_progress', CARD_IN_PROGRESS);
     await restate(ctx, invoice.id, { credits: [...invoice.credits, credit] });
   }
-  const amended = await saveJob(ctx, job.id, contract);
+  const owedToClient = await countEarlierRefunds(ctx, issued, contract.owedToClient);
+  const amended = await saveJob(ctx, job.id, { ...contract, owedToClient });
   await billMilestones(ctx, amended, ({ id }) => id === order.id);
 }
 

@@ -12,6 +12,7 @@ import { messageClient } from '../messages/queue';
 import { saveChangeOrder } from './rows';
 import { changeOrders } from './tables';
 import type { ChangeOrderRow } from './tables';
+import { whyNotWithinJobTaxes } from './within-contract';
 
 export const CHANGE_ORDER_MESSAGE = 'change_order';
 
@@ -41,6 +42,8 @@ export async function sendChangeOrder(ctx: StaffContext, before: ChangeOrderRow)
   assertNotCancelled(contact.job);
   const problem = whyNotSendable(before, contact.job.contractValue);
   if (problem) throw invalid(problem.message, problem.field);
+  const untaxed = await whyNotWithinJobTaxes(ctx, contact.job, before);
+  if (untaxed) throw invalid(`${untaxed} Turn tax off on the lines that did not bear it.`, 'lines');
 
   const sentAt = before.sentAt ?? ctx.now.toISOString();
   const order = await saveChangeOrder(ctx, before.id, { status: 'sent', sentAt });

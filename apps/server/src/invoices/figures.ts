@@ -2,7 +2,8 @@
 import { instantAt } from '@crm/domain/calendar';
 import type { Day } from '@crm/domain/calendar';
 import { receivedStatuses, unpaidStatuses } from '@crm/domain/invoices/records';
-import { subtract, sum, toCents, ZERO } from '@crm/domain/money';
+import { amountsOf } from '@crm/domain/jobs/milestones';
+import { isZero, subtract, sum, toCents, ZERO } from '@crm/domain/money';
 import type { Decimal } from '@crm/domain/money';
 import { and, count, eq, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -59,10 +60,13 @@ export async function revenueFrom(ctx: CompanyContext, starts: readonly Day[]): 
 
 /** A job's invoiced total for profit: before tax, without voids, and less credits. */
 export async function invoicedBeforeTax(ctx: CompanyContext, jobId: string): Promise<Decimal> {
-  const { surplus } = await jobById(ctx, jobId);
+  const { surplus, milestones } = await jobById(ctx, jobId);
   const live = await ctx.tx
     .select({ subtotal: invoices.subtotal, credits: invoices.credits })
     .from(invoices)
     .where(and(eq(invoices.jobId, jobId), ne(invoices.status, 'void')));
-  return sum([...live, ...live.flatMap(({ credits }) => credits), surplus].map(({ subtotal }) => subtotal));
+  // One that a change order brought to 0.00 gets no invoice, yet may have moved money between price and tax.
+  const emptied = milestones.map(amountsOf).filter(({ total }) => isZero(total));
+  const parts = [...live, ...live.flatMap(({ credits }) => credits), ...emptied, surplus];
+  return sum(parts.map(({ subtotal }) => subtotal));
 }

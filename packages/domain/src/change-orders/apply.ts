@@ -4,7 +4,7 @@ import type { Amounts, BillLine } from '../invoices/amounts';
 import type { Invoice } from '../invoices/records';
 import { amountsOf, isUnbilled } from '../jobs/milestones';
 import type { JobMilestone } from '../jobs/milestones';
-import { greater, isNegative, isPositive, isZero, lesser, negate, subtract, sum, ZERO } from '../money';
+import { compare, isNegative, isPositive, isZero, lesser, negate, subtract, sum, ZERO } from '../money';
 import type { Decimal } from '../money';
 import { changeOrderName } from './records';
 import type { PricedChangeOrder } from './records';
@@ -23,6 +23,9 @@ const withLine = (milestone: JobMilestone, line: BillLine): JobMilestone => ({
   ...milestone,
   lines: [...milestone.lines, line],
 });
+
+const negated = ({ total, taxes }: Amounts): Amounts =>
+  addUp([{ total: negate(total), taxes: taxes.map((tax) => ({ ...tax, amount: negate(tax.amount) })) }]);
 
 function addCharge(change: ChangeLine, milestones: readonly JobMilestone[]): JobMilestone[] {
   const final = milestones.filter(({ trigger }) => trigger !== 'change_order').at(-1);
@@ -45,23 +48,33 @@ export function applyChange<Issued extends Pick<Invoice, 'balance'>>(
   if (!isNegative(change.total))
     return { milestones: addCharge(change, milestones), credits: [], surplus: null };
 
-  let taken = ZERO;
-  function takeUpTo(room: Decimal): BillLine | null {
-    if (!isPositive(room) || taken === change.total) return null;
-    const from = taken;
-    taken = greater(change.total, subtract(taken, room));
-    return { ...change, ...stretchOf(change, from, taken) };
+  let left: Amounts = change;
+  /** `filling` is what to take when the room runs out first. */
+  function takeUpTo(room: Decimal, filling = stretchOf(left, ZERO, negate(room))): BillLine | null {
+    if (!isPositive(room) || isZero(left.total)) return null;
+    const part = compare(negate(left.total), room) > 0 ? filling : left;
+    left = addUp([left, negated(part)]);
+    return { ...change, ...part };
   }
 
-  const reduced = [...milestones].reverse().map((milestone) => {
-    const line = isUnbilled(milestone) && takeUpTo(amountsOf(milestone).total);
-    return line ? withLine(milestone, line) : milestone;
-  });
+  // An emptied milestone gets no invoice, so it is emptied tax by tax and the rest of the change moves on.
+  function reduce(all: readonly JobMilestone[], state: JobMilestone['state']): JobMilestone[] {
+    const reduced = [...all].reverse().map((milestone) => {
+      const amounts = amountsOf(milestone);
+      const line = milestone.state === state && takeUpTo(amounts.total, negated(amounts));
+      return line ? withLine(milestone, line) : milestone;
+    });
+    return reduced.reverse();
+  }
+
+  const lessUnbilled = reduce(milestones, 'unbilled');
   const credits = [...invoices].reverse().flatMap((invoice) => {
     const credit = takeUpTo(invoice.balance);
     return credit ? [{ invoice, credit }] : [];
   });
-  return { milestones: reduced.reverse(), credits, surplus: takeUpTo(negate(change.total)) };
+  // The client never paid what was written off, so none of that is owed back.
+  const lessWrittenOff = reduce(lessUnbilled, 'written_off');
+  return { milestones: lessWrittenOff, credits, surplus: takeUpTo(negate(change.total)) };
 }
 
 /** What a job has agreed to pay. */

@@ -1,9 +1,10 @@
 import type { Tax } from '../estimates/content';
 import { priceLines } from '../estimates/pricing';
 import type { PricedLine } from '../estimates/pricing';
+import type { TaxShare } from '../estimates/schedule';
 import { addUp } from '../invoices/amounts';
 import type { Amounts } from '../invoices/amounts';
-import { formatMoney, isNegative, isZero, percentOf, sum } from '../money';
+import { formatMoney, isNegative, isZero, multiply, negate, percentOf, sum, ZERO } from '../money';
 import type { Decimal } from '../money';
 import type { ChangeOrderContent } from './records';
 
@@ -19,6 +20,22 @@ export function priceChange(lines: readonly PricedLine[], taxes: readonly Tax[])
 export function whyNotWithinContract(amount: Decimal, contractValue: Decimal): string | null {
   if (!isNegative(sum([contractValue, amount]))) return null;
   return `This takes off more than the contract’s value of ${formatMoney(contractValue)}.`;
+}
+
+/** Each change order rounds its tax once, so `changeCount` of them may pass the contract's by as many cents. */
+export function whyNotWithinTaxes(
+  change: readonly TaxShare[],
+  contract: readonly TaxShare[],
+  changeCount: number,
+): string | null {
+  const rounding = multiply(String(changeCount), '0.01');
+  for (const { name, amount } of change) {
+    const charged = contract.find((tax) => tax.name === name)?.amount ?? ZERO;
+    if (isNegative(amount) && isNegative(sum([charged, amount, rounding]))) {
+      return `This takes off ${formatMoney(negate(amount))} of ${name}, but the contract charges ${formatMoney(charged)}.`;
+    }
+  }
+  return null;
 }
 
 export function whyNotSendable(
