@@ -8,6 +8,7 @@ import { onlyRow } from '../db/database';
 import { hasOpenEstimates } from '../estimates/status';
 import { hasInvoices } from '../invoices/figures';
 import { invalid } from '../http/refusal';
+import { jobs } from '../jobs/tables';
 import { companies } from './tables';
 
 type Columns = Pick<CompanyInput, 'name' | 'trade' | 'currency' | 'timezone'>;
@@ -30,6 +31,9 @@ export async function saveSettings(
 
 async function assertCurrencyUnlocked(ctx: CompanyContext): Promise<void> {
   if (await hasInvoices(ctx)) throw invalid('The currency is locked after the first invoice', 'currency');
+  // A contract that bills on completion has no invoice yet, but was signed in this currency.
+  if ((await ctx.tx.$count(jobs)) > 0)
+    throw invalid('The currency is locked once an estimate is signed', 'currency');
   if (await hasOpenEstimates(ctx))
     throw invalid('The currency cannot change while a sent estimate is open', 'currency');
 }

@@ -54,7 +54,7 @@ export function CreateCompanyScreen() {
         control={form.control}
         name="currency"
         render={({ field }) => (
-          <FieldFrame label="Currency" hint="It locks when you issue your first invoice.">
+          <FieldFrame label="Currency" hint="It locks when your first estimate is signed.">
             <Segmented
               label="Currency"
               options={currencyOptions}

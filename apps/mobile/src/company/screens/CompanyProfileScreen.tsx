@@ -21,7 +21,7 @@ export function CompanyProfileScreen() {
   const isOwner = useCan('billing');
   const online = useOnline();
   const currencyRule = online
-    ? 'It locks at your first invoice, and can’t change while a sent estimate is open.'
+    ? 'It locks at your first signed estimate, and can’t change while a sent estimate is open.'
     : NEEDS_CONNECTION;
 
   return (
