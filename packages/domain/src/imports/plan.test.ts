@@ -123,6 +123,15 @@ describe('what a row changes', () => {
   });
 });
 
+test('a new item with a code and no name takes its description, and a known one keeps its name', () => {
+  const list = '*ItemCode,ItemName,SalesDescription,SalesUnitPrice\nSN,,Snake a drain,175\nX9,,,5';
+  expect(plan(list)).toMatchObject({
+    created: [{ code: 'SN', name: 'Snake a drain', price: '175.00' }],
+    problems: [{ row: 3, refused: true }],
+  });
+  expect(plan(list, [{ code: 'SN', name: 'Snaking' }]).updated).toMatchObject([{ name: 'Snaking' }]);
+});
+
 describe('bad rows', () => {
   test.each([
     ['Fan', /ends before its price/],

@@ -1,4 +1,5 @@
 // Decides what an import creates and updates. A preview shows this plan, and an import writes it.
+import { limits } from '../limits';
 import { compare } from '../money';
 import { blankItem } from '../pricebook/edits';
 import type { Item } from '../pricebook/records';
@@ -47,6 +48,14 @@ function valuesFor({ id, before, values }: Entry, row: ImportRow): ItemValues {
   };
 }
 
+/** Xero and ServiceTitan require a code but no name, and show such an item by its description. */
+function withName(row: ImportRow): ImportRow {
+  const { name, code, description } = row.values;
+  if (name || !code || !description) return row;
+  const firstLine = description.split('\n', 1).join().trim();
+  return { ...row, values: { ...row.values, name: firstLine.length > limits.nameLength ? code : firstLine } };
+}
+
 const TOTAL = /^(sub-?|grand )?totals?:?$/i;
 
 function whyNotNew({ values, has }: ImportRow): string | null {
@@ -76,14 +85,15 @@ export class ImportPlanner {
     for (const row of rows) this.takeRow(row);
   }
 
-  private takeRow(row: ImportRow): void {
+  private takeRow(given: ImportRow): void {
     const report = (message: string, refused: boolean) =>
-      void this.problems.push({ row: row.row, sheet: row.sheet, message, refused });
+      void this.problems.push({ row: given.row, sheet: given.sheet, message, refused });
 
-    const [match, rival] = this.index.find(row);
+    const [match, rival] = this.index.find(given);
     if (rival && rival.values.archived === match?.values.archived) {
       return report('The row fits several items. Add a code, category or description to say which.', true);
     }
+    const row = match ? given : withName(given);
     const refusal = !match && whyNotNew(row);
     if (refusal) return report(refusal, true);
 
