@@ -13,7 +13,7 @@ import { listEstimates } from './list-estimates';
 import { listRevisions } from './revisions';
 import { saveEstimate } from './save-estimate';
 import { saveTemplate } from './save-template';
-import { sendEstimate } from './send-estimate';
+import { ESTIMATE_SENT, estimateSentKind, sendEstimate } from './send-estimate';
 import { estimateSource, templateSource } from './sources';
 import { deleteDraft, extendEstimate, revokeLink, withdrawEstimate } from './staff-actions';
 import { templates } from './tables';
@@ -29,6 +29,7 @@ export const area = defineArea(endpoints, {
   tasks: [expireEstimates, followUpEstimates],
   pages: serveEstimatePdfs,
   messageKinds: {
+    [ESTIMATE_SENT]: estimateSentKind,
     [FOLLOW_UP]: followUpKind,
     [SIGNED_COPY]: { attachments: async (stages, id) => [await currentPdf(stages, id)] },
   },

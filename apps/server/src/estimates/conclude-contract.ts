@@ -7,7 +7,7 @@ import { priceOption } from '@crm/domain/estimates/pricing';
 import { CONSENT_WORDING } from '@crm/domain/estimates/records';
 import type { Choice, SigningMethod } from '@crm/domain/estimates/records';
 import { compare, formatMoney } from '@crm/domain/money';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { CompanyContext } from '../context';
 import { onlyRow } from '../db/database';
@@ -71,6 +71,17 @@ async function winClient(ctx: CompanyContext, row: EstimateRow, recipient: Recip
       .values({ name, email, phone, addresses: address ? [address] : [] })
       .returning({ id: clients.id });
   const clientId = recipient.clientId ?? onlyRow(await create()).id;
+  if (recipient.clientId) {
+    // The job's messages go to the client's record, which may lack what the lead gave.
+    await ctx.tx
+      .update(clients)
+      .set({
+        archived: false,
+        email: sql`coalesce(${clients.email}, ${email})`,
+        phone: sql`coalesce(${clients.phone}, ${phone})`,
+      })
+      .where(eq(clients.id, clientId));
+  }
   if (row.leadId) {
     await ctx.tx
       .update(leads)

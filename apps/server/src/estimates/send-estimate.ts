@@ -4,6 +4,7 @@ import { and, eq, notInArray } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { StaffContext } from '../context';
 import { invalid } from '../http/refusal';
+import type { MessageKind } from '../messages/content';
 import { queueMessage } from '../messages/queue';
 import { leads } from '../people/tables';
 import { portalUrlOf } from '../portal/links';
@@ -11,9 +12,11 @@ import { getRow } from '../sync/source';
 import { recipientOf } from './recipient';
 import type { Recipient } from './recipient';
 import { freezeRevision, isOnOffer } from './revisions';
-import { alreadySigned, updateEstimate, versionConflict } from './rows';
+import { alreadySigned, loadEstimate, updateEstimate, versionConflict } from './rows';
 import { estimateSource } from './sources';
 import { offerMessage } from './wording';
+
+export const ESTIMATE_SENT = 'estimate_sent';
 
 const channelNames: Record<Channel, string> = { email: 'email', sms: 'text' };
 
@@ -49,7 +52,7 @@ export async function sendEstimate(ctx: StaffContext, id: string, input: z.infer
   for (const channel of channels) {
     const queued = await queueMessage(ctx, {
       ...routeTo(recipient, channel),
-      template: 'estimate_sent',
+      template: ESTIMATE_SENT,
       about: { kind: 'estimate', id },
       memberId: ctx.member.id,
       content,
@@ -58,3 +61,14 @@ export async function sendEstimate(ctx: StaffContext, id: string, input: z.infer
   }
   return { portalUrl, revision: row.revision, notifications };
 }
+
+/** While a message waits out an outage, its estimate can be withdrawn or its link revoked. */
+export const estimateSentKind: MessageKind = {
+  async recheck(ctx, { aboutId, content }) {
+    if ((await loadEstimate(ctx, aboutId)).status === 'withdrawn') return null;
+    return {
+      ...content,
+      action: content.action && { ...content.action, url: await portalUrlOf(ctx, aboutId) },
+    };
+  },
+};

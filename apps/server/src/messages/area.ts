@@ -7,12 +7,14 @@ import { listPage } from '../sync/list-page';
 import { defineSource } from '../sync/source';
 import { listNotifications, retryNotification } from './log';
 import { serveOptOut } from './opt-out';
+import { readableKinds } from './readable';
 import { notices } from './tables';
 
 const inboxSource = defineSource('inbox', {
   noun: 'notice',
   table: notices,
-  visible: (ctx) => eq(notices.memberId, ctx.member.id),
+  visible: ({ member }) =>
+    and(eq(notices.memberId, member.id), inArray(notices.aboutKind, readableKinds(member.role))),
   workingSet: (ctx) =>
     or(isNull(notices.readAt), gt(notices.createdAt, later(ctx.now, -90 * DAY).toISOString())),
   present: (_ctx, rows) => rows,

@@ -14,10 +14,13 @@ export interface MessageContent {
 }
 
 export interface MessageKind {
-  /** Runs just before the message leaves: its content as of now, or null when it no longer applies. */
+  /**
+   * For a message to a client. Runs just before it leaves: its content as of now, or null when it no longer
+   * applies. The message then goes to the client's present address.
+   */
   recheck?(
     ctx: CompanyContext,
-    message: { aboutId: string; step: string | null },
+    message: { aboutId: string; step: string | null; content: MessageContent },
   ): Promise<MessageContent | null>;
   attachments?(stages: Stages<CompanyContext>, aboutId: string): Promise<Attachment[]>;
 }

@@ -8,6 +8,7 @@ import { HOUR, later, MINUTE } from '../runtime/durations';
 import { logFault } from '../runtime/log';
 import type { Services } from '../services';
 import type { MessageKind } from './content';
+import { currentContact } from './current-contact';
 import { hasOptedOut, optOutUrl } from './opt-out';
 import { renderMessage } from './render';
 import { notifications } from './tables';
@@ -41,12 +42,16 @@ async function prepare(ctx: CompanyContext, row: Row, kind: MessageKind) {
   if (row.step) {
     const daytime = nextDaytime(ctx.now, ctx.company.timezone);
     if (daytime > ctx.now) return { held: { dueAt: daytime.toISOString() } };
-    if (await hasOptedOut(ctx, row.to)) return cancelled('The client asked for no more reminders');
   }
   const content = kind.recheck ? await kind.recheck(ctx, row) : row.content;
   if (!content) return cancelled('It no longer applied');
+  // An address that staff have since corrected may be a stranger's, and the content holds the current link.
+  const contact = kind.recheck && (await currentContact(ctx, row));
+  const to = contact ? contact[row.channel === 'email' ? 'email' : 'phone'] : row.to;
+  if (!to) return cancelled('The client no longer has this address');
+  if (row.step && (await hasOptedOut(ctx, to))) return cancelled('The client asked for no more reminders');
   const optOut = row.step ? optOutUrl(ctx, row.id) : undefined;
-  return { content, message: renderMessage(row.channel, ctx.company, content, optOut) };
+  return { to, content, message: renderMessage(row.channel, ctx.company, content, optOut) };
 }
 
 function afterFailure(services: Services, row: Row, reason: string, retry: boolean): Outcome {
@@ -62,10 +67,12 @@ async function deliver(services: Services, row: Row): Promise<Outcome> {
   const prepared = await stages.read((ctx) => prepare(ctx, row, kind));
   if ('held' in prepared) return prepared.held;
 
+  const { to, content, message } = prepared;
   const attachments = row.channel === 'email' ? await kind.attachments?.(stages, row.aboutId) : undefined;
-  const delivery = await services.messenger.send(row.channel, row.to, { ...prepared.message, attachments });
-  if (delivery.status === 'failed') return afterFailure(services, row, delivery.reason, delivery.retry);
-  return { status: 'sent', reason: null, content: prepared.content, sentAt: services.now().toISOString() };
+  const delivery = await services.messenger.send(row.channel, to, { ...message, attachments });
+  if (delivery.status === 'failed')
+    return { to, ...afterFailure(services, row, delivery.reason, delivery.retry) };
+  return { status: 'sent', reason: null, to, content, sentAt: services.now().toISOString() };
 }
 
 export async function deliverDue(services: Services, isStopping: () => boolean): Promise<void> {

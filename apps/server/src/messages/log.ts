@@ -1,6 +1,6 @@
 import type { PageQuery } from '@crm/contract/endpoint';
 import type { Notification } from '@crm/domain/messages/records';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { StaffContext } from '../context';
 import { onlyRow } from '../db/database';
 import { eqIfGiven } from '../db/rows';
@@ -9,9 +9,18 @@ import { noTransportReason } from '../ports/messenger';
 import { pageOfRows } from '../sync/list-page';
 import { within } from '../sync/source';
 import { notificationOf } from './queue';
+import { readableKinds } from './readable';
 import { notifications } from './tables';
 
-const visible = (ctx: StaffContext) => within(ctx, 'messages', eq(notifications.memberId, ctx.member.id));
+const visible = (ctx: StaffContext) =>
+  within(
+    ctx,
+    'messages',
+    and(
+      eq(notifications.memberId, ctx.member.id),
+      inArray(notifications.aboutKind, readableKinds(ctx.member.role)),
+    ),
+  );
 
 export async function listNotifications(
   ctx: StaffContext,

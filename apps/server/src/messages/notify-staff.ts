@@ -4,6 +4,7 @@ import type { CompanyContext } from '../context';
 import { ownerIds } from '../team/members';
 import { members } from '../team/tables';
 import { queueMessage } from './queue';
+import { mayHearAbout } from './readable';
 import { notices } from './tables';
 
 interface StaffNotice {
@@ -31,14 +32,14 @@ const activeAmong = (ctx: CompanyContext, ids: readonly string[]) =>
     .from(members)
     .where(and(inArray(members.id, ids), members.active));
 
-/** Tells members in their inbox and by email. When none of them is still active, the owners are told. */
+/** Tells members in their inbox and by email. When none of them is still active in a role for it, the owners are. */
 export async function notifyStaff(
   ctx: CompanyContext,
   memberIds: readonly string[],
   notice: StaffNotice,
 ): Promise<void> {
   const { template, about, title, body } = notice;
-  const named = await activeAmong(ctx, memberIds);
+  const named = (await activeAmong(ctx, memberIds)).filter(({ role }) => mayHearAbout(role, about.kind));
   const recipients = named.length > 0 ? named : await activeAmong(ctx, await ownerIds(ctx));
   const action = { label: 'Open in the app', url: ctx.services.publicUrl() + screenOf(about) };
 

@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { jobContact } from '../jobs/rows';
 import type { JobContact } from '../jobs/rows';
 import type { MessageContent, MessageKind } from '../messages/content';
 import { messageClient } from '../messages/queue';
+import { notifications } from '../messages/tables';
 import { ratings } from './tables';
 
 export const REVIEW_REQUEST = 'review_request';
@@ -21,6 +22,17 @@ const wording = ({ company }: CompanyContext, { job, client, action }: JobContac
 /** Asks once for each job, however often it is reopened and completed. */
 export async function requestReview(ctx: CompanyContext, jobId: string): Promise<void> {
   if (!ctx.company.reviewRequests) return;
+  // A request that never left, because the job was reopened first, gives up its step.
+  await ctx.tx
+    .update(notifications)
+    .set({ step: null })
+    .where(
+      and(
+        eq(notifications.aboutId, jobId),
+        eq(notifications.step, REVIEW_REQUEST),
+        eq(notifications.status, 'cancelled'),
+      ),
+    );
   const contact = await jobContact(ctx, jobId);
   await messageClient(ctx, contact.client, {
     template: REVIEW_REQUEST,
