@@ -23,11 +23,23 @@ export const formatIn = (at: Instant, zone: string, pattern: string): string =>
 
 export const dayIn = (at: Instant, zone: string): Day => formatIn(at, zone, DAY);
 /** The wall clock as HH:mm. */
-export const clockIn = (at: Instant, zone: string): string => formatIn(at, zone, 'HH:mm');
+export const wallClockIn = (at: Instant, zone: string): string => formatIn(at, zone, 'HH:mm');
 
 /** The moment at which the zone's wall clock shows this day and HH:mm. */
 export const instantAt = (day: Day, clock: string, zone: string): Date =>
   moment.tz(`${day} ${clock}`, `${DAY} HH:mm`, zone).toDate();
+
+export const showsWallTime = (at: Instant, day: Day, clock: string, zone: string): boolean =>
+  dayIn(at, zone) === day && wallClockIn(at, zone) === clock;
+
+/** For a form. A time that was left alone keeps its moment: in the hour that a clock change repeats, it names two. */
+export const instantKeeping = (
+  day: Day,
+  clock: string,
+  zone: string,
+  before: string | null | undefined,
+): string =>
+  before && showsWallTime(before, day, clock, zone) ? before : instantAt(day, clock, zone).toISOString();
 
 export const addDays = (day: Day, days: number): Day => moment.utc(day).add(days, 'days').format(DAY);
 export const addMonths = (day: Day, months: number): Day => moment.utc(day).add(months, 'months').format(DAY);
@@ -39,3 +51,6 @@ export const startOfWeek = (day: Day): Day => moment.utc(day).startOf('isoWeek')
 export const formatDay = (day: Day, pattern = 'MMM D, YYYY'): string => moment.utc(day).format(pattern);
 export const formatClock = (at: Instant, zone: string): string => formatIn(at, zone, 'h:mm a');
 export const formatInstant = (at: Instant, zone: string): string => formatIn(at, zone, 'MMM D, YYYY, h:mm a');
+
+export const formatDayAndClock = (at: Instant, zone: string): string =>
+  formatIn(at, zone, 'ddd, MMM D, h:mm a');

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { clockIn, dayIn, instantAt } from './calendar';
+import { dayIn, instantAt, wallClockIn } from './calendar';
 import * as f from './fields';
 import { formatMoney, readTypedDecimal } from './money';
 
@@ -59,6 +59,6 @@ it('formats money', () => {
 
 it('knows the zones whose rules changed in 2026', () => {
   const zones = ['America/Vancouver', 'America/Edmonton', 'America/Winnipeg'];
-  expect(zones.map((zone) => clockIn('2027-01-15T12:00:00Z', zone))).toEqual(['05:00', '06:00', '07:00']);
+  expect(zones.map((zone) => wallClockIn('2027-01-15T12:00:00Z', zone))).toEqual(['05:00', '06:00', '07:00']);
   expect(dayIn(instantAt('2027-03-15', '23:30', 'America/Los_Angeles'), 'UTC')).toBe('2027-03-16');
 });

@@ -1,4 +1,4 @@
-import { clockIn, dayIn, deviceTimeZone, formatClock, formatDay } from '@crm/domain/calendar';
+import { dayIn, deviceTimeZone, formatClock, formatDay, wallClockIn } from '@crm/domain/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -17,7 +17,7 @@ export function CalendarInput({ mode, value, onChange, min, ...box }: CalendarIn
   const theme = useTheme();
   const [choosing, setChoosing] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const commit = (date: Date) => onChange(isDate ? dayIn(date, UTC) : clockIn(date, UTC));
+  const commit = (date: Date) => onChange(isDate ? dayIn(date, UTC) : wallClockIn(date, UTC));
   const picker = { mode, timeZoneName: UTC, minimumDate: min ? new Date(`${min}T00:00:00Z`) : undefined };
 
   function open() {

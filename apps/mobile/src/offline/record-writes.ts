@@ -1,6 +1,7 @@
 // The usual queued writes: one record is added, changed or deleted, and the device shows that at once.
 import type { CallInput } from '@crm/contract/client';
 import type { RecordOf } from '@crm/contract/table';
+import { discardUpload } from '@/media/uploads';
 import { newId } from './ids';
 import { enqueue, type Effect } from './outbox';
 import { getRecord } from './records';
@@ -63,12 +64,13 @@ export async function queueChanges<Name extends Saved>(
   await queueSave({ collection, id, patch: changes } as Effect & { collection: Name }, changes, label);
 }
 
-/** A record that the server refused to make is only taken off the device. */
+/** A record that never reached the server is only taken off the device, and its file is not uploaded. */
 export async function queueDeletion(
   collection: keyof typeof deletions,
-  { id, label }: { id: string; label: string },
+  { id, label, mediaKey }: { id: string; label: string; mediaKey?: string | null },
 ): Promise<void> {
   const isOlderThanMirror = !getRecord(collection, id);
+  if (mediaKey) await discardUpload(mediaKey);
   if ((await dropRefusedChanges(collection, id)) || isOlderThanMirror) {
     const effects = [{ collection, id, remove: true } as Effect];
     await enqueue(deletions[collection], { params: { id } }, { label, effects });

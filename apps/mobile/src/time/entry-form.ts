@@ -1,5 +1,5 @@
 // A manager's form for an entry. It holds days and wall-clock times of the company's zone.
-import { clockIn as wallClock, dayIn, instantAt } from '@crm/domain/calendar';
+import { dayIn, instantKeeping, wallClockIn } from '@crm/domain/calendar';
 import type { Day } from '@crm/domain/calendar';
 import { entryNote } from '@crm/domain/time/records';
 import type { Shift, TimeEntry } from '@crm/domain/time/records';
@@ -36,17 +36,11 @@ export const valuesOf = ({ memberId, jobId, clockIn, clockOut }: TimeEntry, zone
   memberId,
   jobId,
   inDay: dayIn(clockIn, zone),
-  inTime: wallClock(clockIn, zone),
+  inTime: wallClockIn(clockIn, zone),
   outDay: dayIn(clockOut ?? clockIn, zone),
-  outTime: clockOut ? wallClock(clockOut, zone) : '',
+  outTime: clockOut ? wallClockIn(clockOut, zone) : '',
   editedNote: '',
 });
-
-/** A time that was left alone keeps its instant: on the night that clocks go back, its reading names two. */
-function instantOf(day: Day, time: string, zone: string, before: string | null | undefined): string {
-  const isUnchanged = before && dayIn(before, zone) === day && wallClock(before, zone) === time;
-  return isUnchanged ? before : instantAt(day, time, zone).toISOString();
-}
 
 export function entryForm(
   before: TimeEntry | undefined,
@@ -54,8 +48,8 @@ export function entryForm(
   othersOf: (memberId: string) => Shift[],
 ) {
   return fields.transform(({ inDay, inTime, outDay, outTime, ...rest }, ctx): Correction => {
-    const clockIn = instantOf(inDay, inTime, zone, before?.clockIn);
-    const clockOut = outTime ? instantOf(outDay, outTime, zone, before?.clockOut) : null;
+    const clockIn = instantKeeping(inDay, inTime, zone, before?.clockIn);
+    const clockOut = outTime ? instantKeeping(outDay, outTime, zone, before?.clockOut) : null;
     const problem =
       !clockOut && before?.clockOut !== null
         ? { field: 'clockOut', message: 'Enter the time' }

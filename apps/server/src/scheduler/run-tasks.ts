@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { logFault } from '../runtime/log';
 import type { Services } from '../services';
 import { companyStages } from '../stages';
@@ -10,7 +11,7 @@ export async function runTasks(services: Services): Promise<void> {
     const stages = companyStages(services, id);
     for (const task of tasks) {
       await task(stages).catch((error: unknown) => logFault(`scheduler, ${task.name}`, error));
-      await new Promise(setImmediate);
+      await letOthersRun();
     }
   }
   await services.courier.run();

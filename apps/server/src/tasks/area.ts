@@ -1,8 +1,9 @@
 import { endpoints } from '@crm/contract/areas/tasks';
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
-import { getRow, removeRows } from '../sync/source';
+import { getRow, removeVisibleRow } from '../sync/source';
 import { saveTask } from './save-task';
 import { taskSource as source } from './source';
 import { tasks } from './tables';
@@ -12,17 +13,13 @@ export const area = defineArea(endpoints, {
   handlers: {
     listTasks(ctx, { query }) {
       const { jobId, assigneeId } = query;
-      const where = and(
-        jobId ? eq(tasks.jobId, jobId) : undefined,
-        assigneeId ? eq(tasks.assigneeId, assigneeId) : undefined,
-      );
+      const where = and(eqIfGiven(tasks.jobId, jobId), eqIfGiven(tasks.assigneeId, assigneeId));
       return listPage(ctx, source, query, { where, order: { by: tasks.createdAt } });
     },
     getTask: (ctx, { params }) => getRow(ctx, source, params.id),
     putTask: (ctx, { params, body }) => saveTask(ctx, params.id, body),
     async deleteTask(ctx, { params }) {
-      await getRow(ctx, source, params.id);
-      await removeRows(ctx, source, [params.id]);
+      await removeVisibleRow(ctx, source, params.id);
       return { ok: true };
     },
   },

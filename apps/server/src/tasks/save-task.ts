@@ -1,9 +1,8 @@
 import { mayAssignTask, NO_TASK_TEXT } from '@crm/domain/tasks/records';
 import type { TaskInput } from '@crm/domain/tasks/records';
-import { eq } from 'drizzle-orm';
 import { demand } from '../context';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { forbidden, invalid } from '../http/refusal';
 import { assignToJob } from '../jobs/access';
 import { jobSource } from '../jobs/source';
@@ -32,11 +31,5 @@ export async function saveTask(ctx: StaffContext, id: string, input: TaskInput):
   }
 
   const details = { text, done, assigneeId };
-  const saved = before
-    ? await ctx.tx.update(tasks).set(details).where(eq(tasks.id, id)).returning()
-    : await ctx.tx
-        .insert(tasks)
-        .values({ id, jobId, ...details })
-        .returning();
-  return onlyRow(saved);
+  return before ? updateRow(ctx.tx, tasks, id, details) : insertRow(ctx.tx, tasks, { id, jobId, ...details });
 }

@@ -1,6 +1,7 @@
 import { endpoints } from '@crm/contract/areas/visits';
-import { and, arrayContains, eq, gt, lt } from 'drizzle-orm';
+import { and, arrayContains, gt, lt } from 'drizzle-orm';
 import { defineArea } from '../area';
+import { eqIfGiven } from '../db/rows';
 import { listPage } from '../sync/list-page';
 import { getRecord, getRow, presentRow } from '../sync/source';
 import { cancelVisit, saveVisit } from './save-visit';
@@ -15,8 +16,8 @@ export const area = defineArea(endpoints, {
     listVisits(ctx, { query }) {
       const { jobId, leadId, memberId, from, to } = query;
       const where = and(
-        jobId ? eq(visits.jobId, jobId) : undefined,
-        leadId ? eq(visits.leadId, leadId) : undefined,
+        eqIfGiven(visits.jobId, jobId),
+        eqIfGiven(visits.leadId, leadId),
         memberId ? arrayContains(visits.memberIds, [memberId]) : undefined,
         from ? gt(visits.end, from) : undefined,
         to ? lt(visits.start, to) : undefined,

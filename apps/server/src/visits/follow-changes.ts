@@ -2,6 +2,7 @@
 import { and, arrayContains, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { CompanyContext, StaffContext } from '../context';
+import { eqIfGiven } from '../db/rows';
 import { assignToJob } from '../jobs/access';
 import { touchRows } from '../sync/source';
 import { tasks } from '../tasks/tables';
@@ -41,13 +42,11 @@ export async function releaseMember(ctx: CompanyContext, memberId: string, jobId
       and(
         arrayContains(visits.memberIds, [memberId]),
         gt(visits.end, ctx.now.toISOString()),
-        jobId ? eq(visits.jobId, jobId) : undefined,
+        eqIfGiven(visits.jobId, jobId),
       ),
     );
   await ctx.tx
     .update(tasks)
     .set({ assigneeId: null })
-    .where(
-      and(eq(tasks.assigneeId, memberId), eq(tasks.done, false), jobId ? eq(tasks.jobId, jobId) : undefined),
-    );
+    .where(and(eq(tasks.assigneeId, memberId), eq(tasks.done, false), eqIfGiven(tasks.jobId, jobId)));
 }

@@ -3,7 +3,7 @@ import { maySchedule, whyNotSpan } from '@crm/domain/visits/records';
 import type { VisitInput } from '@crm/domain/visits/records';
 import { eq } from 'drizzle-orm';
 import type { StaffContext } from '../context';
-import { onlyRow } from '../db/database';
+import { insertRow, updateRow } from '../db/rows';
 import { conflict, forbidden, invalid } from '../http/refusal';
 import { assignToJob } from '../jobs/access';
 import { jobSource } from '../jobs/source';
@@ -77,13 +77,9 @@ export async function saveVisit(ctx: StaffContext, id: string, input: VisitInput
   await demandScheduling(ctx, subject);
   const details = detailsOf(subject, before, input);
 
-  const saved = before
-    ? await ctx.tx.update(visits).set(details).where(eq(visits.id, id)).returning()
-    : await ctx.tx
-        .insert(visits)
-        .values({ id, ...subject, ...details })
-        .returning();
-  const visit = onlyRow(saved);
+  const visit = before
+    ? await updateRow(ctx.tx, visits, id, details)
+    : await insertRow(ctx.tx, visits, { id, ...subject, ...details });
   await seatMembers(ctx, visit, before?.memberIds ?? []);
   if (visit.start !== before?.start || visit.end !== before.end) await tellClient(ctx, visit, 'booked');
   return visit;

@@ -4,6 +4,7 @@ import type { Decimal } from '../money';
 import type { PricedChoice } from './client-choice';
 import type { ClientLine, ClientOption } from './client-view';
 import type { Milestone } from './content';
+import { taxLabel } from './tax-label';
 
 export const quantityText = ({ qty, unit }: Pick<ClientLine, 'qty' | 'unit'>): string =>
   unit ? `${qty} ${unit}` : qty;
@@ -33,10 +34,7 @@ export function totalRows(
   priced: PricedChoice,
 ): [label: string, amount: string][] {
   const rate = discount?.type === 'percent' ? ` (${formatPercent(discount.value)})` : '';
-  const rows = priced.taxes.map(({ name, ratePercent, amount }): [string, string] => [
-    `${name} (${formatPercent(ratePercent)})`,
-    formatMoney(amount),
-  ]);
+  const rows = priced.taxes.map((tax): [string, string] => [taxLabel(tax), formatMoney(tax.amount)]);
   if (!isZero(priced.discount)) rows.unshift([`Discount${rate}`, formatMoney(negate(priced.discount))]);
   return rows.length > 0 ? [['Subtotal', formatMoney(priced.subtotal)], ...rows] : [];
 }

@@ -1,5 +1,5 @@
-import type { Tax } from '../estimates/content';
-import { formatPercent, isPositive, negate } from '../money';
+import { taxLabel } from '../estimates/tax-label';
+import { isPositive, negate } from '../money';
 import type { Decimal } from '../money';
 import type { Invoice, InvoiceStatus, Payment, PaymentMethod, PaymentStatus } from './records';
 import { isReceived } from './standing';
@@ -39,8 +39,6 @@ export const paymentStatusLabels: Record<PaymentStatus, string> = {
   refunded: 'Refunded',
   reversed: 'Reversed',
 };
-
-export const taxLabel = ({ name, ratePercent }: Tax): string => `${name} (${formatPercent(ratePercent)})`;
 
 export interface StatementRow {
   label: string;

@@ -1,6 +1,6 @@
 // A visit as people enter it: days and clocks of the company's zone.
 import * as z from 'zod';
-import { clockIn, dayIn, daysBetween, instantAt } from '../calendar';
+import { dayIn, daysBetween, instantKeeping, showsWallTime, wallClockIn } from '../calendar';
 import type { Day } from '../calendar';
 import * as f from '../fields';
 import { visitInput, visitKinds, whyNotSpan } from './records';
@@ -18,9 +18,9 @@ export interface WallSpan {
 
 export const wallSpanOf = ({ start, end }: Span, zone: string): WallSpan => ({
   startDay: dayIn(start, zone),
-  startClock: clockIn(start, zone),
+  startClock: wallClockIn(start, zone),
   endDay: dayIn(end, zone),
-  endClock: clockIn(end, zone),
+  endClock: wallClockIn(end, zone),
 });
 
 export function wallSpanFrom(day: Day, minute: number, length = USUAL_MINUTES): WallSpan {
@@ -55,10 +55,8 @@ export function visitForm(zone: string, before?: Span) {
       ctx.addIssue({ code: 'custom', path: [field], message });
 
     function instantOf(day: Day, time: string, field: keyof WallSpan, known: string | undefined): string {
-      const shows = (at: string) => dayIn(at, zone) === day && clockIn(at, zone) === time;
-      if (known && shows(known)) return known;
-      const at = instantAt(day, time, zone).toISOString();
-      if (!shows(at)) refuse(field, 'The clocks skip this time on that day');
+      const at = instantKeeping(day, time, zone, known);
+      if (!showsWallTime(at, day, time, zone)) refuse(field, 'The clocks skip this time on that day');
       return at;
     }
 

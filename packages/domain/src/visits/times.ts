@@ -1,5 +1,14 @@
 // A visit on the company's wall clock, which is what the schedule draws and what people agree on.
-import { addDays, clockIn, dayIn, daysBetween, formatClock, formatIn, instantAt } from '../calendar';
+import {
+  addDays,
+  dayIn,
+  daysBetween,
+  formatClock,
+  formatDayAndClock,
+  formatIn,
+  instantAt,
+  wallClockIn,
+} from '../calendar';
 import type { Day, Instant } from '../calendar';
 import type { Span } from './records';
 
@@ -14,7 +23,7 @@ export const minuteOfClock = (clock: string): number =>
 
 /** Wall-clock minutes from the start of `day`: negative before it, and 1,440 or more after it. */
 export const minutesInto = (day: Day, at: Instant, zone: string): number =>
-  daysBetween(day, dayIn(at, zone)) * MINUTES_A_DAY + minuteOfClock(clockIn(at, zone));
+  daysBetween(day, dayIn(at, zone)) * MINUTES_A_DAY + minuteOfClock(wallClockIn(at, zone));
 
 /** The day and HH:mm that the wall clock shows this many minutes from the start of `day`. */
 export function wallTime(day: Day, minutes: number): { day: Day; clock: string } {
@@ -55,12 +64,10 @@ export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.star
 export const byStart = (a: Span, b: Span): number =>
   a.start.localeCompare(b.start) || a.end.localeCompare(b.end);
 
-const DATED = 'ddd, MMM D, h:mm a';
-
 /** "Tue, Mar 9, 9:00 am – 11:00 am". Given a day, it leaves that day's date out. */
 export function describeSpan({ start, end }: Span, zone: string, seenOn?: Day): string {
   const describe = (at: string, known: Day | undefined) =>
-    dayIn(at, zone) === known ? formatClock(at, zone) : formatIn(at, zone, DATED);
+    dayIn(at, zone) === known ? formatClock(at, zone) : formatDayAndClock(at, zone);
   const isOneDay = dayIn(start, zone) === dayIn(end, zone);
   return `${describe(start, seenOn)} – ${describe(end, isOneDay ? dayIn(end, zone) : seenOn)}`;
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
+import { joinFacts } from '@/components/join-facts';
 import { Loading } from '@/components/Loading';
 import { RetryBanner } from '@/components/RetryBanner';
 import { Row } from '@/components/Row';
@@ -79,7 +80,7 @@ function Entry({ entry: { entity, direction, subject, row, result, message, at }
           <Text variant="strong">{subject === null ? run : placeOf({ row, subject })}</Text>
           <Text>{message}</Text>
           <Text variant="caption" color="muted">
-            {[subject !== null && run, formatInstant(at, timezone)].filter(Boolean).join(' · ')}
+            {joinFacts(subject !== null && run, formatInstant(at, timezone))}
           </Text>
         </Stack>
       </Row>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { isOpenLead, stageLooks } from '@/leads/stages';
@@ -27,7 +28,7 @@ export function OpenLeads({ leads }: { leads: Lead[] }) {
           divider
           leading={<Avatar name={name} size={36} />}
           title={name}
-          subtitle={[stageLooks[stage].label, address].filter(Boolean).join(' · ')}
+          subtitle={joinFacts(stageLooks[stage].label, address)}
           action={
             <Button
               label="Estimate"

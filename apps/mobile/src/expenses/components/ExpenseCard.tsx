@@ -4,6 +4,7 @@ import type { Expense } from '@crm/domain/expenses/records';
 import { formatMoney } from '@crm/domain/money';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
+import { joinFacts } from '@/components/join-facts';
 import { PendingChip } from '@/components/PendingChip';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
@@ -24,8 +25,6 @@ interface ExpenseCardProps {
 
 const BADGE = 44;
 
-const joined = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
-
 export function ExpenseCard({ expense, jobTitle, onPress }: ExpenseCardProps) {
   const { id, category, vendor, amount, date, receiptKey, memberId } = expense;
   const styles = useStyles();
@@ -33,7 +32,7 @@ export function ExpenseCard({ expense, jobTitle, onPress }: ExpenseCardProps) {
   const edge = { borderLeftColor: useTheme().tones[tone].text };
   const author = useRecord('members', memberId);
   const isOwn = useMember().id === memberId;
-  const context = joined(jobTitle, !isOwn && author?.name);
+  const context = joinFacts(jobTitle, !isOwn && author?.name);
   const badge = <IconBadge name={icon} tone={tone} size={BADGE} />;
 
   return (
@@ -49,7 +48,7 @@ export function ExpenseCard({ expense, jobTitle, onPress }: ExpenseCardProps) {
             {expenseName(expense)}
           </Text>
           <Text variant="caption" color="muted">
-            {joined(vendor && expenseCategoryLabels[category], formatDay(date))}
+            {joinFacts(vendor && expenseCategoryLabels[category], formatDay(date))}
           </Text>
           {context ? (
             <Text variant="caption" color="muted" numberOfLines={1}>

@@ -10,6 +10,7 @@ import { useCan } from '@/authorization/useCan';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
@@ -40,8 +41,7 @@ function PaymentEntry({ payment, owed }: { payment: Payment; owed: Decimal }) {
   const mayReverse = !whyNotReverse(payment);
   const [sheet, setSheet] = useState<'refund' | 'reverse' | null>(null);
   const close = () => setSheet(null);
-  const dated = ({ at, note }: Payment | Refund) =>
-    [formatDay(dayIn(at, timezone)), note].filter(Boolean).join(' · ');
+  const dated = ({ at, note }: Payment | Refund) => joinFacts(formatDay(dayIn(at, timezone)), note);
   const look = { variant: 'secondary', size: 'small', disabled: !online } as const;
 
   return (

@@ -1,5 +1,5 @@
 import type { TaxShare } from '@crm/domain/estimates/schedule';
-import { taxLabel } from '@crm/domain/invoices/labels';
+import { taxLabel } from '@crm/domain/estimates/tax-label';
 import { formatMoney, isNegative } from '@crm/domain/money';
 import type { Decimal } from '@crm/domain/money';
 import { Row } from '@/components/Row';

@@ -6,12 +6,12 @@ import { attempt } from '@/components/attempt';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Checkbox } from '@/components/Checkbox';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { MemberChecklist } from '@/team/components/MemberChecklist';
+import { useTeam } from '@/team/hooks/useTeam';
 import { changeJob } from '../hooks/job-actions';
-import { useTeam } from '../hooks/useJobs';
 
 export function CrewCard({ job }: { job: Job }) {
   const team = useTeam();
@@ -56,17 +56,7 @@ export function CrewCard({ job }: { job: Job }) {
           onClose={() => setChosen(null)}
           footer={<Button label="Save" onPress={() => save(chosen)} />}
         >
-          {team
-            .filter((member) => member.active || crew.includes(member))
-            .map(({ id, name, role }) => (
-              <Checkbox
-                key={id}
-                label={name}
-                hint={roleLabels[role]}
-                value={chosen.includes(id)}
-                onChange={(on) => setChosen(on ? [...chosen, id] : chosen.filter((other) => other !== id))}
-              />
-            ))}
+          <MemberChecklist value={chosen} onChange={setChosen} />
         </Sheet>
       )}
     </Card>

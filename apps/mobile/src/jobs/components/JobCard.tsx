@@ -9,7 +9,8 @@ import { PendingChip } from '@/components/PendingChip';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useClientOf, useTeam } from '../hooks/useJobs';
+import { useTeam } from '@/team/hooks/useTeam';
+import { useClientOf } from '../hooks/useJobs';
 import { JobStatusChip } from './JobStatusChip';
 
 export function JobCard({ job }: { job: Job }) {

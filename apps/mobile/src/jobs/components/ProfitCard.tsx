@@ -11,7 +11,7 @@ import { Divider } from '@/components/Divider';
 import { RetryBanner } from '@/components/RetryBanner';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTeam } from '../hooks/useJobs';
+import { useTeam } from '@/team/hooks/useTeam';
 import { useProfit } from '../hooks/useProfit';
 import { AmountRow } from './AmountRows';
 

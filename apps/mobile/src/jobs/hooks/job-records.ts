@@ -8,22 +8,19 @@ import { api } from '@/api/client';
 import { errorMessage } from '@/api/errors';
 import { everyPage } from '@/api/every-page';
 import { queryClient } from '@/api/query-client';
-import { discardUpload } from '@/media/uploads';
-import { enqueue } from '@/offline/outbox';
-import type { Effect } from '@/offline/outbox';
+import { queueDeletion } from '@/offline/record-writes';
 import { getRecord, useRecords } from '@/offline/records';
-import { dropRefusedChanges } from '@/offline/removal';
 import { useToday } from '@/session/company';
 
-const calls = {
-  visits: { list: 'listVisits', remove: 'deleteVisit' },
-  tasks: { list: 'listTasks', remove: 'deleteTask' },
-  photos: { list: 'listPhotos', remove: 'deletePhoto' },
-  documents: { list: 'listDocuments', remove: 'deleteDocument' },
-  expenses: { list: 'listExpenses', remove: 'deleteExpense' },
+const lists = {
+  visits: 'listVisits',
+  tasks: 'listTasks',
+  photos: 'listPhotos',
+  documents: 'listDocuments',
+  expenses: 'listExpenses',
 } as const;
 
-type Kind = keyof typeof calls;
+type Kind = keyof typeof lists;
 type OnJob = RecordOf<Kind>;
 
 export interface OlderRecords {
@@ -35,7 +32,7 @@ export interface OlderRecords {
 const olderKey = (kind: Kind, jobId: string | null) => ['older-job-records', kind, jobId];
 
 async function fetchOlder(kind: Kind, jobId: string): Promise<OnJob[]> {
-  const all = await everyPage<OnJob>(({ query }) => api[calls[kind].list]({ query: { ...query, jobId } }));
+  const all = await everyPage<OnJob>(({ query }) => api[lists[kind]]({ query: { ...query, jobId } }));
   return all.filter(({ id }) => !getRecord(kind, id));
 }
 
@@ -56,18 +53,12 @@ export function useJobRecords<Name extends Kind>(kind: Name, job: Job) {
   return { records: all.filter(({ jobId }) => jobId === job.id) as RecordOf<Name>[], older };
 }
 
-/** A record that never reached the server is only taken off the device, and its file is not uploaded. */
 export async function deleteJobRecord(
   kind: Kind,
   { id, jobId }: OnJob,
   { label, mediaKey }: { label: string; mediaKey?: string | null },
 ): Promise<void> {
-  const isOlder = !getRecord(kind, id);
-  if (mediaKey) await discardUpload(mediaKey);
-  if ((await dropRefusedChanges(kind, id)) || isOlder) {
-    const effects = [{ collection: kind, id, remove: true } as Effect];
-    await enqueue(calls[kind].remove, { params: { id } }, { label, effects });
-  }
+  await queueDeletion(kind, { id, label, mediaKey });
   queryClient.setQueryData<OnJob[]>(olderKey(kind, jobId), (older) =>
     older?.filter((other) => other.id !== id),
   );

@@ -1,4 +1,5 @@
 import { isActive, jobStatusLabels } from '@crm/domain/jobs/records';
+import { joinFacts } from '@/components/join-facts';
 import { useClientNames, useJobs } from './useJobs';
 
 /** Jobs for a `Select`. Active ones come first, since most time and spending is on those. */
@@ -10,6 +11,6 @@ export function useJobChoices({ activeOnly = false } = {}) {
   return [...active, ...closed].map(({ id, title, clientId, status }) => ({
     value: id,
     label: title,
-    detail: [clientNames.get(clientId), jobStatusLabels[status]].filter(Boolean).join(' · '),
+    detail: joinFacts(clientNames.get(clientId), jobStatusLabels[status]),
   }));
 }

@@ -14,9 +14,3 @@ export const useClientOf = (record: { clientId: string } | undefined) =>
 export function useClientNames(): Map<string, string> {
   return new Map(useRecords('clients').map(({ id, name }) => [id, name]));
 }
-
-/** Active members first, then by name. */
-export const useTeam = () =>
-  [...useRecords('members')].sort(
-    (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
-  );

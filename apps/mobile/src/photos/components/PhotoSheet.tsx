@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { attempt } from '@/components/attempt';
 import { DeleteButton } from '@/components/DeleteButton';
 import { IconLine } from '@/components/IconLine';
+import { joinFacts } from '@/components/join-facts';
 import { RefusedBanner } from '@/components/RefusedBanner';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
@@ -50,7 +51,7 @@ export function PhotoSheet({ job, photo, album, onClose }: PhotoSheetProps) {
       </Touchable>
       <IconLine
         icon="camera-outline"
-        text={[author?.name, formatInstant(photo.takenAt, timezone)].filter(Boolean).join(' · ')}
+        text={joinFacts(author?.name, formatInstant(photo.takenAt, timezone))}
       />
       <RefusedBanner collection="photos" id={photo.id} />
       {mayChange && (

@@ -1,5 +1,6 @@
 import { priceLabel, type Entry } from '@crm/domain/pricebook/entries';
 import type { ComponentProps } from 'react';
+import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { tagOf } from '../models/captions';
 import { ItemPicture } from './ItemPicture';
@@ -13,7 +14,7 @@ export function EntryRow({ entry, ...row }: EntryRowProps) {
       flush
       leading={<ItemPicture thing={entry} size={48} />}
       title={entry.name}
-      subtitle={[priceLabel(entry), tagOf(entry), entry.archived && 'Archived'].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(priceLabel(entry), tagOf(entry), entry.archived && 'Archived')}
       {...row}
     />
   );

@@ -2,6 +2,7 @@ import { dayIn, formatDay } from '@crm/domain/calendar';
 import { visitKindLabels } from '@crm/domain/visits/records';
 import type { Visit } from '@crm/domain/visits/records';
 import { describeSpan } from '@crm/domain/visits/times';
+import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { PendingChip } from '@/components/PendingChip';
 import { useCompany, useToday } from '@/session/company';
@@ -19,7 +20,7 @@ export function VisitRow({ visit, onPress }: { visit: Visit; onPress: () => void
       divider
       {...kindLooks[visit.kind]}
       title={describeSpan(visit, timezone)}
-      subtitle={[otherYear, visitKindLabels[visit.kind], crew].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(otherYear, visitKindLabels[visit.kind], crew)}
       trailing={<PendingChip collection="visits" id={visit.id} />}
       onPress={onPress}
     />

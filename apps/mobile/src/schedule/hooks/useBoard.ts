@@ -2,8 +2,8 @@ import { addDays } from '@crm/domain/calendar';
 import type { Day } from '@crm/domain/calendar';
 import { layOutDay, layOutWeek } from '@crm/domain/visits/board';
 import type { Board } from '@crm/domain/visits/board';
-import { useTeam } from '@/jobs/hooks/useJobs';
 import { useCompany, useMember } from '@/session/company';
+import { useTeam } from '@/team/hooks/useTeam';
 import { useVisitsBetween } from './useVisits';
 
 /** The member's own lane comes first. Someone who has left keeps a lane where they have visits. */

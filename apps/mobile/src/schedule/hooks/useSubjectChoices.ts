@@ -1,13 +1,12 @@
 import { isActive } from '@crm/domain/jobs/records';
 import { maySchedule } from '@crm/domain/visits/records';
 import type { Choice } from '@/components/choice';
+import { joinFacts } from '@/components/join-facts';
 import { newestFirst } from '@/components/newest-first';
 import { useClientNames, useJobs } from '@/jobs/hooks/useJobs';
 import { isOpenLead } from '@/leads/stages';
 import { useRecords } from '@/offline/records';
 import { useMember } from '@/session/company';
-
-const joined = (...parts: (string | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** The active jobs and open leads that this member may book a visit for. */
 export function useSubjectChoices(): Choice<string>[] {
@@ -20,13 +19,13 @@ export function useSubjectChoices(): Choice<string>[] {
     ...jobs.map(({ id, title, clientId, address }) => ({
       value: id,
       label: title,
-      detail: joined(clientNames.get(clientId), address),
+      detail: joinFacts(clientNames.get(clientId), address),
       icon: 'briefcase-outline' as const,
     })),
     ...leads.map(({ id, name, address }) => ({
       value: id,
       label: name,
-      detail: joined('Lead', address),
+      detail: joinFacts('Lead', address),
       icon: 'account-outline' as const,
     })),
   ];

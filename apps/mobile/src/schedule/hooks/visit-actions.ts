@@ -6,8 +6,7 @@ import { attempt } from '@/components/attempt';
 import { changedFields } from '@/components/changed-fields';
 import { toast } from '@/components/toast';
 import { deleteJobRecord } from '@/jobs/hooks/job-records';
-import { newId } from '@/offline/ids';
-import { enqueue } from '@/offline/outbox';
+import { newStamps, queueChanges, queueNew } from '@/offline/record-writes';
 import { getRecord } from '@/offline/records';
 import { getCompany } from '@/session/company';
 
@@ -18,32 +17,18 @@ const nameOf = ({ jobId, leadId }: Subject) =>
   getRecord('jobs', jobId)?.title ?? getRecord('leads', leadId)?.name ?? 'a client';
 
 export function bookVisit(subject: Subject, details: Details): Promise<void> {
-  const id = newId();
-  const now = new Date().toISOString();
   const body = { ...subject, ...details };
-  const create = { id, createdAt: now, updatedAt: now, lead: null, ...body };
-  return enqueue(
-    'putVisit',
-    { params: { id }, body },
-    { label: `New visit for ${nameOf(subject)}`, effects: [{ collection: 'visits', id, create }] },
-  );
+  const record = { ...newStamps(), lead: null, ...body };
+  return queueNew('visits', { record, body, label: `New visit for ${nameOf(subject)}` });
 }
 
 export async function changeVisit(visit: Visit, values: Partial<Details>): Promise<void> {
   const { id } = visit;
   const changes = changedFields(visit, values);
-  if (Object.keys(changes).length === 0) return;
   // The two ends travel together: one alone could land on the wrong side of a colleague's other.
   const { start, end } = { ...visit, ...changes };
   const body = changes.start || changes.end ? { ...changes, start, end } : changes;
-  await enqueue(
-    'putVisit',
-    { params: { id }, body },
-    {
-      label: `Changes to a visit for ${nameOf(visit)}`,
-      effects: [{ collection: 'visits', id, patch: body }],
-    },
-  );
+  await queueChanges('visits', { id, changes: body, label: `Changes to a visit for ${nameOf(visit)}` });
 }
 
 export const cancelVisit = (visit: Visit): Promise<void> =>

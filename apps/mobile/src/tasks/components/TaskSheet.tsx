@@ -4,14 +4,12 @@ import { mayAssignTask, taskForm } from '@crm/domain/tasks/records';
 import type { Task } from '@crm/domain/tasks/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { attempt } from '@/components/attempt';
-import { Button } from '@/components/Button';
-import { confirm } from '@/components/dialog';
+import { DeleteButton } from '@/components/DeleteButton';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { Select } from '@/components/Select';
-import { useTeam } from '@/jobs/hooks/useJobs';
 import { useMember } from '@/session/company';
+import { useTeam } from '@/team/hooks/useTeam';
 import { addTask, changeTask, deleteTask } from '../hooks/task-actions';
 
 /** Edits the task, or adds one. */
@@ -26,11 +24,6 @@ export function TaskSheet({ job, task, onClose }: { job: Job; task?: Task; onClo
   const people = useTeam()
     .filter(({ id, active }) => id === task?.assigneeId || (active && mayAssignTask(me, job, id)))
     .map(({ id, name, role }) => ({ value: id, label: name, detail: roleLabels[role] }));
-
-  async function remove(doomed: Task) {
-    const isSure = await confirm({ title: 'Delete this task?', confirmLabel: 'Delete', destructive: true });
-    if (isSure && (await attempt(() => deleteTask(doomed)))) onClose();
-  }
 
   return (
     <FormSheet
@@ -49,7 +42,13 @@ export function TaskSheet({ job, task, onClose }: { job: Job; task?: Task; onClo
         onChange={assign}
         onClear={() => assign(null)}
       />
-      {task && <Button label="Delete task" variant="dangerGhost" size="small" onPress={() => remove(task)} />}
+      {task && (
+        <DeleteButton
+          noun="task"
+          message="It will be gone from the job and from its assignee’s Today screen."
+          onDelete={() => deleteTask(task).then(onClose)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { OlderRecordsNote } from '@/jobs/components/OlderRecordsNote';
 import { useJobRecords } from '@/jobs/hooks/job-records';
-import { useTeam } from '@/jobs/hooks/useJobs';
+import { useTeam } from '@/team/hooks/useTeam';
 import { inTaskOrder } from '../task-order';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';

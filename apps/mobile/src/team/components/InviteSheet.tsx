@@ -9,7 +9,7 @@ import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { toast } from '@/components/toast';
 import { useSubmit } from '@/components/useSubmit';
-import { useCreateInvite } from '../hooks/useTeam';
+import { useCreateInvite } from '../hooks/useInvites';
 import { RoleField } from './RoleField';
 
 async function copyLink(url: string) {

@@ -8,7 +8,7 @@ import { changedFields } from '@/components/changed-fields';
 import { confirm } from '@/components/dialog';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
-import { updateMember } from '../hooks/useTeam';
+import { updateMember } from '../hooks/update-member';
 import { RoleField } from './RoleField';
 
 const memberForm = memberInput.omit({ active: true }).required({ role: true });

@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useCompany } from '@/session/company';
-import { useInvites, useWithdrawInvite } from '../hooks/useTeam';
+import { useInvites, useWithdrawInvite } from '../hooks/useInvites';
 
 export function OpenInvites() {
   const { timezone } = useCompany();

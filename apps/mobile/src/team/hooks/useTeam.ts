@@ -1,33 +1,7 @@
-import type { CallInput } from '@crm/contract/client';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '@/api/client';
 import { useRecords } from '@/offline/records';
-import { applyRecord } from '@/offline/sync';
 
-const queryKey = ['invites'];
-
-export async function updateMember(id: string, body: CallInput<'updateMember'>['body']): Promise<void> {
-  applyRecord('members', await api.updateMember({ params: { id }, body }));
-}
-
-export function useInvites() {
-  // An accepted invitation leaves this list when its member arrives.
-  const memberCount = useRecords('members').length;
-  return useQuery({ queryKey: [...queryKey, memberCount], queryFn: () => api.listInvites() });
-}
-
-export function useCreateInvite() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body: CallInput<'createInvite'>['body']) => api.createInvite({ body }),
-    onSuccess: () => client.invalidateQueries({ queryKey }),
-  });
-}
-
-export function useWithdrawInvite() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (id: string) => api.deleteInvite({ params: { id } }),
-    onSettled: () => client.invalidateQueries({ queryKey }),
-  });
-}
+/** Active members first, then by name. */
+export const useTeam = () =>
+  [...useRecords('members')].sort(
+    (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
+  );

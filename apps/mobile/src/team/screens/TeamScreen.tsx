@@ -11,11 +11,11 @@ import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { OfflineNote } from '@/components/OfflineNote';
 import { Screen } from '@/components/Screen';
-import { useTeam } from '@/jobs/hooks/useJobs';
 import { syncNow } from '@/offline/sync';
 import { InviteSheet } from '../components/InviteSheet';
 import { MemberSheet } from '../components/MemberSheet';
 import { OpenInvites } from '../components/OpenInvites';
+import { useTeam } from '../hooks/useTeam';
 
 export function TeamScreen() {
   const members = useTeam();

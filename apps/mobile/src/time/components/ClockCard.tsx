@@ -13,9 +13,9 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useOwnVisitsToday } from '@/schedule/hooks/useVisits';
 import { useCompany, useToday } from '@/session/company';
+import { useNow } from '@/session/useNow';
 import { useClock } from '../hooks/useClock';
 import { useNames } from '../hooks/useNames';
-import { useNow } from '../hooks/useNow';
 import { describeTimes } from '../wording';
 import { JobSelect } from './JobSelect';
 

@@ -12,8 +12,8 @@ import { PendingChip } from '@/components/PendingChip';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCompany } from '@/session/company';
+import { useNow } from '@/session/useNow';
 import { useNames } from '../hooks/useNames';
-import { useNow } from '../hooks/useNow';
 import { describeTimes } from '../wording';
 
 const ROWS_AT_A_TIME = 40;

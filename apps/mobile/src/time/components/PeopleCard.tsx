@@ -5,7 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { useTeam } from '@/jobs/hooks/useJobs';
+import { useTeam } from '@/team/hooks/useTeam';
 
 interface PeopleCardProps {
   entries: readonly TimeEntry[];

@@ -1,7 +1,7 @@
 import type { TimeEntry } from '@crm/domain/time/records';
 import { needsReview } from '@crm/domain/time/rules';
 import { useRecords } from '@/offline/records';
-import { useNow } from './useNow';
+import { useNow } from '@/session/useNow';
 
 /** From every week, oldest first. */
 export function useEntriesToReview(): TimeEntry[] {

@@ -1,5 +1,3 @@
-export { post } from './post';
-
 type Submit = (fields: Record<string, string>, form: HTMLFormElement) => Promise<void>;
 
 async function run(form: HTMLFormElement, pressed: HTMLElement | null, submit: Submit): Promise<void> {

@@ -2,7 +2,7 @@ import { dayIn, formatDay } from '@crm/domain/calendar';
 import { changeOrderStatusLabels, describeDays } from '@crm/domain/change-orders/records';
 import type { ChangeOrderStatus } from '@crm/domain/change-orders/records';
 import type { Letterhead } from '@crm/domain/estimates/client-document';
-import { taxLabel } from '@crm/domain/invoices/labels';
+import { taxLabel } from '@crm/domain/estimates/tax-label';
 import type { ClientChangeOrder, JobView } from '@crm/domain/jobs/client-view';
 import { limits } from '@crm/domain/limits';
 import { formatMoney } from '@crm/domain/money';

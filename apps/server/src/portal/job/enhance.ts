@@ -1,7 +1,8 @@
 // Runs in the browser: the forms of the job's tabs.
 import type { CardOutcome } from '@crm/domain/invoices/records';
 import { readTypedDecimal } from '@crm/domain/money';
-import { onSubmit, post } from '../browser/forms';
+import { onSubmit } from '../browser/forms';
+import { post } from '../browser/post';
 import { cardTokenOf } from './card-token';
 
 const PENDING_CHECKS = 4;

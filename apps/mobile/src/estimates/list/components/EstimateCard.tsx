@@ -10,6 +10,7 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconLine } from '@/components/IconLine';
+import { joinFacts } from '@/components/join-facts';
 import { PendingChip } from '@/components/PendingChip';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
@@ -60,7 +61,7 @@ export function EstimateCard({ estimate }: { estimate: EstimateSummary | Estimat
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          <IconLine icon="account-outline" text={[name, address].filter(Boolean).join(' · ')} />
+          <IconLine icon="account-outline" text={joinFacts(name, address)} />
           <Row wrap align="baseline">
             <Text variant="title" color="brandText">
               {formatMoney(total)}

@@ -4,6 +4,7 @@ import type { Estimate } from '@crm/domain/estimates/records';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
+import { joinFacts } from '@/components/join-facts';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -46,7 +47,7 @@ export function PresentHero({ estimate, view, onLeave }: PresentHeroProps) {
         <Text variant="hero" color="white" role="heading" aria-level={1}>
           {view.title || 'Your estimate'}
         </Text>
-        <Text color="white">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text color="white">{joinFacts(...facts)}</Text>
       </Stack>
     </LinearGradient>
   );

@@ -1,6 +1,6 @@
 import { MINUTE_MS, minuteOf } from '@crm/domain/time/hours';
 import { useSyncExternalStore } from 'react';
-import { watchClock } from '@/session/watch-clock';
+import { watchClock } from './watch-clock';
 
 /** The start of the present minute. */
 export function useNow(): Date {
