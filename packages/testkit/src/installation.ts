@@ -56,5 +56,3 @@ export async function newInstallation(settings: Settings = {}, engine = engines.
     },
   };
 }
-
-export type Installation = Awaited<ReturnType<typeof newInstallation>>;

@@ -42,5 +42,3 @@ export async function whenServing({ child, exited, output, stop }: Spawned) {
 
 export const startServerProcess = (env: Settings, cli?: string) =>
   whenServing(spawnCommand(['start'], { OPEN_SIGNUP: 'true', ...env }, cli));
-
-export type ServerProcess = Awaited<ReturnType<typeof whenServing>>;

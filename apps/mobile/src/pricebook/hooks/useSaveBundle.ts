@@ -1,14 +1,14 @@
 import { blankBundle, bundleChanges } from '@crm/domain/pricebook/edits';
 import type { Bundle, BundleInput } from '@crm/domain/pricebook/records';
 import { enqueue } from '@/offline/outbox';
+import { newStamps } from '@/offline/record-writes';
 import { getRecord } from '@/offline/records';
 
 async function saveBundle(id: string, body: BundleInput & Pick<Bundle, 'kind'>): Promise<void> {
   const before = getRecord('bundles', id);
-  const now = new Date().toISOString();
   const patch = bundleChanges(body);
   const bundle = {
-    ...(before ?? { ...blankBundle, id, kind: body.kind, createdAt: now, updatedAt: now }),
+    ...(before ?? { ...blankBundle, ...newStamps(id), kind: body.kind }),
     ...patch,
   };
   await enqueue(

@@ -1,6 +1,7 @@
 import type { Estimate } from '@crm/domain/estimates/records';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/Icon';
+import { joinFacts } from '@/components/join-facts';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useRecipient } from '../../shared/useRecipient';
@@ -28,7 +29,7 @@ export function ClientLine({ estimate, saveState }: ClientLineProps) {
   return (
     <Row gap="xs">
       <Text variant="caption" color="muted" numberOfLines={1} style={{ flex: 1 }}>
-        {[name, address].filter(Boolean).join(' · ')}
+        {joinFacts(name, address)}
       </Text>
       {look && <Icon name={look.icon} size={16} color={color} />}
       <Text variant="caption" color={color}>

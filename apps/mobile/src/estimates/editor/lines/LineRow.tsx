@@ -3,6 +3,7 @@ import { lineAmount } from '@crm/domain/estimates/pricing';
 import { formatMoney, isNegative } from '@crm/domain/money';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { joinFacts } from '@/components/join-facts';
 import { SplitRow } from '@/components/SplitRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -28,7 +29,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   const shownAmount = `${isAddOn && !isNegative(amount) ? '+' : ''}${formatMoney(amount)}`;
   const quantity = `${line.qty}${line.unit ? ` ${line.unit}` : ''} × ${formatMoney(line.unitPrice)}`;
   const level = line.level && `level ${line.level.index + 1} of ${line.level.count}`;
-  const details = [quantity, measureName && `from ${measureName}`, level].filter(Boolean).join(' · ');
+  const details = joinFacts(quantity, measureName && `from ${measureName}`, level);
   const marks = Array.from({ length: optionCount > 1 ? optionCount : 0 }, (_, index) => ({
     number: index + 1,
     held: Boolean(holders & (1 << index)),

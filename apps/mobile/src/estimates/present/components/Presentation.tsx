@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { joinFacts } from '@/components/join-facts';
 import { SplitRow } from '@/components/SplitRow';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -69,7 +70,7 @@ export function Presentation({ estimate, content, onLeave }: PresentationProps) 
                     {formatMoney(pricing.total)}
                   </Text>
                   <Text variant="caption" color="muted">
-                    {notes.filter(Boolean).join(' · ')}
+                    {joinFacts(...notes)}
                   </Text>
                 </Stack>
                 <Button
