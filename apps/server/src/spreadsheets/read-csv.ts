@@ -1,5 +1,6 @@
-import chardet from 'chardet';
+import { limits } from '@crm/domain/limits';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { filledRows, findHeader, HEADER_SEARCH_ROWS } from './find-header';
 import type { IsKnownHeading } from './find-header';
@@ -7,6 +8,8 @@ import { unguardFormula } from './formula-text';
 import { assertFewEnoughRows, notASpreadsheet, tooManyRows, unreadable } from './unreadable';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+/** A short list has few accents to go by, so look-alike code pages are left out of the choice. */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'gb18030', 'cp932', 'cp949'];
 const SAMPLE_LENGTH = 100_000;
 /** Blank ones included: the most that Excel writes. */
 const SPREADSHEET_ROWS = 2 ** 20;
@@ -28,7 +31,7 @@ function separatorOf(text: string, isKnown: IsKnownHeading): string {
   );
 }
 
-/** A rough count that spares a hopeless file the seconds that finding its encoding takes. */
+/** A rough count that refuses a hopeless file before it is decoded and parsed. */
 function countFilledLines(bytes: Buffer): number {
   const unquoted = bytes.toString('latin1').replace(/"[^"]*"/g, (cell) => (/\w/.test(cell) ? 'x' : ''));
   return unquoted.match(/\w[^\r\n]*/g)?.length ?? 0;
@@ -36,7 +39,7 @@ function countFilledLines(bytes: Buffer): number {
 
 export function readCsv(bytes: Buffer, isKnown: IsKnownHeading): { separator: string; grid: string[][] } {
   assertFewEnoughRows(countFilledLines(bytes));
-  const encoding = chardet.detect(bytes);
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: limits.uploadBytes });
   if (!encoding || !iconv.encodingExists(encoding)) throw notASpreadsheet();
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (/\0|^%PDF-|^\s*<[?!a-z]/i.test(text.slice(0, SAMPLE_LENGTH))) throw notASpreadsheet();

@@ -33,6 +33,19 @@ describe('the same list, saved another way', () => {
     expect([table?.headings, ...(table?.rows ?? []).map(({ cells }) => cells)]).toEqual(grid);
   });
 
+  test.each(['utf8', 'windows-1252', 'utf16'])(
+    'a lone accent in %s, in the first row or the last',
+    async (encoding) => {
+      for (const name of ['¾ pipe', '• bullet', '¢ rounding', 'Baño', 'Owner’s manual']) {
+        for (const rowsBefore of [0, 7000]) {
+          const text = `Name,Price\n${'A plain item with its installation,1.00\n'.repeat(rowsBefore)}${name},12.00\n`;
+          const [table] = await read(iconv.encode(text, encoding));
+          expect(table?.rows.at(-1)?.cells).toEqual([name, '12.00']);
+        }
+      }
+    },
+  );
+
   test('a workbook keeps its row numbers and its numbers', async () => {
     const [table] = await read(
       await writeXlsxFile([['Price list'], [], ['Name', 'Price'], ['Cable', 4.875]]).toBuffer(),
