@@ -96,3 +96,14 @@ it('is in the portal only while visible, with its name as plain text', async () 
   expect((await fetch(server.url + url)).status).toBe(404);
   expect(await page()).not.toContain('Warranty');
 });
+
+it.each([
+  ['Permis d’été', 'inline; filename="Permis dété.pdf"'],
+  ['保証書', `inline; filename="???.pdf"; filename*=UTF-8''${encodeURIComponent('保証書')}.pdf`],
+])('keeps the letters of the name %s when the file is saved', async (name, disposition) => {
+  const { api } = await server.newCompany();
+  const job = await addSignedJob(api);
+  await addDocument(api, job.id, { name, clientVisible: true });
+  const [{ url }] = (await server.visitor.getPortal({ params: job })).job.documents;
+  expect((await fetch(server.url + url)).headers.get('content-disposition')).toBe(disposition);
+});

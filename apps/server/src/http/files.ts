@@ -1,5 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { inMegabytes, limits } from '@crm/domain/limits';
+import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FileOutput, Upload } from '../area';
 import { invalid, Refusal } from './refusal';
@@ -46,11 +47,14 @@ const FILE_POLICY =
   "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'";
 
 export function sendFile(reply: FastifyReply, { name, mime, bytes, download }: FileOutput): FastifyReply {
-  // Names hold users' text, so only plain characters reach the header.
-  const plainName = name.normalize('NFKD').replace(/[^\w .-]+/g, '');
+  // Names hold users' text, so only letters, digits and a few marks reach a file's name.
+  const plainName = name.replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, '');
   return reply
     .type(mime)
     .header('content-security-policy', FILE_POLICY)
-    .header('content-disposition', `${download ? 'attachment' : 'inline'}; filename="${plainName}"`)
+    .header(
+      'content-disposition',
+      contentDisposition(plainName, { type: download ? 'attachment' : 'inline' }),
+    )
     .send(bytes);
 }
