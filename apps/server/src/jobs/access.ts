@@ -6,7 +6,7 @@ import type { SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { CompanyContext, StaffContext } from '../context';
 import { within } from '../sync/source';
-import { accessChanged, assertMembers } from '../team/members';
+import { accessChanged, assertActiveMembers } from '../team/members';
 import { members } from '../team/tables';
 import { jobById, saveJob } from './rows';
 import { jobs } from './tables';
@@ -36,7 +36,7 @@ export async function setAssignees(
   const added = assignedMemberIds.filter((id) => !job.assignedMemberIds.includes(id));
   const moved = [...added, ...job.assignedMemberIds.filter((id) => !assignedMemberIds.includes(id))];
   if (moved.length === 0) return job;
-  await assertMembers(ctx, added, 'assignedMemberIds');
+  await assertActiveMembers(ctx, added, 'assignedMemberIds');
 
   const people = await ctx.tx.select().from(members).where(inArray(members.id, moved));
   const affected = people.filter(({ role }) => reachOf(role, 'jobs.read') !== 'all');

@@ -161,6 +161,13 @@ describe('access', () => {
     });
   });
 
+  it('assigns nobody who has been deactivated', async () => {
+    const owner = await server.newCompany();
+    const [job, { memberId }] = [await addSignedJob(owner.api), await owner.hire('field')];
+    await owner.api.updateMember({ params: { id: memberId }, body: { active: false } });
+    await expect(job.update({ assignedMemberIds: [memberId] })).rejects.toThrow('has been deactivated');
+  });
+
   it('replaces a revoked link', async () => {
     const { api } = await server.newCompany();
     const job = await addSignedJob(api);

@@ -22,6 +22,15 @@ it('keeps an omitted field, clears a null one, and insists on a way to reach the
   });
 });
 
+it('gives a lead only to someone who can work on it', async () => {
+  const owner = await server.newCompany();
+  const [field, former] = [await owner.hire('field', 'Kim'), await owner.hire('sales', 'Lee')];
+  await owner.api.updateMember({ params: { id: former.memberId }, body: { active: false } });
+  const giveTo = ({ memberId }) => addLead(owner.api, { ownerMemberId: memberId });
+  await expect(giveTo(field)).rejects.toThrow('Kim’s role does not allow this');
+  await expect(giveTo(former)).rejects.toThrow('Lee has been deactivated');
+});
+
 it('shows sales their own leads alone, and field workers none', async () => {
   const owner = await server.newCompany();
   const [sales, field] = [await owner.hire('sales'), await owner.hire('field')];

@@ -5,7 +5,7 @@ import type { StaffContext } from '../context';
 import { insertRow, updateRow } from '../db/rows';
 import { forbidden, parseInput } from '../http/refusal';
 import { findForPut, getRow } from '../sync/source';
-import { accessChanged, assertMembers } from '../team/members';
+import { accessChanged, assertActiveMembers } from '../team/members';
 import { cancelVisitsOfLead, resendVisitsOfLead } from '../visits/follow-changes';
 import { clientSource, leadSource } from './sources';
 import { leads } from './tables';
@@ -19,7 +19,7 @@ export async function saveLead(ctx: StaffContext, id: string, input: LeadInput):
   const { ownerMemberId = formerOwnerId } = input;
   if (ownerMemberId !== formerOwnerId) {
     if (reachOf(ctx.member.role, 'leads') !== 'all') throw forbidden();
-    await assertMembers(ctx, [ownerMemberId], 'ownerMemberId');
+    await assertActiveMembers(ctx, [ownerMemberId], 'ownerMemberId', 'leads');
     if (before) await accessChanged(ctx, [formerOwnerId, ownerMemberId]);
   }
 

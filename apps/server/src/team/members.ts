@@ -1,4 +1,6 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { can } from '@crm/domain/permissions';
+import type { Permission } from '@crm/domain/permissions';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { CompanyContext } from '../context';
 import { invalid } from '../http/refusal';
 import { members } from './tables';
@@ -12,29 +14,21 @@ export async function accessChanged(ctx: CompanyContext, memberIds: readonly str
     .where(inArray(members.id, memberIds));
 }
 
-export async function assertMembers(
-  ctx: CompanyContext,
-  ids: readonly string[],
-  field: string,
-): Promise<void> {
-  if (ids.length === 0) return;
-  const found = await ctx.tx.$count(members, inArray(members.id, ids));
-  if (found !== new Set(ids).size) throw invalid('Choose someone on your team', field);
-}
-
-/** For work that is being handed out. */
+/** For work that is being handed out, to people whose role lets them do it. */
 export async function assertActiveMembers(
   ctx: CompanyContext,
   ids: readonly string[],
   field: string,
+  permission: Permission = 'member',
 ): Promise<void> {
   if (ids.length === 0) return;
-  await assertMembers(ctx, ids, field);
-  const [former] = await ctx.tx
-    .select({ name: members.name })
-    .from(members)
-    .where(and(inArray(members.id, ids), not(members.active)));
-  if (former) throw invalid(`${former.name} has been deactivated`, field);
+  const { name, active, role } = members;
+  const found = await ctx.tx.select({ name, active, role }).from(members).where(inArray(members.id, ids));
+  if (found.length !== new Set(ids).size) throw invalid('Choose someone on your team', field);
+  for (const member of found) {
+    if (!member.active) throw invalid(`${member.name} has been deactivated`, field);
+    if (!can(member.role, permission)) throw invalid(`${member.name}’s role does not allow this`, field);
+  }
 }
 
 export async function ownerIds(ctx: CompanyContext): Promise<string[]> {
