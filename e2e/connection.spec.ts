@@ -34,6 +34,28 @@ test('signing out offline signs out every tab, cannot be undone by a reload, and
   await expect.poll(() => context.cookies()).toEqual([]);
 });
 
+test('the cookie that an offline sign-out leaves signs nobody in once the browser clears the site’s data', async ({
+  page,
+  context,
+  open,
+}) => {
+  await open('/settings');
+  await button(page, 'Sign out').last().waitFor();
+  await context.route('**/api/**', (route) => route.abort());
+  await button(page, 'Sign out').last().click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  // As Safari does after seven days: all that scripts wrote goes, and the server's cookie stays.
+  await page.evaluate(() => localStorage.clear());
+  await context.clearCookies({ name: 'crm_signed_out' });
+  await page.goto('about:blank');
+  await context.unrouteAll();
+  expect(await context.cookies()).toMatchObject([{ name: 'crm_refresh' }]);
+
+  await page.goto('/leads');
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
 test('a call that gets no answer shows a spinner, then offers another try', async ({ page, open }) => {
   await page.route('**/api/notifications*', () => undefined);
   await open('/messages');

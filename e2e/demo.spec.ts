@@ -1,5 +1,6 @@
 import { fillSampleCompany } from '@crm/testkit/sample-company/fill';
-import { expect, openAs, test } from './support/fixtures';
+import { giveSession } from './support/earlier-session';
+import { expect, test } from './support/fixtures';
 
 const JOB_TABS = {
   schedule: 'Sam Rivera',
@@ -46,13 +47,14 @@ test('the demo company fills the screens of every role', async ({ browser, serve
   const more = { field: jobScreens, sales: [[`/p/${jobToken}?tab=documents`, 'Building permit']] };
 
   for (const [role, screens] of Object.entries(SCREENS)) {
-    const page = await browser.newPage();
-    await openAs(page, server, team[role], '/api/health');
+    const context = await browser.newContext();
+    await giveSession(context, server.url, team[role]);
+    const page = await context.newPage();
     for (const [address, text] of [...Object.entries(screens), ...(more[role] ?? [])]) {
       await page.goto(address);
       const sample = page.getByText(text).filter({ visible: true }).first();
       await expect(sample, `${role} on ${address}`).toBeVisible();
     }
-    await page.close();
+    await context.close();
   }
 });

@@ -1,24 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Owner, Person } from '@crm/testkit/company';
-import { httpClient } from '@crm/testkit/http-client';
 import { startTestServer } from '@crm/testkit/server';
 import type { TestServer } from '@crm/testkit/server';
 import { test as base, expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
+import { giveSession } from './earlier-session';
 
 export { expect };
 
 /** Gives the browser a session, as if this person had signed in earlier, and opens an address. */
 export async function openAs(page: Page, server: Pick<TestServer, 'url'>, person: Person, address = '/') {
-  const { refreshToken = '' } = await httpClient(server.url).signIn({ body: person });
-  const cookie = {
-    name: 'crm_refresh',
-    value: refreshToken,
-    domain: '127.0.0.1',
-    path: '/api/auth',
-    httpOnly: true,
-  };
-  await page.context().addCookies([cookie]);
+  await giveSession(page.context(), server.url, person);
   await page.goto(server.url + address);
 }
 

@@ -145,10 +145,8 @@ async function restore(): Promise<void> {
   }
   const saved = await AsyncStorage.getItem(IDENTITY_KEY);
   const identity = saved ? (JSON.parse(saved) as Identity | null) : null;
+  // A cookie alone signs nobody in: it may be left from a sign-out that never reached the server.
   if (identity) return begin(identity);
-  // A browser can lose its storage and keep its cookie.
-  const session = cookieOnly && !saved ? await api.refresh({ body: {} }).catch(() => null) : null;
-  if (session) return begin(session.identity, session.token);
   useSession.setState({ status: 'signedOut' });
 }
 
