@@ -37,7 +37,8 @@ async function launch(initialUrl: string) {
 /** Opens an address as a person, or signed out for null. Resolves once the first sync is done. */
 export async function openApp(address: string, person: Person | null) {
   await saveServerAddress(serverUrl);
-  await AsyncStorage.setItem('identity', JSON.stringify(person && (await person.api.getIdentity())));
+  if (person) await AsyncStorage.setItem('identity', JSON.stringify(await person.api.getIdentity()));
+  else await AsyncStorage.removeItem('identity');
   await writeRefreshToken(person?.refreshToken);
   return launch(address);
 }

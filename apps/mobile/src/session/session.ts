@@ -85,7 +85,7 @@ function leave(notice: string | null): Promise<void> {
   leaving = Promise.allSettled([
     leaveWorkspace(),
     writeRefreshToken(undefined),
-    AsyncStorage.setItem(IDENTITY_KEY, 'null'),
+    AsyncStorage.removeItem(IDENTITY_KEY),
   ]).then(() => undefined);
   return leaving;
 }
@@ -144,9 +144,8 @@ async function restore(): Promise<void> {
     return leave(null);
   }
   const saved = await AsyncStorage.getItem(IDENTITY_KEY);
-  const identity = saved ? (JSON.parse(saved) as Identity | null) : null;
   // A cookie alone signs nobody in: it may be left from a sign-out that never reached the server.
-  if (identity) return begin(identity);
+  if (saved) return begin(JSON.parse(saved) as Identity);
   useSession.setState({ status: 'signedOut' });
 }
 
