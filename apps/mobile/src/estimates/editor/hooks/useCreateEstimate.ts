@@ -9,6 +9,7 @@ import { estimateValue } from '@crm/domain/estimates/pricing';
 import type { Estimate } from '@crm/domain/estimates/records';
 import { newId } from '@/offline/ids';
 import { enqueue } from '@/offline/outbox';
+import { newStamps } from '@/offline/record-writes';
 import { getCompany, getMember } from '@/session/company';
 import { saveLabel } from '../store/drafts';
 
@@ -28,13 +29,13 @@ function startingContent({ template, duplicateOf }: NewEstimate): EstimateConten
 
 async function createEstimate(start: NewEstimate): Promise<string> {
   const id = newId();
-  const now = new Date().toISOString();
   const content = tidyContent(startingContent(start));
   const whom = { leadId: start.leadId ?? null, clientId: start.clientId ?? null };
   const record: Estimate = {
     ...content,
     ...whom,
-    ...{ id, createdAt: now, updatedAt: now, authorId: getMember().id, total: estimateValue(content) },
+    ...newStamps(id),
+    ...{ authorId: getMember().id, total: estimateValue(content) },
     ...{ number: null, version: 0, status: 'draft', revision: 0, hasUnsentChanges: false, timeline: [] },
     ...{ sentAt: null, viewedAt: null, signedAt: null, jobId: null, portalUrl: null },
     ...{ chosenOptionId: null, chosenAddOnIds: [], signature: null },
