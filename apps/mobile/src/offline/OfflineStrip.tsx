@@ -1,3 +1,4 @@
+import { joinFacts } from '@crm/domain/join-facts';
 import { router, usePathname } from 'expo-router';
 import { useOnline } from '@/api/connection';
 import { Icon } from '@/components/Icon';
@@ -19,13 +20,11 @@ export function OfflineStrip() {
   const isStalled = isFailing && waiting > 0;
   if (isOnSyncScreen || (online && attention === 0 && !isStalled)) return null;
 
-  const words = [
+  const words = joinFacts(
     !online && 'Offline',
     attention > 0 && `${countChanges(attention)} ${attention === 1 ? 'needs' : 'need'} attention`,
     attention === 0 && (waiting > 0 ? `${countChanges(waiting)} waiting to send` : 'You can keep working'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const { text, fill } = online ? tones.warning : { text: colors.white, fill: colors.offline };
 
   return (

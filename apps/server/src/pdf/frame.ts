@@ -1,6 +1,7 @@
 // Draws a company's document: letterhead, running header, footer and page numbers. It is heavy to load, so
 // import it, and whatever imports it, only when a PDF is asked for.
 import type { Letterhead } from '@crm/domain/estimates/client-document';
+import { joinFacts } from '@crm/domain/join-facts';
 import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import type { FileOutput } from '../area';
@@ -39,7 +40,7 @@ function letterhead({ company, logo, name, facts }: Sheet): Content {
     [address],
     [phone, email],
     [licenceNumber && `Licence ${licenceNumber}`, taxNumber && `Tax number ${taxNumber}`],
-  ].flatMap((parts) => parts.filter(Boolean).join(' · ') || []);
+  ].flatMap((parts) => joinFacts(...parts) || []);
   const sender: Content[] = [
     logo ? { image: LOGO, fit: [150, 44], margin: [0, 0, 0, 6] } : [],
     { text: company.name, bold: true, fontSize: 13 },

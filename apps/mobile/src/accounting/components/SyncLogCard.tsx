@@ -1,5 +1,6 @@
 import type { SyncLog } from '@crm/domain/accounting/records';
 import { formatInstant } from '@crm/domain/calendar';
+import { joinFacts } from '@crm/domain/join-facts';
 import { useState } from 'react';
 import { useOnline } from '@/api/connection';
 import { errorMessage } from '@/api/errors';
@@ -7,7 +8,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
-import { joinFacts } from '@/components/join-facts';
 import { Loading } from '@/components/Loading';
 import { RetryBanner } from '@/components/RetryBanner';
 import { Row } from '@/components/Row';

@@ -1,9 +1,9 @@
+import { joinFacts } from '@crm/domain/join-facts';
 import type { Lead } from '@crm/domain/people/leads';
 import { router } from 'expo-router';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { isOpenLead, stageLooks } from '@/leads/stages';

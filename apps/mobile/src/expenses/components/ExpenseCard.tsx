@@ -1,10 +1,10 @@
 import { formatDay } from '@crm/domain/calendar';
 import { expenseCategoryLabels, expenseName } from '@crm/domain/expenses/records';
 import type { Expense } from '@crm/domain/expenses/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { formatMoney } from '@crm/domain/money';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
-import { joinFacts } from '@/components/join-facts';
 import { PendingChip } from '@/components/PendingChip';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';

@@ -1,4 +1,5 @@
 import type { ImportPreview, ImportProblem, PreviewRow } from '@crm/domain/imports/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { formatMoney } from '@crm/domain/money';
 import { categoryLabel } from '@crm/domain/pricebook/categories';
 import { Divider } from '@/components/Divider';
@@ -63,9 +64,7 @@ function renderItem(item: PreviewRow, index: number) {
       flush
       divider
       title={item.name}
-      subtitle={[placeOf(item), item.category && categoryLabel(item.category), changes]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinFacts(placeOf(item), item.category && categoryLabel(item.category), changes)}
       trailing={
         <Stack gap="none" align="flex-end">
           <Text variant="strong" color="brandText">

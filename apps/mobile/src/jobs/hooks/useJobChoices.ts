@@ -1,5 +1,5 @@
 import { isActive, jobStatusLabels } from '@crm/domain/jobs/records';
-import { joinFacts } from '@/components/join-facts';
+import { joinFacts } from '@crm/domain/join-facts';
 import { useClientNames, useJobs } from './useJobs';
 
 /** Jobs for a `Select`. Active ones come first, since most time and spending is on those. */

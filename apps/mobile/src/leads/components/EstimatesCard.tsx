@@ -1,3 +1,4 @@
+import { joinFacts } from '@crm/domain/join-facts';
 import { formatMoney } from '@crm/domain/money';
 import { router } from 'expo-router';
 import { Card } from '@/components/Card';
@@ -18,9 +19,7 @@ export function EstimatesCard({ of, id }: { of: 'leadId' | 'clientId'; id: strin
           key={estimate.id}
           divider
           title={estimate.title || 'Untitled estimate'}
-          subtitle={[estimate.number && `#${estimate.number}`, formatMoney(estimate.total)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinFacts(estimate.number !== null && `#${estimate.number}`, formatMoney(estimate.total))}
           trailing={<EstimateStatusChip estimate={estimate} />}
           onPress={() => router.push(`/estimates/${estimate.id}`)}
         />

@@ -1,12 +1,12 @@
 import { formatInstant } from '@crm/domain/calendar';
 import type { Job } from '@crm/domain/jobs/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { mayChangePhoto, photoPhaseLabels, photoPhases } from '@crm/domain/photos/records';
 import type { JobPhoto } from '@crm/domain/photos/records';
 import { useState } from 'react';
 import { attempt } from '@/components/attempt';
 import { DeleteButton } from '@/components/DeleteButton';
 import { IconLine } from '@/components/IconLine';
-import { joinFacts } from '@/components/join-facts';
 import { RefusedBanner } from '@/components/RefusedBanner';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';

@@ -1,6 +1,6 @@
+import { joinFacts } from '@crm/domain/join-facts';
 import { priceLabel, type Entry } from '@crm/domain/pricebook/entries';
 import type { ComponentProps } from 'react';
-import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { tagOf } from '../models/captions';
 import { ItemPicture } from './ItemPicture';

@@ -1,8 +1,8 @@
 import { dayIn, formatDay } from '@crm/domain/calendar';
+import { joinFacts } from '@crm/domain/join-facts';
 import { visitKindLabels } from '@crm/domain/visits/records';
 import type { Visit } from '@crm/domain/visits/records';
 import { describeSpan } from '@crm/domain/visits/times';
-import { joinFacts } from '@/components/join-facts';
 import { ListRow } from '@/components/ListRow';
 import { PendingChip } from '@/components/PendingChip';
 import { useCompany, useToday } from '@/session/company';

@@ -1,7 +1,7 @@
 import { isActive } from '@crm/domain/jobs/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { maySchedule } from '@crm/domain/visits/records';
 import type { Choice } from '@/components/choice';
-import { joinFacts } from '@/components/join-facts';
 import { newestFirst } from '@/components/newest-first';
 import { useClientNames, useJobs } from '@/jobs/hooks/useJobs';
 import { isOpenLead } from '@/leads/stages';

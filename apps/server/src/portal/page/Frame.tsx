@@ -1,5 +1,6 @@
 // What every state of the portal shares: the head, the company's banner, the tabs and the foot.
 import type { PortalData } from '@crm/contract/areas/portal';
+import { joinFacts } from '@crm/domain/join-facts';
 import type { ComponentChildren } from 'preact';
 import { styles } from './styles';
 
@@ -98,7 +99,7 @@ export function Frame({ data, subtitle, scriptUrl, children }: Props) {
             </p>
             <h1>{title}</h1>
             <p>{subtitle}</p>
-            <p>For {[client.name, client.address].filter(Boolean).join(' · ')}</p>
+            <p>For {joinFacts(client.name, client.address)}</p>
           </div>
         </header>
         <main>{children}</main>

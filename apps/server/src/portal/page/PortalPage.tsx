@@ -1,5 +1,6 @@
 import { dayIn, formatDay } from '@crm/domain/calendar';
 import { isOpen } from '@crm/domain/estimates/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { Contract } from './Contract';
 import { Frame, Tabs } from './Frame';
 import type { PortalTab } from './Frame';
@@ -11,7 +12,7 @@ function subtitleOf({ number, revision, status, expiresAt, signing, company }: O
   if (signing) return `Contract ${number} · signed ${formatDay(dayIn(signing.signedAt, company.timezone))}`;
   const isLive = isOpen(status) || status === 'draft';
   const standing = isLive && expiresAt ? `valid through ${formatDay(expiresAt)}` : status;
-  return [`Estimate ${number}`, revision > 1 && `revision ${revision}`, standing].filter(Boolean).join(' · ');
+  return joinFacts(`Estimate ${number}`, revision > 1 && `revision ${revision}`, standing);
 }
 
 function noticeOf({ status, expiresAt, company, isPreview }: OfferData): [string, string] | null {

@@ -1,7 +1,7 @@
 import type { Estimate } from '@crm/domain/estimates/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/Icon';
-import { joinFacts } from '@/components/join-facts';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useRecipient } from '../../shared/useRecipient';

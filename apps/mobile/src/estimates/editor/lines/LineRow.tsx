@@ -1,9 +1,9 @@
 import type { Line } from '@crm/domain/estimates/content';
 import { lineAmount } from '@crm/domain/estimates/pricing';
+import { joinFacts } from '@crm/domain/join-facts';
 import { formatMoney, isNegative } from '@crm/domain/money';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { joinFacts } from '@/components/join-facts';
 import { SplitRow } from '@/components/SplitRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -3,6 +3,7 @@ import type { Edit } from '@crm/domain/estimates/editing/edits';
 import { slotLines, slotOf } from '@crm/domain/estimates/editing/lines';
 import { following } from '@crm/domain/estimates/editing/measures';
 import { readQuantity } from '@crm/domain/estimates/quantity-expression';
+import { joinFacts } from '@crm/domain/join-facts';
 import { limits } from '@crm/domain/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -114,9 +115,11 @@ export function MeasureSheet({ content, dispatch, measure, forLine, onClose }: M
               <Checkbox
                 key={line.id}
                 label={lineName(line)}
-                hint={[`${line.qty} ${line.unit ?? ''}`.trim(), line.section, line.level && 'every level']
-                  .filter(Boolean)
-                  .join(' · ')}
+                hint={joinFacts(
+                  `${line.qty} ${line.unit ?? ''}`.trim(),
+                  line.section,
+                  line.level && 'every level',
+                )}
                 value={isTicked(line)}
                 onChange={(ticked) => setTicks({ ...ticks, [slotOf(line)]: ticked })}
               />

@@ -1,10 +1,10 @@
 import { formatDay } from '@crm/domain/calendar';
 import type { ClientView } from '@crm/domain/estimates/client-view';
 import type { Estimate } from '@crm/domain/estimates/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
-import { joinFacts } from '@/components/join-facts';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';

@@ -1,6 +1,7 @@
 import { clientView } from '@crm/domain/estimates/client-view';
 import type { EstimateContent } from '@crm/domain/estimates/content';
 import type { Estimate } from '@crm/domain/estimates/records';
+import { joinFacts } from '@crm/domain/join-facts';
 import { formatMoney, isPositive } from '@crm/domain/money';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -8,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { joinFacts } from '@/components/join-facts';
 import { SplitRow } from '@/components/SplitRow';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
